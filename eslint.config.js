@@ -1,0 +1,77 @@
+// Lint rules, including the import direction that docs/architecture.md describes.
+const { defineConfig } = require('eslint/config');
+const expoConfig = require('eslint-config-expo/flat');
+
+const TEST_FILES = ['**/*.test.{ts,tsx}', 'test/**'];
+const DOMAIN_LAYERS = [
+  'prayer',
+  'lock',
+  'quran',
+  'recitation',
+  'storage',
+  'services',
+  'places',
+  'azkar',
+  'theme',
+  'i18n',
+];
+
+const toSourcePaths = (directories) => directories.map((directory) => `./src/${directory}`);
+const forbidImports = (importers, imported) => ({
+  target: toSourcePaths(importers),
+  from: toSourcePaths(imported),
+});
+
+module.exports = defineConfig([
+  { ignores: ['**/dist/', '**/generated/', '**/.expo/', 'ios/', 'android/', 'test-results/'] },
+  expoConfig,
+  {
+    files: ['**/*.{ts,tsx}'],
+    ignores: TEST_FILES,
+    rules: {
+      '@typescript-eslint/no-explicit-any': 'error',
+      '@typescript-eslint/ban-ts-comment': 'error',
+      '@typescript-eslint/explicit-module-boundary-types': 'error',
+    },
+  },
+  {
+    files: ['src/**', 'index.ts'],
+    ignores: TEST_FILES,
+    rules: {
+      'import/no-restricted-paths': [
+        'error',
+        {
+          zones: [
+            { target: ['./src', './index.ts'], from: ['./dev', './test'] },
+            { target: './src', from: './content' },
+            forbidImports(['components'], ['screens']),
+            forbidImports(['store'], ['screens', 'components']),
+            forbidImports(DOMAIN_LAYERS, ['screens', 'components', 'store']),
+            forbidImports(['prayer', 'lock'], ['storage', 'services', 'recitation']),
+          ],
+        },
+      ],
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: 'Property[key.name=/^(margin|padding)(Left|Right)$/]',
+          message: 'Use the Start or End style property, which mirrors in right-to-left layouts.',
+        },
+      ],
+    },
+  },
+  {
+    files: ['src/prayer/**', 'src/lock/**'],
+    ignores: TEST_FILES,
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        { patterns: [{ regex: '^@?(react|expo|redux)', message: 'prayer/ and lock/ are pure.' }] },
+      ],
+      'no-restricted-properties': [
+        'error',
+        { object: 'Date', property: 'now', message: 'Take the current time as a parameter.' },
+      ],
+    },
+  },
+]);
