@@ -1,0 +1,38 @@
+// The interface to the platform's app blocker.
+import type { LockPlan, ShieldAppearance } from '../lock/planFormat';
+
+export type ShieldPermission = 'granted' | 'denied' | 'undetermined';
+
+export interface ShieldStatus {
+  permission: ShieldPermission;
+  /** Android: a plan exists, but its service was force-stopped or refused a start. */
+  isServiceStopped: boolean;
+}
+
+export interface PickedApp {
+  /** Opaque system handle, the same for each pick of one app. */
+  token: string;
+  /** Empty on iOS, where only the system can draw an app's name. */
+  label: string;
+}
+
+export interface AppSelection {
+  /** Includes the apps of any selected category. */
+  apps: PickedApp[];
+  hasWholeCategory: boolean;
+}
+
+export interface Shield {
+  /** True on iOS: after a revoked permission the user must pick their apps again. */
+  readonly revocationInvalidatesTokens: boolean;
+  requestPermission(appearance: ShieldAppearance): Promise<ShieldPermission>;
+  /** Opens the picker with nothing selected. Resolves to null when the user cancels. */
+  pickApps(appearance: ShieldAppearance): Promise<AppSelection | null>;
+  /** Blocks exactly `tokens` now, until the stored plan's next boundary or `schedulePlan`. */
+  applyTokens(tokens: string[]): Promise<void>;
+  /** Unblocks every app and deletes the stored plan. */
+  clearBlocks(): Promise<void>;
+  getStatus(): Promise<ShieldStatus>;
+  /** Stores `plan` atomically, applies its current interval and restarts a stopped service. */
+  schedulePlan(plan: LockPlan): Promise<void>;
+}
