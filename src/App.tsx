@@ -1,0 +1,72 @@
+// The root component: providers and fonts.
+import { useFonts } from 'expo-font';
+import { StatusBar } from 'expo-status-bar';
+import { type ReactNode, useEffect, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { Provider } from 'react-redux';
+
+import { CrashBoundary } from './components/CrashBoundary';
+import { DirectionView } from './components/DirectionView';
+import { ToastHost } from './components/ToastHost';
+import { TranslatorContext } from './i18n/TranslatorContext';
+import type { Services } from './services/services';
+import { ServicesContext } from './services/ServicesContext';
+import { createAppStore, selectIsLoaded } from './store/createAppStore';
+import { useAppSelector } from './store/hooks';
+import { selectColors, selectTranslator } from './store/preferences';
+import { Tabs } from './Tabs';
+import { ColorsContext } from './theme/ColorsContext';
+import { FONT_ASSETS } from './theme/fonts';
+
+interface Props {
+  services: Services;
+}
+
+export function App({ services }: Props): ReactNode {
+  const [{ store, startStore }] = useState(() => createAppStore(services));
+  useEffect(() => startStore(), [startStore]);
+
+  return (
+    <ServicesContext value={services}>
+      <Provider store={store}>
+        <GestureHandlerRootView>
+          <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+            <ThemedApp />
+          </SafeAreaProvider>
+        </GestureHandlerRootView>
+      </Provider>
+    </ServicesContext>
+  );
+}
+
+function ThemedApp(): ReactNode {
+  const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
+  const isStoreLoaded = useAppSelector(selectIsLoaded);
+  const colors = useAppSelector(selectColors);
+  const translator = useAppSelector(selectTranslator);
+  const isReady = isStoreLoaded && (areFontsLoaded || fontError !== null);
+
+  if (!isReady) return null;
+  return (
+    <ColorsContext value={colors}>
+      <TranslatorContext value={translator}>
+        <DirectionView
+          isRightToLeft={translator.isRightToLeft}
+          style={[styles.root, { backgroundColor: colors.sheet }]}
+        >
+          <StatusBar style="light" />
+          <CrashBoundary screenName="App">
+            <Tabs />
+          </CrashBoundary>
+          <ToastHost />
+        </DirectionView>
+      </TranslatorContext>
+    </ColorsContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  root: { flex: 1, overflow: 'hidden' },
+});

@@ -1,0 +1,58 @@
+// The one navigator. Secondary screens are routes with no tab.
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { DarkTheme, NavigationContainer, useIsFocused } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+
+import { CrashBoundary } from './components/CrashBoundary';
+import { LINKING, type RouteParams, useAppNavigation } from './components/navigation';
+import { TabBar } from './components/TabBar';
+import { useTranslator } from './i18n/TranslatorContext';
+import { HomeScreen } from './screens/Home/HomeScreen';
+import { useColors } from './theme/ColorsContext';
+
+const Tab = createBottomTabNavigator<RouteParams>();
+
+/** Every other screen unmounts on blur, which resets its form and stops its subscriptions. */
+const ROUTES_KEPT_MOUNTED: (keyof RouteParams)[] = ['Home', 'Reels', 'Mushaf', 'Rules', 'Settings'];
+
+interface RouteLayoutProps {
+  routeName: keyof RouteParams;
+  children: ReactNode;
+}
+
+function RouteLayout({ routeName, children }: RouteLayoutProps): ReactNode {
+  const navigation = useAppNavigation();
+  const isFocused = useIsFocused();
+
+  if (!isFocused && !ROUTES_KEPT_MOUNTED.includes(routeName)) return null;
+  return (
+    <CrashBoundary screenName={routeName} onReset={() => navigation.navigate('Home')}>
+      {children}
+    </CrashBoundary>
+  );
+}
+
+export function Tabs(): ReactNode {
+  const colors = useColors();
+  const { isRightToLeft } = useTranslator();
+
+  return (
+    <NavigationContainer
+      linking={LINKING}
+      theme={DarkTheme}
+      direction={isRightToLeft ? 'rtl' : 'ltr'}
+      documentTitle={{ enabled: false }}
+    >
+      <Tab.Navigator
+        backBehavior="history"
+        tabBar={(props) => <TabBar {...props} />}
+        screenOptions={{ headerShown: false, sceneStyle: { backgroundColor: colors.sheet } }}
+        screenLayout={({ route, children }) => (
+          <RouteLayout routeName={route.name}>{children}</RouteLayout>
+        )}
+      >
+        <Tab.Screen name="Home" getComponent={() => HomeScreen} />
+      </Tab.Navigator>
+    </NavigationContainer>
+  );
+}

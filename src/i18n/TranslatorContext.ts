@@ -1,0 +1,12 @@
+// Gives components the translator of the user's language.
+import { createContext, useContext } from 'react';
+
+import type { Translator } from './translator';
+
+export const TranslatorContext = createContext<Translator | null>(null);
+
+export function useTranslator(): Translator {
+  const translator = useContext(TranslatorContext);
+  if (!translator) throw new Error('useTranslator was called outside TranslatorContext.');
+  return translator;
+}
