@@ -21,3 +21,8 @@ export interface AudioHost {
   getSavedByteCount(): Promise<number>;
   deleteSavedFiles(): Promise<void>;
 }
+
+/** The file's path relative to the audio host's base URL. */
+export function getAudioPath({ reciterId, surah }: Omit<AudioFile, 'byteCount'>): string {
+  return `recitations/${encodeURIComponent(reciterId)}/${String(surah).padStart(3, '0')}.mp3`;
+}

@@ -1,0 +1,49 @@
+// Injects storage faults into a real database, with SQLite's own error messages.
+import type { Database, SqlValue } from '../../src/storage/database';
+import { createObservableState, type ObservableState } from './observableState';
+
+interface DiskState {
+  /** No mode alters stored data, so `working` restores everything. */
+  mode: 'working' | 'writeFailing' | 'full' | 'unreadable' | 'newerVersion';
+}
+
+export interface SimulatedDisk {
+  state: ObservableState<DiskState>;
+  wrapDatabase(database: Database): Database;
+}
+
+export const INITIAL_DISK_STATE: DiskState = { mode: 'working' };
+
+const WRITE_STATEMENT_PATTERN = /\b(INSERT|UPDATE|DELETE|REPLACE|CREATE|ALTER|DROP)\b/i;
+const VERSION_QUERY_PATTERN = /^\s*PRAGMA user_version\s*;?\s*$/i;
+const NEWER_VERSION_QUERY = 'SELECT 9999 AS user_version';
+
+export function createSimulatedDisk(): SimulatedDisk {
+  const state = createObservableState(INITIAL_DISK_STATE);
+
+  /** Throws the current fault's error, or returns the statement to run in place of `sql`. */
+  function applyFault(sql: string): string {
+    const { mode } = state.getSnapshot();
+    if (mode === 'working') return sql;
+    if (mode === 'unreadable') throw new Error('Error code 26: file is not a database');
+    if (mode === 'newerVersion') return VERSION_QUERY_PATTERN.test(sql) ? NEWER_VERSION_QUERY : sql;
+    if (!WRITE_STATEMENT_PATTERN.test(sql)) return sql;
+    throw new Error(
+      mode === 'full' ? 'Error code 13: database or disk is full' : 'Error code 10: disk I/O error',
+    );
+  }
+
+  return {
+    state,
+    wrapDatabase: (database) => ({
+      execAsync: async (sql) => database.execAsync(applyFault(sql)),
+      runAsync: async (sql, parameters) => database.runAsync(applyFault(sql), parameters),
+      getAllAsync: async <Row>(sql: string, parameters: SqlValue[]) =>
+        database.getAllAsync<Row>(applyFault(sql), parameters),
+      getFirstAsync: async <Row>(sql: string, parameters: SqlValue[]) =>
+        database.getFirstAsync<Row>(applyFault(sql), parameters),
+      withTransactionAsync: (task) => database.withTransactionAsync(task),
+      closeAsync: () => database.closeAsync(),
+    }),
+  };
+}
