@@ -56,3 +56,20 @@ export interface Calculation {
 
 /** Every input that prayer times depend on, apart from the date. */
 export type Place = Coordinates & Pick<Location, 'timeZone'> & Calculation;
+
+export interface PrayerDay {
+  times: PrayerTimes;
+  /** True for each time that a high-latitude rule supplied instead of the sun's position. */
+  isEstimated: Record<Prayer, boolean>;
+}
+
+/** Builds a record with one value per prayer. */
+export function mapPrayers<Value>(getValue: (prayer: Prayer) => Value): Record<Prayer, Value> {
+  return {
+    fajr: getValue('fajr'),
+    dhuhr: getValue('dhuhr'),
+    asr: getValue('asr'),
+    maghrib: getValue('maghrib'),
+    isha: getValue('isha'),
+  };
+}
