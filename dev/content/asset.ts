@@ -1,0 +1,7 @@
+// The dev content asset, which includes the test reciters. `npm run content:dev` generates its files.
+import type { ContentAsset } from '../../src/quran/contentOpener';
+
+export const DEV_CONTENT_ASSET: ContentAsset = {
+  assetId: require('./generated/content.db'),
+  version: require('./generated/version.json'),
+};

@@ -1,0 +1,31 @@
+// Reduces a name to the key under which it is indexed and searched.
+
+/** Letters that Unicode does not decompose, or that keyboards type interchangeably. */
+const LETTER_REPLACEMENTS: Record<string, string> = {
+  ı: 'i',
+  ə: 'a',
+  ø: 'o',
+  ł: 'l',
+  đ: 'd',
+  ð: 'd',
+  ħ: 'h',
+  ß: 'ss',
+  æ: 'ae',
+  œ: 'oe',
+  ة: 'ه',
+  ہ: 'ه',
+  ھ: 'ه',
+  ۃ: 'ه',
+  ى: 'ي',
+  ی: 'ي',
+  ے: 'ي',
+  ک: 'ك',
+};
+
+/** Matches marks, spaces, punctuation and modifier letters such as the tatweel. */
+const IGNORED_CHARACTERS = /[^\p{Ll}\p{Lo}\p{Nd}]/gu;
+
+export function createSearchKey(name: string): string {
+  const letters = name.normalize('NFKD').toLowerCase().replace(IGNORED_CHARACTERS, '');
+  return Array.from(letters, (letter) => LETTER_REPLACEMENTS[letter] ?? letter).join('');
+}
