@@ -1,0 +1,51 @@
+// Links to the publisher's terms and privacy policy. A link whose URL is not set is omitted.
+import type { ReactNode } from 'react';
+import { Linking, StyleSheet, View } from 'react-native';
+
+import { useTranslator } from '../../i18n/TranslatorContext';
+import { SPACING } from '../../theme/metrics';
+import { Text } from '../Text';
+import { showToast } from '../ToastHost';
+import { Touchable } from '../Touchable';
+
+interface Props {
+  label: string;
+  url: string | undefined;
+}
+
+function LegalLink({ label, url }: Props): ReactNode {
+  const { t } = useTranslator();
+
+  if (!url) return null;
+  return (
+    <Touchable
+      role="link"
+      onPress={() => Linking.openURL(url).catch(() => showToast(t('paywall.linkFailed')))}
+    >
+      <Text variant="caption" style={styles.label}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+export function LegalLinks(): ReactNode {
+  const { t } = useTranslator();
+
+  return (
+    <View style={styles.links}>
+      <LegalLink label={t('paywall.terms')} url={process.env.EXPO_PUBLIC_TERMS_URL} />
+      <LegalLink label={t('paywall.privacy')} url={process.env.EXPO_PUBLIC_PRIVACY_URL} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  links: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    columnGap: SPACING.xl,
+  },
+  label: { textDecorationLine: 'underline' },
+});
