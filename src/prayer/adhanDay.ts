@@ -33,18 +33,36 @@ class UnboundedParameters extends CalculationParameters {
   }
 }
 
-function createParameters(place: Place): CalculationParameters {
-  const parameters = createMethodParameters(place.method);
-  parameters.madhab = place.asrSchool === 'hanafi' ? Madhab.Hanafi : Madhab.Shafi;
-  if (Math.abs(place.lat) > TWILIGHT_RULE_LATITUDE) {
-    parameters.highLatitudeRule = HighLatitudeRule.TwilightAngle;
-  }
-  return parameters;
+interface ParameterPair {
+  bounded: CalculationParameters;
+  unbounded: UnboundedParameters;
+}
+
+/** Holds at most one entry per method, Asr school and high-latitude rule. */
+const parameterCache = new Map<string, ParameterPair>();
+
+const seventhOfNightParameters = Object.assign(
+  new CalculationParameters('Other', UNREACHABLE_ANGLE, UNREACHABLE_ANGLE),
+  { highLatitudeRule: HighLatitudeRule.SeventhOfTheNight },
+);
+
+function getParameters({ method, asrSchool, lat }: Place): ParameterPair {
+  const hasTwilightRule = Math.abs(lat) > TWILIGHT_RULE_LATITUDE;
+  const key = [method, asrSchool, hasTwilightRule].join();
+  const cachedPair = parameterCache.get(key);
+  if (cachedPair) return cachedPair;
+
+  const bounded = createMethodParameters(method);
+  bounded.madhab = asrSchool === 'hanafi' ? Madhab.Hanafi : Madhab.Shafi;
+  if (hasTwilightRule) bounded.highLatitudeRule = HighLatitudeRule.TwilightAngle;
+  const pair = { bounded, unbounded: Object.assign(new UnboundedParameters('Other'), bounded) };
+  parameterCache.set(key, pair);
+  return pair;
 }
 
 function runAdhan(solarDate: CalendarDate, place: Place): AdhanTimes {
   const coordinates = new Coordinates(place.lat, place.lng);
-  return new AdhanTimes(coordinates, toLocalNoon(solarDate), createParameters(place));
+  return new AdhanTimes(coordinates, toLocalNoon(solarDate), getParameters(place).bounded);
 }
 
 /** adhan rounds the seconds but can leave milliseconds. */
@@ -68,13 +86,10 @@ function findBoundedTwilights(result: AdhanTimes, place: Place): { fajr: boolean
 
   const { fajr, isha } = toWholeMinutes(result);
   if (isMoonsighting) {
-    const parameters = new CalculationParameters('Other', UNREACHABLE_ANGLE, UNREACHABLE_ANGLE);
-    parameters.highLatitudeRule = HighLatitudeRule.SeventhOfTheNight;
-    const bounds = recalculateTimes(result, parameters);
+    const bounds = recalculateTimes(result, seventhOfNightParameters);
     return { fajr: fajr === bounds.fajr, isha: isha === bounds.isha };
   }
-  const parameters = Object.assign(new UnboundedParameters('Other'), result.calculationParameters);
-  const unbounded = recalculateTimes(result, parameters);
+  const unbounded = recalculateTimes(result, getParameters(place).unbounded);
   return { fajr: fajr !== unbounded.fajr, isha: isha !== unbounded.isha };
 }
 

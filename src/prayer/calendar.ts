@@ -16,6 +16,11 @@ export function addCalendarDays(date: CalendarDate, dayCount: number): CalendarD
   return formatISO(addDays(toLocalNoon(date), dayCount), { representation: 'date' });
 }
 
+/** False for another format, and for a day that its month does not have. */
+export function isCalendarDate(text: string): boolean {
+  return !Number.isNaN(toLocalNoon(text).getTime()) && addCalendarDays(text, 0) === text;
+}
+
 /** Negative when `endDate` is before `startDate`. */
 export function countDaysBetween(startDate: CalendarDate, endDate: CalendarDate): number {
   return differenceInCalendarDays(toLocalNoon(endDate), toLocalNoon(startDate));
@@ -24,6 +29,11 @@ export function countDaysBetween(startDate: CalendarDate, endDate: CalendarDate)
 /** 0 is Sunday and 6 is Saturday. */
 export function getWeekday(date: CalendarDate): number {
   return toLocalNoon(date).getDay();
+}
+
+/** False for a zone that is newer than the device's time zone data. */
+export function isKnownTimeZone(timeZone: string): boolean {
+  return !Number.isNaN(tzOffset(timeZone, new Date(0)));
 }
 
 /** The offset of `timeZone` east of UTC at `epochMs`. */

@@ -37,7 +37,7 @@ function findNearestCompleteTimes(solarDate: CalendarDate, place: Place): Prayer
     const times = calculateAdhanTimes(solarDate, { ...place, lat: Math.sign(place.lat) * degrees });
     if (isCompleteDay(times)) return times;
   }
-  throw new RangeError(`No prayer times on date "${solarDate}": invalid date, lat or lng`);
+  return calculateAdhanTimes(solarDate, { ...place, lat: 0 });
 }
 
 /** Five valid times. Only those missing at the place come from another latitude. */

@@ -2,10 +2,10 @@
 import { millisecondsInMinute } from 'date-fns/constants';
 
 import { applyAdjustments } from './adjustments';
-import { addCalendarDays, countDaysBetween, getCalendarDate } from './calendar';
+import { addCalendarDays, countDaysBetween, getCalendarDate, isCalendarDate } from './calendar';
 import { calculateCompleteDay, separateTimes } from './highLatitude';
 import { isRamadan } from './ramadan';
-import { type CalendarDate, type Place, type PrayerDay, type PrayerTimes } from './types';
+import type { CalendarDate, Place, PrayerDay, PrayerTimes } from './types';
 
 /** Umm al-Qura's Isha is 120 minutes after Maghrib in Ramadan, instead of 90. */
 const RAMADAN_ISHA_DELAY_MS = 30 * millisecondsInMinute;
@@ -14,8 +14,15 @@ const MAX_CACHED_DAYS = 512;
 /** Each day is also read as a neighbour of the days around it. */
 const dayCache = new Map<string, PrayerDay>();
 
+function validateInput(date: CalendarDate, { lat, lng }: Place): void {
+  if (!isCalendarDate(date)) throw new RangeError(`date "${date}" is not a valid YYYY-MM-DD date`);
+  const isOnEarth = Math.abs(lat) <= 90 && Math.abs(lng) <= 180;
+  if (!isOnEarth) throw new RangeError('place.lat or place.lng is out of range');
+}
+
 /** The day whose Dhuhr falls on `date`, before it is compared with its neighbours. */
 function calculateIsolatedDay(date: CalendarDate, place: Place): PrayerDay {
+  validateInput(date, place);
   let day = calculateCompleteDay(date, place);
   // Near the date line, a zone's calendar can be a day away from its longitude's solar date.
   const dhuhrDate = getCalendarDate(day.times.dhuhr, place.timeZone);
