@@ -8,6 +8,7 @@ import { LINKING, type RouteParams, useAppNavigation } from './components/naviga
 import { TabBar } from './components/TabBar';
 import { useTranslator } from './i18n/TranslatorContext';
 import { HomeScreen } from './screens/Home/HomeScreen';
+import { PaywallScreen } from './screens/Paywall/PaywallScreen';
 import { useColors } from './theme/ColorsContext';
 
 const Tab = createBottomTabNavigator<RouteParams>();
@@ -52,6 +53,7 @@ export function Tabs(): ReactNode {
         )}
       >
         <Tab.Screen name="Home" getComponent={() => HomeScreen} />
+        <Tab.Screen name="Paywall" getComponent={() => PaywallScreen} />
       </Tab.Navigator>
     </NavigationContainer>
   );
