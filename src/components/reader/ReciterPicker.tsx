@@ -1,0 +1,65 @@
+// The modal list of reciters, for the player sheet and Settings.
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { useTranslator } from '../../i18n/TranslatorContext';
+import { getReciterName, getReciters, type Reciter } from '../../quran/reciters';
+import { resolveReciter } from '../../recitation/reciterTimeline';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { updatePreferences } from '../../store/preferences';
+import { ChoiceRow } from '../ChoiceRow';
+import { EmptyState } from '../EmptyState';
+import { LoadingState } from '../LoadingState';
+import { ModalCard } from '../ModalCard';
+import { useContentQuery } from '../useContentQuery';
+import { ContentError } from './ContentError';
+
+interface Props {
+  onClose: () => void;
+}
+
+function useSelectedReciter(): Reciter | undefined {
+  const reciterId = useAppSelector((state) => state.preferences.reciterId);
+  const { data: reciters = [] } = useContentQuery(getReciters);
+  return resolveReciter(reciters, reciterId);
+}
+
+/** Undefined while the reciters load, and when none is bundled. */
+export function useReciterName(): string | undefined {
+  const { language } = useTranslator();
+  const reciter = useSelectedReciter();
+  return reciter && getReciterName(reciter, language);
+}
+
+export function ReciterPicker({ onClose }: Props): ReactNode {
+  const dispatch = useAppDispatch();
+  const { t, language } = useTranslator();
+  const { data: reciters, isLoading, hasFailed, retryQuery } = useContentQuery(getReciters);
+  const selectedReciter = useSelectedReciter();
+
+  function selectReciter(reciterId: string): void {
+    dispatch(updatePreferences({ reciterId }));
+    onClose();
+  }
+
+  return (
+    <ModalCard title={t('reader.reciter')} onClose={onClose}>
+      {isLoading && <LoadingState />}
+      {hasFailed && <ContentError onRetry={retryQuery} />}
+      {reciters?.length === 0 && (
+        <EmptyState icon="mic-off-outline" message={t('reader.noReciters')} />
+      )}
+      <View role="radiogroup" aria-label={t('reader.reciter')}>
+        {reciters?.map((reciter) => (
+          <ChoiceRow
+            key={reciter.id}
+            title={getReciterName(reciter, language)}
+            isSelected={reciter === selectedReciter}
+            onSelect={() => selectReciter(reciter.id)}
+            testID={`reciter-${reciter.id}`}
+          />
+        ))}
+      </View>
+    </ModalCard>
+  );
+}

@@ -1,0 +1,64 @@
+// Shows the playback speed and opens the choice of speeds.
+import { type ReactNode, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useTranslator } from '../../i18n/TranslatorContext';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { updatePreferences } from '../../store/preferences';
+import { SPACING } from '../../theme/metrics';
+import { Chip } from '../Chip';
+import { ModalCard } from '../ModalCard';
+import { Text } from '../Text';
+import { Touchable } from '../Touchable';
+
+const SPEEDS = [0.5, 0.75, 1, 1.25, 1.5, 2];
+
+export function SpeedButton(): ReactNode {
+  const dispatch = useAppDispatch();
+  const { t, formatNumber } = useTranslator();
+  const currentSpeed = useAppSelector((state) => state.preferences.speed);
+  // Whether the choice of speeds is shown.
+  const [isOpen, setIsOpen] = useState(false);
+  const formatSpeed = (speed: number) => `${formatNumber(speed)}×`;
+
+  function selectSpeed(speed: number): void {
+    dispatch(updatePreferences({ speed }));
+    setIsOpen(false);
+  }
+
+  return (
+    <>
+      <Touchable
+        aria-label={t('reader.speedValue', { speed: formatSpeed(currentSpeed) })}
+        onPress={() => setIsOpen(true)}
+        testID="speed-button"
+      >
+        <Text variant="label" isCentered maxFontSizeMultiplier={1.2}>
+          {formatSpeed(currentSpeed)}
+        </Text>
+      </Touchable>
+      {isOpen && (
+        <ModalCard title={t('reader.speed')} onClose={() => setIsOpen(false)}>
+          <View role="radiogroup" aria-label={t('reader.speed')} style={styles.speeds}>
+            {SPEEDS.map((speed) => (
+              <View key={speed} style={styles.speed}>
+                <Chip
+                  role="radio"
+                  label={formatSpeed(speed)}
+                  isSelected={speed === currentSpeed}
+                  onPress={() => selectSpeed(speed)}
+                  testID={`speed-${speed}`}
+                />
+              </View>
+            ))}
+          </View>
+        </ModalCard>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  speeds: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  speed: { flexGrow: 1, minWidth: '30%' },
+});

@@ -1,0 +1,70 @@
+// Pure lookups between a position in a surah's audio and the word recited there.
+import type { AyahReference } from '../quran/ayah';
+import type { SurahTimeline } from '../quran/timeline';
+
+/** Players disagree on what playing from the very end of a file does, so a seek stops short. */
+const END_MARGIN_MS = 500;
+
+export interface RecitedWord {
+  ayah: number;
+  /** A word number, or `all` where the passage has no word timings. */
+  word: number | 'all';
+  /** True when `word` belongs to the basmala that precedes ayah 1. */
+  isBasmala: boolean;
+}
+
+/** Where playback starts: an ayah, a word in it, or an exact position in it. */
+export interface SeekTarget extends AyahReference {
+  word?: number;
+  positionMs?: number;
+}
+
+/** Binary search for the number of `items` that start at or before `positionMs`. */
+function countStarted(items: { startMs: number }[], positionMs: number): number {
+  let lowIndex = 0;
+  let highIndex = items.length;
+  while (lowIndex < highIndex) {
+    const middleIndex = Math.floor((lowIndex + highIndex) / 2);
+    if ((items[middleIndex]?.startMs ?? Infinity) <= positionMs) lowIndex = middleIndex + 1;
+    else highIndex = middleIndex;
+  }
+  return lowIndex;
+}
+
+/** Returns the last word that started, or an ayah's first word during its leading silence. */
+export function findRecitedWord(timeline: SurahTimeline, positionMs: number): RecitedWord {
+  const startedAyahCount = countStarted(timeline.ayahs, positionMs);
+  if (startedAyahCount === 0 && timeline.hasBasmala) {
+    return { ayah: 1, word: 'all', isBasmala: true };
+  }
+  const ayah = Math.max(startedAyahCount, 1);
+  const words = timeline.ayahs[ayah - 1]?.words ?? [];
+  const wordIndex = Math.max(countStarted(words, positionMs) - 1, 0);
+  return { ayah, word: words[wordIndex]?.word ?? 'all', isBasmala: false };
+}
+
+/** Returns the first word or ayah start after `positionMs`, or Infinity after the last one. */
+export function findNextStartMs(timeline: SurahTimeline, positionMs: number): number {
+  const startedAyahCount = countStarted(timeline.ayahs, positionMs);
+  const words = timeline.ayahs[startedAyahCount - 1]?.words ?? [];
+  const next = words[countStarted(words, positionMs)] ?? timeline.ayahs[startedAyahCount];
+  return next?.startMs ?? Infinity;
+}
+
+/** True when `target` is the beginning of its surah, which is before the basmala. */
+export function isSurahStart({ ayah, word, positionMs }: SeekTarget): boolean {
+  return ayah === 1 && word === undefined && !positionMs;
+}
+
+export function getTargetPositionMs(timeline: SurahTimeline, target: SeekTarget): number {
+  if (target.positionMs !== undefined) return target.positionMs;
+  const timing = timeline.ayahs[target.ayah - 1];
+  if (!timing || isSurahStart(target)) return 0;
+  return (timing.words.find(({ word }) => word === target.word) ?? timing).startMs;
+}
+
+/** Clamps `requestedMs` to the playable range. */
+export function getTargetAtPosition(timeline: SurahTimeline, requestedMs: number): SeekTarget {
+  const positionMs = Math.max(Math.min(requestedMs, timeline.durationMs - END_MARGIN_MS), 0);
+  return { surah: timeline.surah, ayah: findRecitedWord(timeline, positionMs).ayah, positionMs };
+}
