@@ -13,6 +13,7 @@ import { Screen } from '../Screen';
 import { Star } from '../Star';
 import { Text } from '../Text';
 import { showToast } from '../ToastHost';
+import { useAndroidBackButton } from '../useAndroidBackButton';
 import { LegalLinks } from './LegalLinks';
 import { PlanList } from './PlanList';
 import { RestoreButton } from './RestoreButton';
@@ -33,6 +34,8 @@ export function Paywall({ onClose }: Props): ReactNode {
   const isPremium = useAppSelector(selectIsPremium);
   // A subscriber who opens the Paywall sees their status instead of an immediate close.
   const [wasPremiumOnMount] = useState(isPremium);
+
+  useAndroidBackButton(onClose);
 
   const finishUpgrade = useEffectEvent(() => {
     showToast(t('paywall.active'));
