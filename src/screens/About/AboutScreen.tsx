@@ -1,0 +1,45 @@
+// The app's version, the meaning of its name, its privacy statement and its credits.
+import Constants from 'expo-constants';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Logo } from '../../components/Logo';
+import { useGoBack } from '../../components/navigation';
+import { Screen } from '../../components/Screen';
+import { Text } from '../../components/Text';
+import { useTranslator } from '../../i18n/TranslatorContext';
+import { SPACING } from '../../theme/metrics';
+import { CreditSections } from './CreditSections';
+import { PrivacyStatement } from './PrivacyStatement';
+
+export function AboutScreen(): ReactNode {
+  const { t } = useTranslator();
+  const goBack = useGoBack();
+  const version = Constants.expoConfig?.version;
+
+  return (
+    <Screen title={t('about.title')} onBack={goBack} testID="screen-About">
+      <View style={styles.identity}>
+        <Logo />
+        <Text variant="title" isCentered style={styles.paragraph}>
+          {t('common.appName')}
+        </Text>
+        {version ? (
+          <Text variant="caption" color="textMuted" isCentered>
+            {t('about.version', { version })}
+          </Text>
+        ) : null}
+        <Text isCentered style={styles.paragraph}>
+          {t('about.meaning')}
+        </Text>
+      </View>
+      <PrivacyStatement />
+      <CreditSections />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  identity: { padding: SPACING.md },
+  paragraph: { marginTop: SPACING.sm },
+});

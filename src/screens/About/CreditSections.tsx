@@ -1,0 +1,74 @@
+// Credits for the bundled content, its translators and reciters, and the app's other sources.
+import type { ReactNode } from 'react';
+
+import { Card } from '../../components/Card';
+import { EmptyState } from '../../components/EmptyState';
+import { ListRow } from '../../components/ListRow';
+import { LoadingState } from '../../components/LoadingState';
+import { SectionTitle } from '../../components/SectionTitle';
+import { useContentQuery } from '../../components/useContentQuery';
+import { LANGUAGES } from '../../i18n/languages';
+import { useTranslator } from '../../i18n/TranslatorContext';
+import { getCredits } from '../../quran/credits';
+import { getReciterName } from '../../quran/reciters';
+
+/** The sources that are not part of the content database. */
+const OTHER_SOURCES = [
+  { subject: 'prayerTimes', name: 'Adhan, Batoul Apps', license: 'MIT' },
+  { subject: 'azkar', name: 'Hisn al-Muslim, Sa‘id ibn Wahf al-Qahtani', license: null },
+  { subject: 'interfaceFont', name: 'Amiri, Khaled Hosny', license: 'SIL OFL 1.1' },
+] as const;
+
+export function CreditSections(): ReactNode {
+  const { t, language } = useTranslator();
+  const { data: credits, hasFailed, retryQuery } = useContentQuery(getCredits);
+
+  if (hasFailed) {
+    return (
+      <EmptyState
+        icon="alert-circle-outline"
+        message={t('about.credits.loadFailed')}
+        action={{ label: t('common.retry'), onPress: retryQuery }}
+      />
+    );
+  }
+  if (!credits) return <LoadingState />;
+
+  return (
+    <>
+      <SectionTitle>{t('about.credits.title')}</SectionTitle>
+      <Card testID="credits-sources">
+        {[...credits.sources, ...OTHER_SOURCES].map(({ subject, name, license }) => (
+          <ListRow
+            key={subject}
+            title={t(`about.credits.${subject}`)}
+            description={license ? `${name} · ${license}` : name}
+          />
+        ))}
+      </Card>
+
+      <SectionTitle>{t('about.credits.translators')}</SectionTitle>
+      <Card>
+        {credits.translations.map((translation) => (
+          <ListRow
+            key={translation.language}
+            title={LANGUAGES[translation.language].nativeName}
+            description={translation.translator}
+            testID={`translator-${translation.language}`}
+          />
+        ))}
+      </Card>
+
+      {credits.reciters.length > 0 && (
+        <>
+          <SectionTitle>{t('about.credits.reciters')}</SectionTitle>
+          <Card>
+            {credits.reciters.map((reciter) => (
+              <ListRow key={reciter.id} title={getReciterName(reciter, language)} />
+            ))}
+          </Card>
+        </>
+      )}
+    </>
+  );
+}
