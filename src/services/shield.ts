@@ -35,4 +35,9 @@ export interface Shield {
   getStatus(): Promise<ShieldStatus>;
   /** Stores `plan` atomically, applies its current interval and restarts a stopped service. */
   schedulePlan(plan: LockPlan): Promise<void>;
+  /**
+   * Present on iOS, where "Open reader" launches the app without the mawqut://reels link.
+   * Calls `onRequest` in place of that link. Returns a function that unsubscribes.
+   */
+  subscribeToReaderRequests?(onRequest: () => void): () => void;
 }
