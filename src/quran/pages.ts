@@ -5,6 +5,9 @@ import { formatAyahMedallion, WORD_SEPARATOR } from './ayahText';
 
 export const PAGE_COUNT = 604;
 
+/** The gap between the words of a centred line, in multiples of the font size. */
+export const CENTERED_WORD_GAP_EM = 0.3;
+
 /** A word or an ayah medallion. */
 export interface PageToken extends AyahReference {
   /** Counts from 1 within the ayah. Null for the medallion. */

@@ -55,7 +55,7 @@ export function encodeTimings(ayahs: AyahTiming[]): string {
   return JSON.stringify(storedAyahs);
 }
 
-function decodeTimings(timings: string): AyahTiming[] {
+export function decodeTimings(timings: string): AyahTiming[] {
   const storedAyahs: StoredAyah[] = JSON.parse(timings);
   return storedAyahs.map(([startMs, endMs, words, offsetsMs]) => ({
     startMs,

@@ -1,0 +1,16 @@
+// Opens the dev content asset, which `npm run content:dev` builds.
+import { readFileSync } from 'node:fs';
+import path from 'node:path';
+
+import type { Database } from '../../src/storage/database';
+import { openSqlJsDatabase } from './sqlJsDatabase';
+
+const DATABASE_PATH = path.join(__dirname, '../../dev/content/generated/content.db');
+
+let connection: Promise<Database> | undefined;
+
+/** Every call returns the same connection. */
+export function openContentDatabase(): Promise<Database> {
+  connection ??= openSqlJsDatabase(readFileSync(DATABASE_PATH));
+  return connection;
+}
