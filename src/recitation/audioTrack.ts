@@ -51,11 +51,11 @@ function createTrack(player: AudioPlayer): AudioTrack {
 
   function getStopReason(status: AudioStatus): StopReason | null {
     if (status.error) return 'failed';
-    if (status.didJustFinish) return 'ended';
+    if (status.playing) return null;
     // A status event can predate the last command, so the player's properties confirm it.
-    if (status.playing || !player.paused || player.isBuffering) return null;
-    const isAtEnd = player.duration - player.currentTime < END_TOLERANCE_SECONDS;
-    return isAtEnd ? 'ended' : 'interrupted';
+    if (player.duration - player.currentTime < END_TOLERANCE_SECONDS) return 'ended';
+    if (!player.paused || player.isBuffering) return null;
+    return status.didJustFinish ? 'ended' : 'interrupted';
   }
 
   const subscription = player.addListener('playbackStatusUpdate', (status) => {

@@ -1,0 +1,236 @@
+// Playback, highlighting and seeking, with expo-audio replaced by a fake.
+import { audioSystem } from '../../test/support/fakeExpoAudio';
+import {
+  advanceTime,
+  createTestPlayer,
+  getAudiblePlayer,
+  getAudibleUris,
+  SETTLE_MS,
+} from '../../test/support/testPlayer';
+import { AYAH_MS, createTimeline, SURAH_MS, WORD_MS } from '../../test/support/testTimeline';
+import { isWordLit } from './playerState';
+
+jest.mock('expo-audio', () => jest.requireActual('../../test/support/fakeExpoAudio').fakeExpoAudio);
+
+/** Returns a test player that has just begun to play 103:2. */
+async function createPlayingPlayer() {
+  const testPlayer = createTestPlayer();
+  testPlayer.player.startPlayback();
+  await advanceTime(SETTLE_MS);
+  return testPlayer;
+}
+
+describe('the highlight', () => {
+  test.each([0.5, 1, 2])('lights every word in order at speed %s', async (speed) => {
+    const { player, litWords } = createTestPlayer({ speed });
+    player.startPlayback();
+    await advanceTime(AYAH_MS / speed + SETTLE_MS);
+    expect(litWords).toEqual(['103:2:1', '103:2:2', '103:2:3', '103:2:4', '103:3:1']);
+  });
+
+  test('starts at a tapped word without lighting the word before it', async () => {
+    const { player, litWords } = createTestPlayer();
+    player.playFrom({ surah: 103, ayah: 2 }, 3);
+    await advanceTime(SETTLE_MS);
+    expect(litWords).toEqual(['103:2:3']);
+  });
+
+  test('covers the whole of an ayah with no word timings', async () => {
+    const ayahs = createTimeline().ayahs.map((timing) => ({ ...timing, words: [] }));
+    const { player } = createTestPlayer({ queryTimeline: async () => createTimeline({ ayahs }) });
+    player.startPlayback();
+    await advanceTime(SETTLE_MS);
+    const isLit = (word: number) => isWordLit(player.getState(), { surah: 103, ayah: 2 }, word);
+    expect([1, 2, 3, 4].every(isLit)).toBe(true);
+  });
+
+  test('stays off during silent reading', async () => {
+    const { player, litWords } = createTestPlayer();
+    player.seekToAyah({ surah: 103, ayah: 3 });
+    await advanceTime(SETTLE_MS);
+    expect(litWords).toEqual([]);
+  });
+});
+
+describe('pausing', () => {
+  test('leaves no timer running', async () => {
+    const { player } = await createPlayingPlayer();
+    player.pausePlayback();
+    await advanceTime(0);
+    expect(jest.getTimerCount()).toBe(0);
+  });
+
+  test('resumes at the same word', async () => {
+    const { player, litWords } = await createPlayingPlayer();
+    await advanceTime(WORD_MS);
+    player.pausePlayback();
+    await advanceTime(SURAH_MS);
+    player.startPlayback();
+    await advanceTime(SETTLE_MS);
+    expect(litWords).toEqual(['103:2:1', '103:2:2']);
+  });
+
+  test('a seek while paused moves the position, the ayah and the lit word at once', async () => {
+    const { player } = createTestPlayer();
+    await advanceTime(0);
+    player.seekToPosition(9500);
+    expect(player.getState()).toMatchObject({
+      status: 'paused',
+      positionMs: 9500,
+      ayah: 3,
+      litWord: 2,
+    });
+  });
+});
+
+describe('the basmala', () => {
+  test("is the reciter's 1:1, played before ayah 1", async () => {
+    const { player, litWords } = createTestPlayer();
+    player.playFrom({ surah: 103, ayah: 1 });
+    await advanceTime(SETTLE_MS);
+    expect(getAudibleUris()).toEqual(['first/1']);
+    await advanceTime(AYAH_MS);
+    expect(getAudibleUris()).toEqual(['first/103']);
+    expect(litWords).toEqual(['basmala:1', 'basmala:2', 'basmala:3', 'basmala:4', '103:1:1']);
+  });
+
+  test.each([1, 9])('does not precede surah %s', async (surah) => {
+    const { player, litWords } = createTestPlayer();
+    player.playFrom({ surah, ayah: 1 });
+    await advanceTime(SETTLE_MS);
+    expect(litWords).toEqual([`${surah}:1:1`]);
+  });
+
+  test('is not added to a file that contains one', async () => {
+    const { player } = createTestPlayer({
+      queryTimeline: async (_reciterId, surah) => createTimeline({ surah, hasBasmala: true }),
+    });
+    player.playFrom({ surah: 103, ayah: 1 });
+    await advanceTime(SETTLE_MS);
+    expect(getAudibleUris()).toEqual(['first/103']);
+  });
+
+  test('is replaced by a short silence when surah 1 is unavailable', async () => {
+    const { player } = createTestPlayer();
+    audioSystem.corruptUris = ['first/1'];
+    player.playFrom({ surah: 103, ayah: 1 });
+    await advanceTime(500);
+    expect(getAudibleUris()).toEqual([]);
+    await advanceTime(500);
+    expect(getAudibleUris()).toEqual(['first/103']);
+  });
+});
+
+describe('the end of a surah', () => {
+  test('moves on by one surah when it is reported twice', async () => {
+    const { player } = await createPlayingPlayer();
+    const audioPlayer = getAudiblePlayer();
+    await advanceTime(2 * AYAH_MS);
+    audioPlayer.emitStatus({ didJustFinish: true });
+    await advanceTime(SETTLE_MS);
+    expect(player.getState()).toMatchObject({ surah: 104, status: 'playing', isBasmala: true });
+  });
+
+  test('of Al-Fatihah, reported twice, does not cut the basmala that follows', async () => {
+    const { player } = createTestPlayer();
+    player.playFrom({ surah: 1, ayah: 3 });
+    await advanceTime(AYAH_MS + SETTLE_MS);
+    getAudiblePlayer().emitStatus({ didJustFinish: true, playing: false });
+    await advanceTime(SETTLE_MS);
+    expect(player.getState()).toMatchObject({ surah: 2, status: 'playing', isBasmala: true });
+  });
+
+  test('stops after An-Nas, then begins again at Al-Fatihah', async () => {
+    const { player, getLitWord } = createTestPlayer();
+    player.playFrom({ surah: 114, ayah: 3 });
+    await advanceTime(SURAH_MS);
+    expect(player.getState()).toMatchObject({ surah: 114, status: 'finished' });
+    player.startPlayback();
+    await advanceTime(SETTLE_MS);
+    expect(getLitWord()).toBe('1:1:1');
+  });
+});
+
+describe('settings', () => {
+  test('a speed change keeps the pitch and carries over to the next surah', async () => {
+    const { player } = await createPlayingPlayer();
+    player.setSpeed(2);
+    await advanceTime(2 * AYAH_MS);
+    expect(getAudiblePlayer()).toMatchObject({
+      uri: 'first/104',
+      playbackRate: 2,
+      pitchCorrectionQuality: 'high',
+    });
+  });
+
+  test('a reciter change restarts the same ayah', async () => {
+    const { player, getLitWord } = await createPlayingPlayer();
+    await advanceTime(2 * WORD_MS);
+    player.setReciter('second');
+    await advanceTime(SETTLE_MS);
+    expect(getAudibleUris()).toEqual(['second/103']);
+    expect(getLitWord()).toBe('103:2:1');
+  });
+
+  test('audio plays with the ring switch on silent', async () => {
+    await createPlayingPlayer();
+    expect(audioSystem.mode.playsInSilentMode).toBe(true);
+  });
+});
+
+describe('interruptions', () => {
+  test('a pause by the system pauses the player', async () => {
+    const { player } = await createPlayingPlayer();
+    getAudiblePlayer().pause();
+    await advanceTime(0);
+    expect(player.getState().status).toBe('paused');
+  });
+
+  test('audio that the system resumes is paused again', async () => {
+    await createPlayingPlayer();
+    const audioPlayer = getAudiblePlayer();
+    audioPlayer.pause();
+    await advanceTime(0);
+    audioPlayer.play();
+    await advanceTime(0);
+    expect(getAudibleUris()).toEqual([]);
+  });
+
+  test('the player stays paused when a call prevents playback', async () => {
+    const { player } = createTestPlayer();
+    audioSystem.isCallActive = true;
+    player.startPlayback();
+    await advanceTime(SETTLE_MS);
+    expect(player.getState().status).toBe('paused');
+  });
+});
+
+describe('reading credit', () => {
+  test('an ayah that is played through is heard', async () => {
+    const { heardAyahs } = await createPlayingPlayer();
+    await advanceTime(AYAH_MS);
+    expect(heardAyahs).toEqual(['103:2']);
+  });
+
+  test('an ayah that is skipped is not heard', async () => {
+    const { player, heardAyahs } = await createPlayingPlayer();
+    player.seekToAyah({ surah: 103, ayah: 3 });
+    await advanceTime(WORD_MS);
+    expect(heardAyahs).toEqual([]);
+  });
+
+  test('the basmala before a surah does not count as 1:1', async () => {
+    const { player, heardAyahs } = createTestPlayer();
+    player.playFrom({ surah: 103, ayah: 1 });
+    await advanceTime(2 * AYAH_MS);
+    expect(heardAyahs).toEqual(['103:1']);
+  });
+
+  test('played time stops while audio buffers', async () => {
+    const { player } = await createPlayingPlayer();
+    getAudiblePlayer().startBuffering();
+    const playedMs = player.getPlayedMs();
+    await advanceTime(AYAH_MS);
+    expect(player.getPlayedMs()).toBeCloseTo(playedMs);
+  });
+});

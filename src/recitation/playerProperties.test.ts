@@ -1,0 +1,111 @@
+// Invariants of the player under random sequences of commands and faults.
+import * as fc from 'fast-check';
+
+import { audioSystem } from '../../test/support/fakeExpoAudio';
+import {
+  advanceTime,
+  createTestPlayer,
+  getAudiblePlayer,
+  getAudiblePlayers,
+  getAudibleUris,
+  SETTLE_MS,
+} from '../../test/support/testPlayer';
+import { AYAH_MS, SURAH_MS, WORD_MS } from '../../test/support/testTimeline';
+import { isPlaybackActive } from './playerState';
+
+jest.mock('expo-audio', () => jest.requireActual('../../test/support/fakeExpoAudio').fakeExpoAudio);
+
+type TestPlayer = ReturnType<typeof createTestPlayer>;
+
+const RUN_OPTIONS = { seed: 4103, numRuns: 150 };
+
+const inputArbitrary = fc.record({
+  surah: fc.constantFrom(1, 9, 112, 113, 114),
+  ayah: fc.integer({ min: 1, max: 3 }),
+  word: fc.integer({ min: 1, max: 4 }),
+  positionMs: fc.integer({ min: -1000, max: SURAH_MS + 1000 }),
+  speed: fc.constantFrom(0.5, 1, 2),
+  reciterId: fc.constantFrom('first', 'second'),
+  mode: fc.constantFrom('working', 'working', 'slow', 'stalled', 'offline'),
+  delayMs: fc.constantFrom(0, 5, 25, 300, 2500, 11_000),
+});
+type Input = typeof inputArbitrary extends fc.Arbitrary<infer Value> ? Value : never;
+
+const COMMANDS = {
+  start: ({ player }) => player.startPlayback(),
+  pause: ({ player }) => player.pausePlayback(),
+  stop: ({ player }) => player.stopPlayback(),
+  tapAyah: ({ player }, input) => player.playFrom(input),
+  tapWord: ({ player }, input) => player.playFrom(input, input.word),
+  swipe: ({ player }, input) => player.seekToAyah(input),
+  seek: ({ player }, { positionMs }) => player.seekToPosition(positionMs),
+  setSpeed: ({ player }, { speed }) => player.setSpeed(speed),
+  setReciter: ({ player }, { reciterId }) => player.setReciter(reciterId),
+  setNetwork: ({ audioHost }, { mode }) => audioHost.state.updateFields({ mode }),
+  interrupt: () => getAudiblePlayers().forEach((audioPlayer) => audioPlayer.pause()),
+} satisfies Record<string, (testPlayer: TestPlayer, input: Input) => void>;
+
+type Step = [commandName: keyof typeof COMMANDS, input: Input];
+
+const stepsArbitrary = fc.array(
+  fc.tuple(fc.constantFrom(...(Object.keys(COMMANDS) as Step[0][])), inputArbitrary),
+  { maxLength: 25, size: 'max' },
+);
+
+async function runSteps(steps: Step[], afterStep?: (testPlayer: TestPlayer) => void) {
+  const testPlayer = createTestPlayer();
+  for (const [commandName, input] of steps) {
+    COMMANDS[commandName](testPlayer, input);
+    await advanceTime(input.delayMs);
+    afterStep?.(testPlayer);
+  }
+  return testPlayer;
+}
+
+function assertProperty(checkSteps: (steps: Step[]) => Promise<unknown>): Promise<void> {
+  const property = fc.asyncProperty(
+    stepsArbitrary,
+    async (steps) => void (await checkSteps(steps)),
+  );
+  return fc.assert(property, RUN_OPTIONS);
+}
+
+test('at most one file is audible, and none unless playback is active', () =>
+  assertProperty((steps) =>
+    runSteps(steps, ({ player }) => {
+      const maxCount = isPlaybackActive(player.getState()) ? 1 : 0;
+      expect(getAudibleUris().length).toBeLessThanOrEqual(maxCount);
+    }),
+  ));
+
+test('the lit word is within 10 ms of the audio', () =>
+  assertProperty((steps) =>
+    runSteps(steps, ({ player }) => {
+      if (getAudibleUris().length === 0) return;
+      const { ayah, litWord } = player.getState();
+      const wordStartMs = (ayah - 1) * AYAH_MS + (Number(litWord) - 1) * WORD_MS;
+      const offsetMs = getAudiblePlayer().currentTime * 1000 - wordStartMs;
+      expect(offsetMs).toBeGreaterThan(-10);
+      expect(offsetMs).toBeLessThan(WORD_MS + 10);
+    }),
+  ));
+
+test('the last tap wins after any history', () =>
+  assertProperty(async (steps) => {
+    const { player, audioHost, getLitWord } = await runSteps(steps);
+    audioHost.state.updateFields({ mode: 'working' });
+    player.playFrom({ surah: 108, ayah: 2 }, 3);
+    await advanceTime(SETTLE_MS);
+    expect(getAudibleUris()).toEqual([expect.stringMatching(/\/108$/)]);
+    expect(getLitWord()).toBe('108:2:3');
+  }));
+
+test('stopping releases every audio player and timer', () =>
+  assertProperty(async (steps) => {
+    const { player } = await runSteps(steps);
+    player.stopPlayback();
+    // The simulated host's own timer runs for up to a second after an abort.
+    await advanceTime(1000);
+    expect(audioSystem.players.filter(({ isReleased }) => !isReleased)).toEqual([]);
+    expect(jest.getTimerCount()).toBe(0);
+  }));
