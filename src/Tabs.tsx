@@ -7,6 +7,7 @@ import { CrashBoundary } from './components/CrashBoundary';
 import { LINKING, type RouteParams, useAppNavigation } from './components/navigation';
 import { TabBar } from './components/TabBar';
 import { useTranslator } from './i18n/TranslatorContext';
+import { AboutScreen } from './screens/About/AboutScreen';
 import { HomeScreen } from './screens/Home/HomeScreen';
 import { PaywallScreen } from './screens/Paywall/PaywallScreen';
 import { useColors } from './theme/ColorsContext';
@@ -54,6 +55,7 @@ export function Tabs(): ReactNode {
       >
         <Tab.Screen name="Home" getComponent={() => HomeScreen} />
         <Tab.Screen name="Paywall" getComponent={() => PaywallScreen} />
+        <Tab.Screen name="About" getComponent={() => AboutScreen} />
       </Tab.Navigator>
     </NavigationContainer>
   );
