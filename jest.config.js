@@ -14,6 +14,8 @@ const PACKAGES_TO_TRANSFORM = [
 module.exports = {
   preset: 'jest-expo',
   testMatch: ['**/*.test.ts', '**/*.test.tsx'],
+  // Global lookups are slow in Jest's sandbox, and prayer times call Math heavily.
+  sandboxInjectedGlobals: ['Math'],
   testTimeout: 120_000,
   transformIgnorePatterns: [`/node_modules/(?!${PACKAGES_TO_TRANSFORM.join('|')})`],
 };

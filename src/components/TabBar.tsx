@@ -1,10 +1,11 @@
 // The coloured bar of tabs. Secondary screens show only its bottom inset.
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { MessageKey } from '../i18n/catalogs';
 import { useTranslator } from '../i18n/TranslatorContext';
+import { useServices } from '../services/ServicesContext';
 import { useColors } from '../theme/ColorsContext';
 import { SPACING, TAB_BAR_HEIGHT } from '../theme/metrics';
 import { Icon, type IconName } from './Icon';
@@ -23,7 +24,14 @@ const TABS: { routeName: keyof RouteParams; labelKey: MessageKey; icon: IconName
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const colors = useColors();
   const { t } = useTranslator();
+  const { shield } = useServices();
   const activeRouteName = state.routes[state.index]?.name;
+
+  // The tab bar is mounted exactly while the navigator is ready, on every route.
+  useEffect(
+    () => shield.subscribeToReaderRequests?.(() => navigation.navigate('Reels')),
+    [shield, navigation],
+  );
 
   if (!TABS.some((tab) => tab.routeName === activeRouteName)) {
     return <View style={{ height: insets.bottom, backgroundColor: colors.sheet }} />;
