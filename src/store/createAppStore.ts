@@ -7,18 +7,32 @@ import {
   type Store,
   type UnknownAction,
 } from '@reduxjs/toolkit';
-import { persistReducer, persistStore, type Storage } from 'redux-persist';
 
 import type { Services } from '../services/services';
+import { azkarSlice } from './azkar';
+import { startDatabaseListener } from './databaseListener';
+import { entitlementSlice } from './entitlement';
+import { startEntitlementSync } from './entitlementThunks';
+import { faultsSlice, selectHasReadFault } from './faults';
+import { lockSlice } from './lock';
+import { selectIsRehydrated } from './lockSelectors';
 import { preferencesSlice } from './preferences';
+import { readingPositionSlice } from './readingPosition';
+import { startShieldListener } from './shieldListener';
+import { createSlicePersistence, type PersistSlice } from './slicePersistence';
+import { createStoreScope, type StoreScope, watchState } from './storeScope';
+import { loadSurahs, surahsSlice } from './surahs';
+import { startTickListener } from './tickListener';
 
-function createRootReducer(storage: Storage) {
+function createRootReducer(persistSlice: PersistSlice) {
   return combineReducers({
-    // With any other timeout, redux-persist overwrites slow storage with the defaults.
-    preferences: persistReducer(
-      { key: 'preferences', storage, timeout: 0 },
-      preferencesSlice.reducer,
-    ),
+    preferences: persistSlice(preferencesSlice),
+    entitlement: persistSlice(entitlementSlice),
+    azkar: persistSlice(azkarSlice),
+    readingPosition: persistSlice(readingPositionSlice),
+    surahs: surahsSlice.reducer,
+    lock: lockSlice.reducer,
+    faults: faultsSlice.reducer,
   });
 }
 
@@ -33,22 +47,50 @@ interface StoreHandle {
   startStore: () => () => void;
 }
 
+/** True once the first screen can be drawn. */
+export function selectIsLoaded(state: RootState): boolean {
+  return selectIsRehydrated(state) && (state.lock.data !== null || selectHasReadFault(state));
+}
+
+/** Starts the work that must not delay the first screen or precede rehydration. */
+function startDeferredSync(store: AppStore, scope: StoreScope): void {
+  function loadMissingSurahs(): void {
+    if (store.getState().surahs.length === 0) void store.dispatch(loadSurahs());
+  }
+
+  scope.addCleanup(store.dispatch(startEntitlementSync()));
+  scope.services.lifecycle.addChangeListener(loadMissingSurahs);
+  loadMissingSurahs();
+}
+
 export function createAppStore(services: Services): StoreHandle {
-  const store = configureStore({
-    reducer: createRootReducer(services.preferenceStorage),
+  const scope = createStoreScope(services);
+  const { persistSlice, startPersistence } = createSlicePersistence(scope, () => store);
+  const store: AppStore = configureStore({
+    reducer: createRootReducer(persistSlice),
     middleware: (getDefaultMiddleware) =>
-      getDefaultMiddleware({ thunk: { extraArgument: services }, serializableCheck: false }),
+      getDefaultMiddleware({
+        thunk: { extraArgument: scope.services },
+        // redux-persist's actions carry functions, and Immer already freezes the state.
+        serializableCheck: false,
+        immutableCheck: false,
+      }),
   });
 
   function startStore(): () => void {
-    const persistor = persistStore(store);
-    return () => persistor.pause();
+    const stopStore = scope.activateScope();
+    startPersistence();
+    startTickListener(store, scope);
+    const syncDatabase = startDatabaseListener(store, scope);
+    startShieldListener(store, scope, syncDatabase);
+
+    // The content database opens second: in a browser, two first opens must not overlap.
+    void syncDatabase().then(() => {
+      if (selectIsRehydrated(store.getState())) startDeferredSync(store, scope);
+      else watchState(store, scope, [selectIsRehydrated], () => startDeferredSync(store, scope));
+    });
+    return stopStore;
   }
 
   return { store, startStore };
-}
-
-/** True once the first screen can be drawn. */
-export function selectIsLoaded(state: RootState): boolean {
-  return state.preferences._persist?.rehydrated === true;
 }

@@ -1,0 +1,22 @@
+// The list of blocked apps and its free limit.
+import { updateSummary } from './records';
+import type { BlockedApp, LockData } from './types';
+
+export const FREE_APP_LIMIT = 3;
+
+/** Replaces the list. A rule loses each app that is no longer in it. */
+export function replaceApps(data: LockData, apps: BlockedApp[]): LockData {
+  const appIds = new Set(apps.map(({ id }) => id));
+  const rules = data.rules.map((rule) => {
+    const remainingIds = rule.appIds.filter((id) => appIds.has(id));
+    return remainingIds.length === rule.appIds.length ? rule : { ...rule, appIds: remainingIds };
+  });
+  const areTokensVoided = data.summary.areTokensVoided && apps.length > 0;
+  return updateSummary({ ...data, apps, rules }, { areTokensVoided });
+}
+
+/** Records that the apps must be picked again. Returns `data` itself if nothing changes. */
+export function voidTokens(data: LockData): LockData {
+  if (data.apps.length === 0 || data.summary.areTokensVoided) return data;
+  return updateSummary(data, { areTokensVoided: true });
+}

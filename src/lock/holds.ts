@@ -1,0 +1,38 @@
+// Holds: the unmet prayer locks and rule occurrences. The screens and the plan both derive from them.
+import { hasEnded, type TimeRange } from './timeRange';
+import type { BlockedApp, PrayerWindow, Rule, RuleOccurrence } from './types';
+import type { PrayerLock } from './windows';
+
+/** Blocks `appIds` during its range. An app is open only while no hold covers it. */
+export type Hold = TimeRange & { id: string; appIds: string[] } & (
+    | { kind: 'prayer'; window: PrayerWindow }
+    | { kind: 'rule'; rule: Rule; occurrence: RuleOccurrence }
+  );
+
+interface HoldSources {
+  apps: BlockedApp[];
+  locks: PrayerLock[];
+  activeRules: Rule[];
+  occurrences: RuleOccurrence[];
+}
+
+/** The current and future holds that cover at least one app, prayers first. */
+export function listHolds(sources: HoldSources, nowMs: number): Hold[] {
+  const allAppIds = sources.apps.map(({ id }) => id);
+  if (allAppIds.length === 0) return [];
+  const rulesById = new Map(sources.activeRules.map((rule) => [rule.id, rule]));
+  const holds: Hold[] = [];
+
+  for (const { window, startMs, endMs } of sources.locks) {
+    if (window.metAtMs !== null) continue;
+    holds.push({ kind: 'prayer', id: window.id, startMs, endMs, appIds: allAppIds, window });
+  }
+  for (const occurrence of sources.occurrences) {
+    const { id, ruleId, startMs, endMs, metAtMs } = occurrence;
+    const rule = rulesById.get(ruleId);
+    if (!rule || metAtMs !== null) continue;
+    const appIds = rule.isSystem ? allAppIds : rule.appIds;
+    holds.push({ kind: 'rule', id, startMs, endMs, appIds, rule, occurrence });
+  }
+  return holds.filter((hold) => !hasEnded(hold, nowMs));
+}

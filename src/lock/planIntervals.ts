@@ -1,0 +1,52 @@
+// Flattens overlapping holds into the plan's sorted, non-overlapping intervals.
+import type { LockPlan, PlanInterval } from './planFormat';
+import { createPlanTable } from './planTable';
+import { compareByStart } from './timeRange';
+
+interface ReasonRange {
+  startMs: number;
+  endMs: number;
+  isPrayer: boolean;
+  /** Index into `LockPlan.reasons`. */
+  reasonIndex: number;
+}
+
+/** A prayer lock covers every app and is shown first, so the rules under it need no entry. */
+function getReasonList(activeRanges: ReasonRange[]): number[] {
+  const prayerRange = activeRanges.find((range) => range.isPrayer);
+  return prayerRange ? [prayerRange.reasonIndex] : activeRanges.map((range) => range.reasonIndex);
+}
+
+export function createIntervals(
+  ranges: ReasonRange[],
+): Pick<LockPlan, 'reasonLists' | 'intervals'> {
+  const reasonLists = createPlanTable<number[]>();
+  const intervals: PlanInterval[] = [];
+
+  function addInterval(startMs: number, endMs: number, reasonList: number[]): void {
+    const reasonListIndex = reasonLists.getIndex(reasonList.join(), () => reasonList);
+    const previous = intervals.at(-1);
+    if (previous?.endMs === startMs && previous.reasonListIndex === reasonListIndex) {
+      previous.endMs = endMs;
+    } else {
+      intervals.push({ startMs, endMs, reasonListIndex });
+    }
+  }
+
+  const sortedRanges = [...ranges].sort(compareByStart);
+  let activeRanges: ReasonRange[] = [];
+  sortedRanges.forEach((range, index) => {
+    // Emits the intervals between the start of this range and the start of the next.
+    const nextStartMs = sortedRanges[index + 1]?.startMs ?? Infinity;
+    let { startMs } = range;
+    activeRanges.push(range);
+    while (activeRanges.length > 0 && startMs < nextStartMs) {
+      const endMs = activeRanges.reduce((min, active) => Math.min(min, active.endMs), nextStartMs);
+      addInterval(startMs, endMs, getReasonList(activeRanges));
+      activeRanges = activeRanges.filter((active) => active.endMs > endMs);
+      startMs = endMs;
+    }
+  });
+
+  return { reasonLists: reasonLists.rows, intervals };
+}

@@ -1,0 +1,52 @@
+// Decides how much monotonic time counts as reading. Every instant here is monotonic.
+import { getOverlapMs } from './timeRange';
+
+const IDLE_TIMEOUT_MS = 60_000;
+/** A longer gap between two samples is a suspension or a stalled thread. */
+const MAX_SAMPLE_MS = 2000;
+/** A shorter break in the audio, such as between two surahs, is not reported as idle. */
+const AUDIO_BREAK_MS = 5000;
+
+export interface ReadingCounter {
+  sampledAtMs: number;
+  /** The range that the latest unbroken run of interactions covers. */
+  interaction: { startMs: number; endMs: number };
+  audioPositionMs: number | null;
+  /** The last sample at which the audio position had moved. */
+  audioMovedAtMs: number;
+}
+
+/** Opening the reader counts as an interaction. */
+export function createCounter(nowMs: number, audioPositionMs: number | null): ReadingCounter {
+  return {
+    sampledAtMs: nowMs,
+    interaction: { startMs: nowMs, endMs: nowMs + IDLE_TIMEOUT_MS },
+    audioPositionMs,
+    audioMovedAtMs: -Infinity,
+  };
+}
+
+export function addInteraction(counter: ReadingCounter, nowMs: number): ReadingCounter {
+  const startMs = nowMs > counter.interaction.endMs ? nowMs : counter.interaction.startMs;
+  return { ...counter, interaction: { startMs, endMs: nowMs + IDLE_TIMEOUT_MS } };
+}
+
+/** Returns the reading time since the previous sample. */
+export function sampleCounter(
+  counter: ReadingCounter,
+  nowMs: number,
+  audioPositionMs: number | null,
+): { counter: ReadingCounter; readMs: number } {
+  const sample = { startMs: Math.max(counter.sampledAtMs, nowMs - MAX_SAMPLE_MS), endMs: nowMs };
+  // A lower position also counts, because playback continues at the start of the next file.
+  const hasAudioMoved = (audioPositionMs ?? 0) > 0 && audioPositionMs !== counter.audioPositionMs;
+  const audioMovedAtMs = hasAudioMoved ? nowMs : counter.audioMovedAtMs;
+  return {
+    counter: { ...counter, sampledAtMs: nowMs, audioPositionMs, audioMovedAtMs },
+    readMs: getOverlapMs(sample, hasAudioMoved ? sample : counter.interaction),
+  };
+}
+
+export function isIdle(counter: ReadingCounter, nowMs: number): boolean {
+  return nowMs >= counter.interaction.endMs && nowMs >= counter.audioMovedAtMs + AUDIO_BREAK_MS;
+}

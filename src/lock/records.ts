@@ -1,0 +1,13 @@
+// Immutable updates of lock data. Storage detects a changed record by its new reference.
+import type { LockData, LockSummary } from './types';
+
+/** Replaces the element that has the id of `record`, or appends `record`. */
+export function upsertRecord<Item extends { id: string }>(records: Item[], record: Item): Item[] {
+  return records.some(({ id }) => id === record.id)
+    ? records.map((existing) => (existing.id === record.id ? record : existing))
+    : [...records, record];
+}
+
+export function updateSummary(data: LockData, fields: Partial<LockSummary>): LockData {
+  return { ...data, summary: { ...data.summary, ...fields } };
+}
