@@ -22,14 +22,22 @@ function getNauticalZone(lng: number): string {
   return `Etc/GMT${lng > 0 ? '-' : '+'}${Math.round(Math.abs(lng) / 15)}`;
 }
 
-function createDegreesArbitrary(maxDegrees: number): fc.Arbitrary<number> {
-  const limit = maxDegrees * 1000;
-  return fc.noBias(fc.integer({ min: -limit, max: limit })).map((value) => value / 1000);
-}
+const signedFractionArbitrary = fc
+  .noBias(fc.integer({ min: -1e6, max: 1e6 }))
+  .map((value) => value / 1e6);
 
+/** Uniform by area over the globe. */
 const siteArbitrary = fc
-  .record({ lat: createDegreesArbitrary(90), lng: createDegreesArbitrary(180) })
+  .record({
+    lat: signedFractionArbitrary.map((sine) => (Math.asin(sine) * 180) / Math.PI),
+    lng: signedFractionArbitrary.map((fraction) => fraction * 180),
+  })
   .map((coordinates): Site => ({ ...coordinates, timeZone: getNauticalZone(coordinates.lng) }));
+
+/** Where consecutive times are close enough for adjustments to collide. */
+const arcticSiteArbitrary = fc
+  .tuple(siteArbitrary, signedFractionArbitrary)
+  .map(([site, fraction]) => ({ ...site, lat: 70 + fraction * 10 }));
 
 /** The quick sweep gives each site one calculation. */
 function selectCalculations(siteIndex: number): Calculation[] {
@@ -51,7 +59,7 @@ test('times are valid and ordered at 500 random places', () => {
 test('any adjustments keep the times valid and ordered', () => {
   const adjustmentsArbitrary = fc.record(mapPrayers(() => fc.integer({ min: -60, max: 60 })));
   const property = fc.property(
-    siteArbitrary,
+    fc.oneof(siteArbitrary, arcticSiteArbitrary),
     fc.constantFrom(...CALCULATIONS),
     adjustmentsArbitrary,
     fc.nat(364),

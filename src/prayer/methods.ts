@@ -50,6 +50,8 @@ const METHODS: Record<MethodId, () => CalculationParameters> = {
   Turkey: CalculationMethod.Turkey,
 };
 
+export const DEFAULT_METHOD: MethodId = 'MuslimWorldLeague';
+
 /** In display order: the international methods, then the national ones. */
 export const METHOD_IDS = Object.keys(METHODS) as MethodId[];
 
@@ -79,10 +81,10 @@ export function createMethodParameters(method: MethodId): CalculationParameters 
   return METHODS[method]();
 }
 
-/** The method for an ISO 3166-1 alpha-2 `isoCode`, or Muslim World League where it has none. */
+/** The method for an ISO 3166-1 alpha-2 `isoCode`, or `DEFAULT_METHOD` where it has none. */
 export function methodForCountry(isoCode: string): MethodId {
   const countryCode = isoCode.trim().toUpperCase();
   return (
-    METHOD_IDS.find((method) => COUNTRY_CODES[method]?.includes(countryCode)) ?? 'MuslimWorldLeague'
+    METHOD_IDS.find((method) => COUNTRY_CODES[method]?.includes(countryCode)) ?? DEFAULT_METHOD
   );
 }
