@@ -4,6 +4,7 @@ import type { ThunkAction, UnknownAction } from '@reduxjs/toolkit';
 import type { Billing, Entitlement, Product, PurchaseOutcome } from '../services/billing';
 import type { Services } from '../services/services';
 import { receiveEntitlement } from './entitlement';
+import { callWithTimeout } from './timeout';
 
 export const QUERY_TIMEOUT_MS = 20_000;
 /** A restore can show the system's sign-in prompt. */
@@ -29,12 +30,7 @@ function callBilling<Result>(
   sendRequest: (billing: Billing) => Promise<Result>,
 ): Promise<Result | null> {
   if (!billing) return Promise.resolve(null);
-  return new Promise((resolve) => {
-    const cancelTimer = clock.startTimer(() => resolve(null), timeoutMs);
-    sendRequest(billing)
-      .then(resolve, () => resolve(null))
-      .finally(cancelTimer);
-  });
+  return callWithTimeout(clock, timeoutMs, () => sendRequest(billing));
 }
 
 function refreshEntitlement(): BillingThunk<Promise<void>> {

@@ -1,0 +1,75 @@
+// The morning and evening azkar, each with a tap counter.
+import { type ReactNode, useState } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
+
+import { type AzkarPeriod, getAzkarItems, getTallyId } from '../../azkar/items';
+import { FolderTabs } from '../../components/FolderTabs';
+import { useGoBack } from '../../components/navigation';
+import { ProgressBar } from '../../components/ProgressBar';
+import { Screen } from '../../components/Screen';
+import { Text } from '../../components/Text';
+import { useTranslator } from '../../i18n/TranslatorContext';
+import { selectTallies } from '../../store/azkar';
+import { selectAzkarDate, selectAzkarPeriod } from '../../store/azkarSelectors';
+import { useAppSelector } from '../../store/hooks';
+import { SPACING } from '../../theme/metrics';
+import { AzkarCard } from './AzkarCard';
+
+interface Props {
+  period: AzkarPeriod;
+}
+
+function CompletionSummary({ period }: Props): ReactNode {
+  const { t } = useTranslator();
+  const tallies = useAppSelector((state) => selectTallies(state, selectAzkarDate(state)));
+  const items = getAzkarItems(period);
+  const doneCount = items.filter(
+    (item) => tallies[getTallyId(period, item)] === item.repeatCount,
+  ).length;
+
+  return (
+    <View style={styles.summary}>
+      <Text variant="caption" color="textMuted" isCentered>
+        {t('azkar.completed', { done: doneCount, total: items.length })}
+      </Text>
+      <ProgressBar fraction={doneCount / items.length} />
+    </View>
+  );
+}
+
+export function AzkarScreen(): ReactNode {
+  const goBack = useGoBack();
+  const { t } = useTranslator();
+  const duePeriod = useAppSelector(selectAzkarPeriod);
+  // The open list. It does not switch by itself while the user is reading.
+  const [period, setPeriod] = useState(duePeriod);
+  const tabs = (['morning', 'evening'] as const).map((id) => ({
+    id,
+    label: t(`azkar.periods.${id}`),
+  }));
+
+  return (
+    <Screen
+      title={t('azkar.title')}
+      onBack={goBack}
+      headerContent={<FolderTabs tabs={tabs} selectedId={period} onSelect={setPeriod} />}
+      isScrollable={false}
+      testID="screen-Azkar"
+    >
+      <FlatList
+        key={period}
+        data={getAzkarItems(period)}
+        initialNumToRender={5}
+        keyExtractor={(item) => item.id}
+        renderItem={({ item }) => <AzkarCard item={item} period={period} />}
+        ListHeaderComponent={<CompletionSummary period={period} />}
+        contentContainerStyle={styles.list}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { gap: SPACING.md, padding: SPACING.lg },
+  summary: { gap: SPACING.sm, paddingHorizontal: SPACING.xl, paddingBottom: SPACING.xs },
+});

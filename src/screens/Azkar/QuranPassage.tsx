@@ -1,0 +1,64 @@
+// A Quranic azkar item, with the text and translation of the bundled content.
+import type { ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
+
+import type { QuranItem } from '../../azkar/items';
+import { getPassage } from '../../azkar/passage';
+import { ContentFallback } from '../../components/ContentFallback';
+import { QuranText } from '../../components/reader/QuranText';
+import { Text } from '../../components/Text';
+import { useContentQuery } from '../../components/useContentQuery';
+import { useTranslator } from '../../i18n/TranslatorContext';
+import { type Ayah, formatAyahMedallion } from '../../quran/ayahText';
+import { useAppSelector } from '../../store/hooks';
+import { selectSurahName } from '../../store/surahs';
+import { useColors } from '../../theme/ColorsContext';
+import { Meaning } from './Meaning';
+
+const FONT_SIZE = 26;
+
+interface Props {
+  item: QuranItem;
+}
+
+function joinWords({ words }: Ayah): string {
+  return words.map((word) => word.arabic).join(' ');
+}
+
+export function QuranPassage({ item }: Props): ReactNode {
+  const colors = useColors();
+  const fontSize = FONT_SIZE * useWindowDimensions().fontScale;
+  const { t, language } = useTranslator();
+  const surahName = useAppSelector((state) => selectSurahName(state, item.surah));
+  const query = useContentQuery(getPassage, item.surah, item.ayah, language);
+
+  if (!query.data) return <ContentFallback query={query} />;
+
+  const { basmala, ayahs } = query.data;
+  const edition = ayahs[0]?.translation;
+  return (
+    <>
+      <Text role="heading" variant="heading" isCentered>
+        {item.id === 'ayatAlKursi' ? t('azkar.ayatAlKursi') : surahName}
+      </Text>
+      {basmala && (
+        <QuranText accessibilityLanguage="ar" fontSize={fontSize} color={colors.accent}>
+          {joinWords(basmala)}
+        </QuranText>
+      )}
+      <QuranText accessibilityLanguage="ar" fontSize={fontSize} color={colors.text}>
+        {ayahs.map((ayah) => `${joinWords(ayah)} ${formatAyahMedallion(ayah.ayah)}`).join(' ')}
+      </QuranText>
+      {edition && (
+        <Meaning
+          label={
+            edition.isFallback
+              ? t('reader.fallbackTranslation')
+              : t('reader.translator', { name: edition.translator })
+          }
+          text={ayahs.map((ayah) => ayah.translation?.text).join(' ')}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,69 @@
+// The six badges. An earned badge is a filled star with the date it was earned.
+import { millisecondsInMinute } from 'date-fns/constants';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Card } from '../../components/Card';
+import { Icon, type IconName } from '../../components/Icon';
+import { Star } from '../../components/Star';
+import { Text } from '../../components/Text';
+import { useTranslator } from '../../i18n/TranslatorContext';
+import type { BadgeCode } from '../../lock/types';
+import { useServices } from '../../services/ServicesContext';
+import { useAppSelector } from '../../store/hooks';
+import { selectBadges } from '../../store/progress';
+import { SPACING } from '../../theme/metrics';
+
+export function BadgeGrid(): ReactNode {
+  const { clock } = useServices();
+  const { t, formatUtcInstant } = useTranslator();
+  const badges = useAppSelector(selectBadges);
+  const appearances: Record<BadgeCode, { icon: IconName; name: string }> = {
+    streak3: { icon: 'leaf-outline', name: t('progress.streakBadge', { count: 3 }) },
+    streak7: { icon: 'flame-outline', name: t('progress.streakBadge', { count: 7 }) },
+    streak30: { icon: 'moon-outline', name: t('progress.streakBadge', { count: 30 }) },
+    streak100: { icon: 'sunny-outline', name: t('progress.streakBadge', { count: 100 }) },
+    firstKahf: { icon: 'book-outline', name: t('progress.badges.firstKahf') },
+    tenRules: { icon: 'shield-checkmark-outline', name: t('progress.badges.tenRules') },
+  };
+
+  function formatEarnedDate(epochMs: number): string {
+    const offsetMs = clock.getUtcOffsetMinutes(epochMs) * millisecondsInMinute;
+    return formatUtcInstant(epochMs + offsetMs, {
+      year: 'numeric',
+      month: 'short',
+      day: 'numeric',
+    });
+  }
+
+  return (
+    <Card style={styles.grid}>
+      {badges.map(({ code, earnedAtMs }) => {
+        const isEarned = earnedAtMs !== null;
+        return (
+          <View key={code} accessible testID={`badge-${code}`} style={styles.badge}>
+            <Star size={64} color={isEarned ? 'accent' : 'border'} isFilled={isEarned}>
+              <Icon
+                name={appearances[code].icon}
+                size={26}
+                color={isEarned ? 'onAccent' : 'border'}
+              />
+            </Star>
+            <Text variant="caption" isCentered style={styles.name}>
+              {appearances[code].name}
+            </Text>
+            <Text variant="caption" color={isEarned ? 'accent' : 'textMuted'} isCentered>
+              {isEarned ? formatEarnedDate(earnedAtMs) : t('progress.notEarned')}
+            </Text>
+          </View>
+        );
+      })}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACING.lg },
+  badge: { flexBasis: '30%', flexGrow: 1, alignItems: 'center' },
+  name: { marginTop: SPACING.xs },
+});

@@ -1,0 +1,76 @@
+// The calendar card: month navigation, the grid of days and its legend.
+import { type ReactNode, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Banner } from '../../components/Banner';
+import { Card } from '../../components/Card';
+import { IconButton } from '../../components/IconButton';
+import { Text } from '../../components/Text';
+import { useTranslator } from '../../i18n/TranslatorContext';
+import { useAppSelector } from '../../store/hooks';
+import { selectToday } from '../../store/prayerSelectors';
+import { SPACING } from '../../theme/metrics';
+import { DayMarker } from './DayMarker';
+import { MonthGrid } from './MonthGrid';
+import { addCalendarMonths, getMonthOfDate } from './monthLayout';
+import { useMonthOutcomes } from './useMonthOutcomes';
+
+export function Calendar(): ReactNode {
+  const { t, formatDate } = useTranslator();
+  const today = useAppSelector(selectToday);
+  // The month on display.
+  const [month, setMonth] = useState(getMonthOfDate(today));
+  const { outcomesByDate, hasFailed, loadOutcomes } = useMonthOutcomes(month);
+
+  return (
+    <Card>
+      <View style={styles.row}>
+        <IconButton
+          icon="chevron-back"
+          label={t('progress.previousMonth')}
+          onPress={() => setMonth(addCalendarMonths(month, -1))}
+        />
+        <Text role="heading" aria-live="polite" variant="heading" isCentered style={styles.title}>
+          {formatDate(`${month}-01`, { month: 'long', year: 'numeric' })}
+        </Text>
+        <IconButton
+          icon="chevron-forward"
+          label={t('progress.nextMonth')}
+          isDisabled={month >= getMonthOfDate(today)}
+          onPress={() => setMonth(addCalendarMonths(month, 1))}
+        />
+      </View>
+      {hasFailed ? (
+        <Banner
+          severity="info"
+          message={t('progress.loadFailed')}
+          action={{ label: t('common.retry'), onPress: loadOutcomes }}
+        />
+      ) : (
+        <MonthGrid month={month} today={today} outcomesByDate={outcomesByDate} />
+      )}
+      <View aria-hidden style={styles.legend}>
+        {(['done', 'missed'] as const).map((outcome) => (
+          <View key={outcome} style={styles.row}>
+            <DayMarker outcome={outcome} size={18} />
+            <Text variant="caption" color="textMuted">
+              {t(`progress.outcomes.${outcome}`)}
+            </Text>
+          </View>
+        ))}
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  title: { flex: 1 },
+  legend: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    columnGap: SPACING.xl,
+    marginTop: SPACING.xs,
+  },
+});

@@ -1,0 +1,46 @@
+// The shape that shows a day's outcome: a filled star when done, a ring when missed.
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Star } from '../../components/Star';
+import type { DayOutcome } from '../../lock/streak';
+import { useColors } from '../../theme/ColorsContext';
+
+/** A circle looks larger than a star of the same width. */
+const RING_SCALE = 0.86;
+
+interface Props {
+  outcome: DayOutcome;
+  size: number;
+  children?: ReactNode;
+}
+
+export function DayMarker({ outcome, size, children }: Props): ReactNode {
+  const colors = useColors();
+
+  if (outcome === 'done') {
+    return (
+      <Star size={size} color="accent" isFilled>
+        {children}
+      </Star>
+    );
+  }
+  if (outcome !== 'missed') return children;
+
+  const diameter = size * RING_SCALE;
+  return (
+    <View
+      style={[
+        styles.ring,
+        { width: diameter, height: diameter, borderRadius: diameter / 2 },
+        { backgroundColor: colors.sheet, borderColor: colors.border },
+      ]}
+    >
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  ring: { borderWidth: 1, alignItems: 'center', justifyContent: 'center' },
+});

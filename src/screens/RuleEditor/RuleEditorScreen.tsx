@@ -1,0 +1,30 @@
+// The Rule Editor route: finds the rule that its parameter names.
+import { type RouteProp, useRoute } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+
+import { EmptyState } from '../../components/EmptyState';
+import { type RouteParams, useGoBack } from '../../components/navigation';
+import { Screen } from '../../components/Screen';
+import { useTranslator } from '../../i18n/TranslatorContext';
+import { useAppSelector } from '../../store/hooks';
+import { selectRuleViews } from '../../store/ruleSelectors';
+import { RuleForm } from './RuleForm';
+
+export function RuleEditorScreen(): ReactNode {
+  const goBack = useGoBack();
+  const { t } = useTranslator();
+  const ruleId = useRoute<RouteProp<RouteParams, 'RuleEditor'>>().params?.ruleId;
+  const rule = useAppSelector(
+    (state) =>
+      selectRuleViews(state).find((view) => view.rule.id === ruleId && !view.rule.isSystem)?.rule,
+  );
+
+  if (ruleId !== undefined && !rule) {
+    return (
+      <Screen title={t('rules.editRule')} onBack={goBack} testID="screen-RuleEditor">
+        <EmptyState icon="search-outline" message={t('rules.notFound')} />
+      </Screen>
+    );
+  }
+  return <RuleForm key={ruleId} rule={rule} onClose={goBack} />;
+}

@@ -1,0 +1,71 @@
+// When a rule arms: its schedule, its days and its optional start time.
+import type { ReactNode } from 'react';
+
+import { Card } from '../../components/Card';
+import { SwitchRow } from '../../components/SwitchRow';
+import { useWeekdays } from '../../components/useWeekdays';
+import { useTranslator } from '../../i18n/TranslatorContext';
+import { useServices } from '../../services/ServicesContext';
+import { ChipGroup } from './ChipGroup';
+import { FieldError } from './FieldError';
+import { SCHEDULES, toggleValue } from './ruleFormSchema';
+import { useRuleField } from './useRuleField';
+
+const DEFAULT_START_MINUTE = 9 * 60;
+
+function DaysField(): ReactNode {
+  const { t } = useTranslator();
+  const { weekdays, formatWeekday } = useWeekdays();
+  const { field, fieldState } = useRuleField('days');
+
+  return (
+    <>
+      <ChipGroup
+        label={t('rules.schedules.weekdays')}
+        chipRole="checkbox"
+        values={weekdays}
+        selectedValues={field.value}
+        formatValue={(weekday) => formatWeekday(weekday, 'short')}
+        onPress={(weekday) => field.onChange(toggleValue(field.value, weekday))}
+      />
+      {fieldState.invalid && <FieldError message={t('rules.errors.days')} />}
+    </>
+  );
+}
+
+export function ScheduleFields(): ReactNode {
+  const { TimeInput } = useServices();
+  const { t } = useTranslator();
+  const { field: schedule } = useRuleField('schedule', ['days']);
+  const { field: startMinute } = useRuleField('startMinute');
+  const defaultStart = t(
+    schedule.value === 'once' ? 'rules.fields.startsOnSave' : 'rules.fields.startsAtFajr',
+  );
+
+  return (
+    <Card>
+      <ChipGroup
+        label={t('rules.fields.schedule')}
+        chipRole="radio"
+        values={SCHEDULES}
+        selectedValues={[schedule.value]}
+        formatValue={(value) => t(`rules.schedules.${value}`)}
+        onPress={schedule.onChange}
+      />
+      {schedule.value === 'weekdays' && <DaysField />}
+      <SwitchRow
+        title={t('rules.fields.hasStartTime')}
+        description={startMinute.value === null ? defaultStart : undefined}
+        isOn={startMinute.value !== null}
+        onChange={(isOn) => startMinute.onChange(isOn ? DEFAULT_START_MINUTE : null)}
+      />
+      {startMinute.value !== null && (
+        <TimeInput
+          label={t('rules.fields.startTime')}
+          minuteOfDay={startMinute.value}
+          onChange={startMinute.onChange}
+        />
+      )}
+    </Card>
+  );
+}
