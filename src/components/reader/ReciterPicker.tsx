@@ -8,11 +8,10 @@ import { resolveReciter } from '../../recitation/reciterTimeline';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { updatePreferences } from '../../store/preferences';
 import { ChoiceRow } from '../ChoiceRow';
+import { ContentFallback } from '../ContentFallback';
 import { EmptyState } from '../EmptyState';
-import { LoadingState } from '../LoadingState';
 import { ModalCard } from '../ModalCard';
 import { useContentQuery } from '../useContentQuery';
-import { ContentError } from './ContentError';
 
 interface Props {
   onClose: () => void;
@@ -34,7 +33,8 @@ export function useReciterName(): string | undefined {
 export function ReciterPicker({ onClose }: Props): ReactNode {
   const dispatch = useAppDispatch();
   const { t, language } = useTranslator();
-  const { data: reciters, isLoading, hasFailed, retryQuery } = useContentQuery(getReciters);
+  const query = useContentQuery(getReciters);
+  const reciters = query.data;
   const selectedReciter = useSelectedReciter();
 
   function selectReciter(reciterId: string): void {
@@ -44,8 +44,7 @@ export function ReciterPicker({ onClose }: Props): ReactNode {
 
   return (
     <ModalCard title={t('reader.reciter')} onClose={onClose}>
-      {isLoading && <LoadingState />}
-      {hasFailed && <ContentError onRetry={retryQuery} />}
+      {!reciters && <ContentFallback query={query} />}
       {reciters?.length === 0 && (
         <EmptyState icon="mic-off-outline" message={t('reader.noReciters')} />
       )}

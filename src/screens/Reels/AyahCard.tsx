@@ -1,0 +1,83 @@
+// One page of the feed. An ayah that is taller than the page scrolls inside it.
+import { memo, type ReactNode, useState } from 'react';
+import { Platform, ScrollView, StyleSheet, View } from 'react-native';
+
+import { ContentFallback } from '../../components/ContentFallback';
+import { usePlayerState } from '../../components/reader/PlayerContext';
+import { useContentQuery } from '../../components/useContentQuery';
+import { useTranslator } from '../../i18n/TranslatorContext';
+import { getAyahIndex } from '../../quran/ayah';
+import { getAyahs } from '../../quran/ayahText';
+import { SPACING } from '../../theme/metrics';
+import { AyahContent } from './AyahContent';
+import { useWordFollowing } from './useWordFollowing';
+
+/** Native paging stops at every card. A browser needs to be told to. */
+const PAGING_STYLE = Platform.select<object>({
+  web: { scrollSnapAlign: 'start', scrollSnapStop: 'always' },
+});
+
+interface Props {
+  /** The ayah's index in the whole Quran. */
+  index: number;
+  height: number;
+  onDragChange: (isDragging: boolean) => void;
+}
+
+export const AyahCard = memo(function AyahCard({ index, height, onDragChange }: Props): ReactNode {
+  const { language } = useTranslator();
+  const query = useContentQuery(getAyahs, index, index, language);
+  const ayah = query.data?.[0];
+  const isCurrent = usePlayerState((state) => getAyahIndex(state) === index);
+  const { scrollViewRef, contentRef, revealWord, recordScroll, suspendFollowing } =
+    useWordFollowing(height);
+  // Whether the content is taller than the card. Android nests the scrolling only then.
+  const [isOverflowing, setIsOverflowing] = useState(false);
+
+  function handleDragChange(isDragging: boolean): void {
+    suspendFollowing({ isDragging });
+    onDragChange(isDragging);
+  }
+
+  return (
+    <View
+      aria-hidden={!isCurrent}
+      testID={ayah && `card-${ayah.key}`}
+      style={[{ height }, PAGING_STYLE]}
+    >
+      <ScrollView
+        ref={scrollViewRef}
+        tabIndex={isCurrent ? 0 : -1}
+        nestedScrollEnabled={isOverflowing}
+        // Without a bounce, iOS gives a swipe that begins at the card's end to the feed.
+        bounces={false}
+        overScrollMode="never"
+        scrollsToTop={false}
+        persistentScrollbar
+        indicatorStyle="white"
+        scrollEventThrottle={50}
+        onScroll={({ nativeEvent }) => recordScroll(nativeEvent.contentOffset.y)}
+        onTouchMove={() => suspendFollowing({ isDragging: false })}
+        onScrollBeginDrag={() => handleDragChange(true)}
+        onScrollEndDrag={() => handleDragChange(false)}
+        onContentSizeChange={(_width, contentHeight) =>
+          setIsOverflowing(contentHeight > height + 1)
+        }
+      >
+        <View ref={contentRef} collapsable={false} style={[styles.content, { minHeight: height }]}>
+          {ayah && <AyahContent ayah={ayah} onWordLit={revealWord} />}
+          {!ayah && isCurrent && <ContentFallback query={query} />}
+        </View>
+      </ScrollView>
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  content: {
+    justifyContent: 'center',
+    gap: SPACING.lg,
+    paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.xl,
+  },
+});

@@ -1,0 +1,88 @@
+// An Arabic word above its transliteration. Both light up together, and a tap plays from them.
+import { type ReactNode, useEffect, useRef } from 'react';
+import { Pressable, StyleSheet, Text, type View } from 'react-native';
+
+import { useIsWordLit, usePlayer } from '../../components/reader/PlayerContext';
+import { QuranText } from '../../components/reader/QuranText';
+import { getWordTestId } from '../../components/reader/wordTestId';
+import type { AyahReference } from '../../quran/ayah';
+import { useColors } from '../../theme/ColorsContext';
+import { MIN_TOUCH_SIZE } from '../../theme/metrics';
+
+const TRANSLITERATION = { sizeRatio: 0.4, minFontSize: 13, lineHeightEm: 1.4 };
+
+interface Props {
+  reference: AyahReference;
+  /** Counts from 1 within the ayah. */
+  word: number;
+  arabic: string;
+  transliteration: string | null;
+  /** The Arabic font size, with the system's font scale applied. */
+  fontSize: number;
+  onLit: (wordView: View) => void;
+}
+
+export function FeedWord({
+  reference,
+  word,
+  arabic,
+  transliteration,
+  fontSize,
+  onLit,
+}: Props): ReactNode {
+  const colors = useColors();
+  const player = usePlayer();
+  const isLit = useIsWordLit(reference, word);
+  const viewRef = useRef<View>(null);
+  const latinSize = Math.max(
+    Math.round(fontSize * TRANSLITERATION.sizeRatio),
+    TRANSLITERATION.minFontSize,
+  );
+
+  useEffect(() => {
+    const isOnlyLitWord = isLit && player.getState().litWord === word;
+    if (isOnlyLitWord && viewRef.current) onLit(viewRef.current);
+  }, [isLit, onLit, player, word]);
+
+  // The highlight changes only colour, so no line reflows.
+  return (
+    <Pressable
+      ref={viewRef}
+      // A screen reader reads the ayah as one element.
+      accessible={false}
+      importantForAccessibility="no-hide-descendants"
+      tabIndex={-1}
+      onPress={() => player.playFrom(reference, word)}
+      style={({ pressed }) => [styles.word, pressed && styles.pressed]}
+    >
+      <QuranText
+        fontSize={fontSize}
+        color={isLit ? colors.accent : colors.text}
+        testID={getWordTestId(reference, word, isLit)}
+      >
+        {arabic}
+      </QuranText>
+      {transliteration !== null && (
+        <Text
+          allowFontScaling={false}
+          style={[
+            styles.transliteration,
+            {
+              color: isLit ? colors.accent : colors.textMuted,
+              fontSize: latinSize,
+              lineHeight: Math.round(latinSize * TRANSLITERATION.lineHeightEm),
+            },
+          ]}
+        >
+          {transliteration}
+        </Text>
+      )}
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  word: { minWidth: MIN_TOUCH_SIZE },
+  pressed: { opacity: 0.65 },
+  transliteration: { paddingHorizontal: 6, textAlign: 'center', writingDirection: 'ltr' },
+});

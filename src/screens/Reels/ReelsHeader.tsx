@@ -1,0 +1,98 @@
+// The feed's title: the surah and the ayah, each opening its picker, above the reading status.
+import { memo, type ReactNode, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Icon } from '../../components/Icon';
+import { ModalCard } from '../../components/ModalCard';
+import { usePlayer, usePlayerState } from '../../components/reader/PlayerContext';
+import { ReadingStatus } from '../../components/reader/ReadingStatus';
+import { SurahList } from '../../components/SurahList';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import { useTranslator } from '../../i18n/TranslatorContext';
+import type { AyahReference } from '../../quran/ayah';
+import { useAppSelector } from '../../store/hooks';
+import { selectSurahName } from '../../store/surahs';
+import { useColors } from '../../theme/ColorsContext';
+import { RADII, SPACING } from '../../theme/metrics';
+import { AyahGrid } from './AyahGrid';
+
+interface Props {
+  onInteraction: () => void;
+}
+
+export const ReelsHeader = memo(function ReelsHeader({ onInteraction }: Props): ReactNode {
+  const colors = useColors();
+  const { t } = useTranslator();
+  const player = usePlayer();
+  const surah = usePlayerState((state) => state.surah);
+  const ayah = usePlayerState((state) => state.ayah);
+  const surahName = useAppSelector((state) => selectSurahName(state, surah));
+  // The open picker, with the ayah that it opened at, so that playback does not change its list.
+  const [picker, setPicker] = useState<({ kind: 'surah' | 'ayah' } & AyahReference) | null>(null);
+  const closePicker = () => setPicker(null);
+
+  function openAyah(reference: AyahReference): void {
+    player.seekToAyah(reference);
+    closePicker();
+    onInteraction();
+  }
+
+  return (
+    <View>
+      <View style={styles.titleRow}>
+        <Touchable
+          accessibilityHint={t('reader.chooseSurah')}
+          onPress={() => setPicker({ kind: 'surah', surah, ayah })}
+          testID="surah-button"
+          style={[styles.button, styles.shrink]}
+        >
+          <Text variant="heading" maxFontSizeMultiplier={1.2} style={styles.shrink}>
+            {surahName}
+          </Text>
+          <Icon name="caret-down" size={13} color="textMuted" />
+        </Touchable>
+        <Touchable
+          accessibilityHint={t('reader.chooseAyah')}
+          onPress={() => setPicker({ kind: 'ayah', surah, ayah })}
+          testID="ayah-button"
+        >
+          <View style={[styles.button, styles.pill, { backgroundColor: colors.well }]}>
+            <Text variant="caption" maxFontSizeMultiplier={1.4}>
+              {t('reader.ayah', { ayah })}
+            </Text>
+            <Icon name="caret-down" size={11} color="textMuted" />
+          </View>
+        </Touchable>
+      </View>
+      <ReadingStatus />
+      {picker?.kind === 'surah' && (
+        <ModalCard title={t('reader.chooseSurah')} isScrollable={false} onClose={closePicker}>
+          <SurahList
+            currentSurah={picker.surah}
+            onSelect={(selectedSurah) => openAyah({ surah: selectedSurah, ayah: 1 })}
+          />
+        </ModalCard>
+      )}
+      {picker?.kind === 'ayah' && (
+        <ModalCard title={t('reader.chooseAyah')} isScrollable={false} onClose={closePicker}>
+          <AyahGrid currentAyah={picker} onSelect={openAyah} />
+        </ModalCard>
+      )}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  titleRow: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.md,
+    paddingTop: SPACING.xs,
+  },
+  button: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  pill: { borderRadius: RADII.pill, paddingHorizontal: SPACING.md, paddingVertical: 5 },
+  shrink: { flexShrink: 1 },
+});

@@ -1,0 +1,56 @@
+// Opens the feed at a linked ayah or where it stopped, and saves its position as it moves.
+import { type RouteProp, useRoute } from '@react-navigation/native';
+import { useEffect, useLayoutEffect } from 'react';
+import { useStore } from 'react-redux';
+
+import { type RouteParams, useAppNavigation } from '../../components/navigation';
+import { usePlayer } from '../../components/reader/PlayerContext';
+import { showToast } from '../../components/ToastHost';
+import { useTranslator } from '../../i18n/TranslatorContext';
+import { type AyahReference, getAyahIndex, isValidAyah } from '../../quran/ayah';
+import { isPlaybackActive } from '../../recitation/playerState';
+import type { RootState } from '../../store/createAppStore';
+import { saveReelsAyah } from '../../store/readingPosition';
+
+function isSameAyah(first: AyahReference, second: AyahReference): boolean {
+  return getAyahIndex(first) === getAyahIndex(second);
+}
+
+/** Call it in a component that is mounted only while the feed is focused. */
+export function useFeedPosition(): void {
+  const { t } = useTranslator();
+  const navigation = useAppNavigation();
+  const player = usePlayer();
+  const store = useStore<RootState>();
+  const { surah, ayah = 1 } = useRoute<RouteProp<RouteParams, 'Reels'>>().params ?? {};
+
+  // A recitation that is carried over from the Mushaf takes the feed with it.
+  useLayoutEffect(() => {
+    const playerState = player.getState();
+    const { reelsAyah } = store.getState().readingPosition;
+    if (!isPlaybackActive(playerState) && !isSameAyah(playerState, reelsAyah)) {
+      player.seekToAyah(reelsAyah);
+    }
+  }, [player, store]);
+
+  useLayoutEffect(() => {
+    if (surah !== undefined && isValidAyah(surah, ayah)) player.seekToAyah({ surah, ayah });
+  }, [ayah, player, surah]);
+
+  // Parameters that stayed set would reopen the linked ayah on the next visit.
+  useEffect(() => {
+    if (surah === undefined) return;
+    if (!isValidAyah(surah, ayah)) showToast(t('reader.ayahNotFound'));
+    navigation.setParams({ surah: undefined, ayah: undefined });
+  }, [ayah, navigation, surah, t]);
+
+  useEffect(() => {
+    function savePosition(): void {
+      const playerState = player.getState();
+      if (isSameAyah(playerState, store.getState().readingPosition.reelsAyah)) return;
+      store.dispatch(saveReelsAyah({ surah: playerState.surah, ayah: playerState.ayah }));
+    }
+    savePosition();
+    return player.addStateListener(savePosition);
+  }, [player, store]);
+}
