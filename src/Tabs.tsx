@@ -8,8 +8,12 @@ import { LINKING, type RouteParams, useAppNavigation } from './components/naviga
 import { TabBar } from './components/TabBar';
 import { useTranslator } from './i18n/TranslatorContext';
 import { AboutScreen } from './screens/About/AboutScreen';
+import { AzkarScreen } from './screens/Azkar/AzkarScreen';
 import { HomeScreen } from './screens/Home/HomeScreen';
 import { PaywallScreen } from './screens/Paywall/PaywallScreen';
+import { ProgressScreen } from './screens/Progress/ProgressScreen';
+import { ReelsScreen } from './screens/Reels/ReelsScreen';
+import { RuleEditorScreen } from './screens/RuleEditor/RuleEditorScreen';
 import { useColors } from './theme/ColorsContext';
 
 const Tab = createBottomTabNavigator<RouteParams>();
@@ -54,6 +58,10 @@ export function Tabs(): ReactNode {
         )}
       >
         <Tab.Screen name="Home" getComponent={() => HomeScreen} />
+        <Tab.Screen name="Reels" getComponent={() => ReelsScreen} />
+        <Tab.Screen name="RuleEditor" getComponent={() => RuleEditorScreen} />
+        <Tab.Screen name="Azkar" getComponent={() => AzkarScreen} />
+        <Tab.Screen name="Progress" getComponent={() => ProgressScreen} />
         <Tab.Screen name="Paywall" getComponent={() => PaywallScreen} />
         <Tab.Screen name="About" getComponent={() => AboutScreen} />
       </Tab.Navigator>
