@@ -9,6 +9,7 @@ import { Provider } from 'react-redux';
 
 import { CrashBoundary } from './components/CrashBoundary';
 import { DirectionView } from './components/DirectionView';
+import { PlayerProvider } from './components/reader/PlayerProvider';
 import { ToastHost } from './components/ToastHost';
 import { TranslatorContext } from './i18n/TranslatorContext';
 import type { Services } from './services/services';
@@ -58,7 +59,9 @@ function ThemedApp(): ReactNode {
         >
           <StatusBar style="light" />
           <CrashBoundary screenName="App">
-            <Tabs />
+            <PlayerProvider>
+              <Tabs />
+            </PlayerProvider>
           </CrashBoundary>
           <ToastHost />
         </DirectionView>

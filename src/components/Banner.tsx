@@ -12,10 +12,11 @@ interface Props {
   severity: 'error' | 'info';
   message: string;
   action?: { label: string; onPress: () => void };
+  secondaryAction?: Props['action'];
   testID?: string;
 }
 
-export function Banner({ severity, message, action, testID }: Props): ReactNode {
+export function Banner({ severity, message, action, secondaryAction, testID }: Props): ReactNode {
   const colors = useColors();
   const isError = severity === 'error';
 
@@ -33,6 +34,7 @@ export function Banner({ severity, message, action, testID }: Props): ReactNode 
       {action && (
         <Button {...action} variant="plain" style={[styles.action, { borderColor: colors.text }]} />
       )}
+      {secondaryAction && <Button {...secondaryAction} variant="plain" />}
     </View>
   );
 }
