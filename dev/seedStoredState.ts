@@ -28,6 +28,8 @@ export interface StoredStateSeed {
   rules?: RuleDraft[];
   /** How many done days precede the current one. */
   doneDayCount?: number;
+  /** Whether the prayer under way is met too. */
+  isCurrentPrayerMet?: boolean;
 }
 
 type SeedServices = Pick<Services, 'clock' | 'preferenceStorage' | 'openUserDatabase'>;
@@ -41,7 +43,12 @@ function getOnboardingMs(place: Place, nowMs: number, doneDayCount: number): num
 }
 
 /** Generates every window since `onboardedAtMs`, and meets each one whose lock has ended. */
-function addHistory(emptyData: LockData, context: LockContext, onboardedAtMs: number): LockData {
+function addHistory(
+  emptyData: LockData,
+  context: LockContext,
+  onboardedAtMs: number,
+  isCurrentPrayerMet: boolean,
+): LockData {
   let data = emptyData;
   const stepMs = SCHEDULED_DAY_COUNT * millisecondsInDay;
   for (let nowMs = onboardedAtMs; nowMs < context.nowMs; nowMs += stepMs) {
@@ -49,8 +56,10 @@ function addHistory(emptyData: LockData, context: LockContext, onboardedAtMs: nu
   }
   data = updateSchedule(data, context);
 
-  const endedLocks = getPrayerLocks(data.days).filter(({ endMs }) => endMs <= context.nowMs);
-  const metWindows = new Set(endedLocks.map(({ window }) => window));
+  const metLocks = getPrayerLocks(data.days).filter(
+    ({ window, endMs }) => (isCurrentPrayerMet ? window.startMs : endMs) <= context.nowMs,
+  );
+  const metWindows = new Set(metLocks.map(({ window }) => window));
   const days = data.days.map((day) => ({
     ...day,
     windows: mapPrayers((prayer) => {
@@ -70,7 +79,11 @@ function addHistory(emptyData: LockData, context: LockContext, onboardedAtMs: nu
   return { ...data, days, sessions };
 }
 
-function writeSlice({ preferenceStorage }: SeedServices, key: string, state: object): unknown {
+export function writeSlice(
+  { preferenceStorage }: SeedServices,
+  key: string,
+  state: object,
+): unknown {
   const persistoid = createPersistoid({ key, storage: preferenceStorage });
   persistoid.update({ ...state, _persist: { version: SLICE_FORMAT_VERSION, rehydrated: true } });
   return persistoid.flush();
@@ -101,7 +114,7 @@ export async function seedStoredState(
   const database = await services.openUserDatabase();
   await migrateDatabase(database);
   const emptyData = await loadLockData(database, onboardedAtMs);
-  let data = addHistory(emptyData, context, onboardedAtMs);
+  let data = addHistory(emptyData, context, onboardedAtMs, seed.isCurrentPrayerMet ?? false);
   data.apps = apps.map(({ token, label }) => ({
     id: token,
     token,

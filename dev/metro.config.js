@@ -1,0 +1,20 @@
+// The app's Metro settings, plus SQLite's WebAssembly asset and the stand-in audio server.
+const { getDefaultConfig } = require('expo/metro-config');
+const tsx = require('tsx/cjs/api');
+
+const appConfig = require('../metro.config');
+
+const config = getDefaultConfig(__dirname);
+
+config.transformer.getTransformOptions = appConfig.transformer.getTransformOptions;
+config.resolver.assetExts.push('wasm');
+
+let audioServer;
+
+config.server.enhanceMiddleware = (metroMiddleware) => (request, response, next) => {
+  if (!request.url.startsWith('/recitations/')) return metroMiddleware(request, response, next);
+  audioServer ??= tsx.require('./server/audioServer.ts', __filename).createAudioServer();
+  return audioServer(request, response);
+};
+
+module.exports = config;

@@ -1,0 +1,97 @@
+// The system's app picker: single apps, or a whole category.
+import { type ReactNode, useState } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { Button } from '../../src/components/Button';
+import { Card } from '../../src/components/Card';
+import { DirectionView } from '../../src/components/DirectionView';
+import { Icon } from '../../src/components/Icon';
+import { ListRow, type ListRowProps } from '../../src/components/ListRow';
+import { Text } from '../../src/components/Text';
+import type { ShieldAppearance } from '../../src/lock/planFormat';
+import type { AppSelection } from '../../src/services/shield';
+import { SPACING } from '../../src/theme/metrics';
+import { AppIcon } from '../standIns/AppIcon';
+import { APP_CATEGORIES, INSTALLED_APPS, toPickedApp } from '../standIns/installedApps';
+
+interface Props {
+  appearance: ShieldAppearance;
+  onAnswer: (selection: AppSelection | null) => void;
+}
+
+export function AppPicker({ appearance: { labels, isRightToLeft }, onAnswer }: Props): ReactNode {
+  // The checked app tokens and category names.
+  const [checkedIds, setCheckedIds] = useState<string[]>([]);
+
+  function getCheckboxProps(id: string): Partial<ListRowProps> {
+    const isChecked = checkedIds.includes(id);
+    return {
+      role: 'checkbox',
+      'aria-checked': isChecked,
+      trailing: <Icon name={isChecked ? 'checkbox' : 'square-outline'} color="accent" />,
+      onPress: () =>
+        setCheckedIds(isChecked ? checkedIds.filter((other) => other !== id) : [...checkedIds, id]),
+    };
+  }
+
+  function submitSelection(): void {
+    const apps = INSTALLED_APPS.filter(
+      ({ token, category }) => checkedIds.includes(token) || checkedIds.includes(category),
+    );
+    onAnswer({
+      apps: apps.map(toPickedApp),
+      hasWholeCategory: APP_CATEGORIES.some((category) => checkedIds.includes(category)),
+    });
+  }
+
+  return (
+    <DirectionView testID="app-picker" isRightToLeft={isRightToLeft} style={styles.screen}>
+      <Text role="heading" variant="label" isCentered>
+        {labels.pickerTitle}
+      </Text>
+      <ScrollView contentContainerStyle={styles.list}>
+        {APP_CATEGORIES.map((category, categoryIndex) => (
+          <Card key={category}>
+            <ListRow
+              testID={`picker-category-${categoryIndex}`}
+              title={category}
+              description="The whole category"
+              {...getCheckboxProps(category)}
+            />
+            {INSTALLED_APPS.filter((app) => app.category === category).map((app) => (
+              <ListRow
+                key={app.token}
+                testID={`picker-app-${INSTALLED_APPS.indexOf(app)}`}
+                title={app.label}
+                leading={<AppIcon app={app} size={36} />}
+                {...getCheckboxProps(app.token)}
+              />
+            ))}
+          </Card>
+        ))}
+      </ScrollView>
+      <View style={styles.actions}>
+        <Button
+          testID="picker-cancel"
+          variant="secondary"
+          label={labels.cancel}
+          onPress={() => onAnswer(null)}
+          style={styles.action}
+        />
+        <Button
+          testID="picker-done"
+          label={labels.pickerDone}
+          onPress={submitSelection}
+          style={styles.action}
+        />
+      </View>
+    </DirectionView>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, gap: SPACING.md, padding: SPACING.lg },
+  list: { gap: SPACING.md },
+  actions: { flexDirection: 'row', gap: SPACING.md },
+  action: { flex: 1 },
+});

@@ -1,0 +1,55 @@
+// The phone's screen and its control panel. In a browser, public/index.html positions them by id.
+import { memo, type ReactNode } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
+import { initialWindowMetrics } from 'react-native-safe-area-context';
+
+import { App } from '../../src/App';
+import { ControlPanel } from '../panel/ControlPanel';
+import { DevicePanel } from '../panel/DevicePanel';
+import type { Phone } from './createPhone';
+import { useObservableState } from './hooks';
+import { PhoneOverlay } from './PhoneOverlay';
+import { SYSTEM_COLORS, SystemTheme } from './SystemTheme';
+
+const MemoizedApp = memo(App);
+
+interface Props {
+  phone: Phone;
+}
+
+export function SimulatedPhone({ phone }: Props): ReactNode {
+  const { isMawqutRunning, foreground, dialog, startupError } = useObservableState(phone.state);
+  const isMawqutCovered = foreground !== 'mawqut' || dialog !== null || startupError !== null;
+
+  return (
+    <SystemTheme>
+      <View id="phone-screen" style={styles.screen}>
+        <View testID="mawqut" aria-hidden={isMawqutCovered} style={styles.app}>
+          {isMawqutRunning && <MemoizedApp services={phone.services} />}
+        </View>
+        {isMawqutCovered && (
+          <View id="phone-overlay" style={[StyleSheet.absoluteFill, styles.overlay]}>
+            <PhoneOverlay phone={phone} />
+          </View>
+        )}
+      </View>
+      {Platform.OS === 'web' ? (
+        <View id="control-panel">
+          <ControlPanel phone={phone} />
+        </View>
+      ) : (
+        <DevicePanel phone={phone} />
+      )}
+    </SystemTheme>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, overflow: 'hidden' },
+  app: { flex: 1 },
+  overlay: {
+    backgroundColor: SYSTEM_COLORS.sheet,
+    paddingTop: initialWindowMetrics?.insets.top,
+    paddingBottom: initialWindowMetrics?.insets.bottom,
+  },
+});
