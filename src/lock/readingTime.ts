@@ -12,8 +12,8 @@ export interface ReadingCounter {
   /** The range that the latest unbroken run of interactions covers. */
   interaction: { startMs: number; endMs: number };
   audioPositionMs: number | null;
-  /** The last sample at which the audio position had moved. */
-  audioMovedAtMs: number;
+  /** The last sample at which the audio position had advanced. */
+  audioAdvancedAtMs: number;
 }
 
 /** Opening the reader counts as an interaction. */
@@ -22,7 +22,7 @@ export function createCounter(nowMs: number, audioPositionMs: number | null): Re
     sampledAtMs: nowMs,
     interaction: { startMs: nowMs, endMs: nowMs + IDLE_TIMEOUT_MS },
     audioPositionMs,
-    audioMovedAtMs: -Infinity,
+    audioAdvancedAtMs: -Infinity,
   };
 }
 
@@ -38,15 +38,14 @@ export function sampleCounter(
   audioPositionMs: number | null,
 ): { counter: ReadingCounter; readMs: number } {
   const sample = { startMs: Math.max(counter.sampledAtMs, nowMs - MAX_SAMPLE_MS), endMs: nowMs };
-  // A lower position also counts, because playback continues at the start of the next file.
-  const hasAudioMoved = (audioPositionMs ?? 0) > 0 && audioPositionMs !== counter.audioPositionMs;
-  const audioMovedAtMs = hasAudioMoved ? nowMs : counter.audioMovedAtMs;
+  const hasAudioAdvanced = (audioPositionMs ?? 0) > (counter.audioPositionMs ?? Infinity);
+  const audioAdvancedAtMs = hasAudioAdvanced ? nowMs : counter.audioAdvancedAtMs;
   return {
-    counter: { ...counter, sampledAtMs: nowMs, audioPositionMs, audioMovedAtMs },
-    readMs: getOverlapMs(sample, hasAudioMoved ? sample : counter.interaction),
+    counter: { ...counter, sampledAtMs: nowMs, audioPositionMs, audioAdvancedAtMs },
+    readMs: getOverlapMs(sample, hasAudioAdvanced ? sample : counter.interaction),
   };
 }
 
 export function isIdle(counter: ReadingCounter, nowMs: number): boolean {
-  return nowMs >= counter.interaction.endMs && nowMs >= counter.audioMovedAtMs + AUDIO_BREAK_MS;
+  return nowMs >= counter.interaction.endMs && nowMs >= counter.audioAdvancedAtMs + AUDIO_BREAK_MS;
 }

@@ -1,5 +1,17 @@
 // Immutable updates of lock data. Storage detects a changed record by its new reference.
+import { NO_STREAK } from './streak';
 import type { LockData, LockSummary } from './types';
+
+export const INITIAL_SUMMARY: LockSummary = {
+  settingsKey: null,
+  activatedAtMs: null,
+  archivedBeforeDate: '0000-01-01',
+  archivedStreak: NO_STREAK,
+  metRuleCount: 0,
+  areTokensVoided: false,
+  offsetTimeZone: null,
+  acceptedOffsetMinutes: 0,
+};
 
 /** Replaces the element that has the id of `record`, or appends `record`. */
 export function upsertRecord<Item extends { id: string }>(records: Item[], record: Item): Item[] {

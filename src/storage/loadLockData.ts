@@ -1,6 +1,7 @@
 // Reads the lock data. Every query is bounded by a date index, so history adds no cost.
 import { getArchiveBoundary } from '../lock/archive';
-import { extendStreak, getDayResults, NO_STREAK } from '../lock/streak';
+import { INITIAL_SUMMARY } from '../lock/records';
+import { extendStreak, getDayResults } from '../lock/streak';
 import type {
   BlockedApp,
   EarnedBadge,
@@ -15,19 +16,7 @@ import { formatWindowId } from '../lock/windows';
 import { type CalendarDate, mapPrayers } from '../prayer/types';
 import type { Database } from './database';
 
-const MIN_DATE = '0000-01-01';
 const MAX_DATE = '9999-12-31';
-
-const INITIAL_SUMMARY: LockSummary = {
-  settingsKey: null,
-  activatedAtMs: null,
-  archivedBeforeDate: MIN_DATE,
-  archivedStreak: NO_STREAK,
-  metRuleCount: 0,
-  areTokensVoided: false,
-  offsetTimeZone: null,
-  acceptedOffsetMinutes: 0,
-};
 
 /** A record as SQLite returns it: booleans are 0 or 1, and arrays and objects are JSON text. */
 type Row<Item> = {

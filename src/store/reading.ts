@@ -19,7 +19,7 @@ const SAMPLE_INTERVAL_MS = 1000;
 
 interface ReadingOptions {
   mode: ReadingMode;
-  /** The player's position, or null if it has no audio. */
+  /** The total audio played, across files and ignoring seeks, or null if there is no player. */
   getAudioPositionMs: () => number | null;
 }
 

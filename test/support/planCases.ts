@@ -1,0 +1,114 @@
+// Plans written by the real planner, with the answers that every plan lookup must give.
+import type { LockPlan } from '../../src/lock/planFormat';
+import { getBlockedTokens, getBlockReason } from '../../src/lock/planLookup';
+import {
+  createApps,
+  createIosToken,
+  createRule,
+  createTestPlan,
+  DAY_MS,
+  getPrayerMs,
+  MINUTE_MS,
+  MONDAY,
+} from './lockFixtures';
+
+export interface PlanCheck {
+  nowMs: number;
+  /** In the order of `plan.tokens`. Every other token is not blocked. */
+  blocked: { token: string; title: string; detail: string }[];
+}
+
+export interface PlanCase {
+  name: string;
+  /** The stored plan, which can be invalid. Null if none is stored. */
+  planJson: string | null;
+  checks: PlanCheck[];
+}
+
+const FAJR_MS = getPrayerMs(MONDAY, 'fajr');
+const PLANNED_AT_MS = FAJR_MS - 30 * MINUTE_MS;
+
+/** Checks both sides of each boundary of the first `intervalCount` intervals, and of the expiry. */
+function createValidCase(name: string, plan: LockPlan, intervalCount = Infinity): PlanCase {
+  const boundariesMs = plan.intervals
+    .slice(0, intervalCount)
+    .flatMap(({ startMs, endMs }) => [startMs, endMs]);
+  const instantsMs = [...new Set([...boundariesMs, plan.expiresAtMs])].flatMap((boundaryMs) => [
+    boundaryMs - 1,
+    boundaryMs,
+  ]);
+  const checks = instantsMs.map((nowMs) => ({
+    nowMs,
+    blocked: getBlockedTokens(plan, nowMs).map((token) => {
+      const { title, detail } = getBlockReason(plan, token, nowMs);
+      return { token, title, detail };
+    }),
+  }));
+  return { name, planJson: JSON.stringify(plan), checks };
+}
+
+function createUnblockedCase(name: string, planJson: string | null, nowMs = FAJR_MS): PlanCase {
+  return { name, planJson, checks: [{ nowMs, blocked: [] }] };
+}
+
+/**
+ * The largest plan that 100 apps and 50 rules produce: every rule has its own start time and skips
+ * one weekday, and only Isha hides the rules' intervals under a prayer lock.
+ */
+export function createLargestPlan(): LockPlan {
+  const apps = createApps(100, createIosToken);
+  const rules = Array.from({ length: 50 }, (_, index) =>
+    createRule({
+      goal: { type: 'ayahs', surah: 2, ayahCount: 200 + index },
+      appIds: apps.slice(index, index + 50).map(({ id }) => id),
+      schedule: 'weekdays',
+      days: [0, 1, 2, 3, 4, 5, 6].filter((day) => day !== index),
+      startMinute: 7 * 60 + index * 13,
+    }),
+  );
+  const intention = 'ن'.repeat(280);
+  return createTestPlan({ nowMs: PLANNED_AT_MS, apps, rules, enabledPrayers: ['isha'], intention });
+}
+
+export function createPlanCases(): PlanCase[] {
+  const options = { nowMs: PLANNED_AT_MS, apps: createApps(3) };
+  const fullPlan = createTestPlan({ ...options, intention: 'To start each day with the Quran' });
+  const fullPlanJson = JSON.stringify(fullPlan);
+  const overlappingRules = [
+    createRule({ appIds: ['app-0', 'app-1'], schedule: 'daily', startMinute: 8 * 60 }),
+    createRule({
+      goal: { type: 'minutes', minutes: 20 },
+      appIds: ['app-1', 'app-2'],
+      schedule: 'daily',
+      startMinute: 8 * 60 + 5,
+    }),
+  ];
+
+  return [
+    createValidCase('30 days', fullPlan),
+    createValidCase('one prayer a day', createTestPlan({ ...options, enabledPrayers: ['dhuhr'] })),
+    createValidCase(
+      'overlapping rules',
+      createTestPlan({ ...options, rules: overlappingRules, enabledPrayers: ['isha'] }),
+    ),
+    createValidCase(
+      'right to left',
+      createTestPlan({ ...options, language: 'ur', intention: '"نیت" \\ %s %{count}\n🌙' }),
+      1,
+    ),
+    ...[50, 51, 120].map((appCount) =>
+      createValidCase(
+        `${appCount} apps`,
+        createTestPlan({ ...options, apps: createApps(appCount) }),
+        1,
+      ),
+    ),
+    createValidCase('100 apps and 50 rules', createLargestPlan(), 3),
+    createUnblockedCase('expired', fullPlanJson, fullPlan.expiresAtMs + DAY_MS),
+    createUnblockedCase('expired early', JSON.stringify({ ...fullPlan, expiresAtMs: FAJR_MS })),
+    createUnblockedCase('newer version', JSON.stringify({ ...fullPlan, version: 2 })),
+    createUnblockedCase('truncated', fullPlanJson.slice(0, -100)),
+    createUnblockedCase('empty', ''),
+    createUnblockedCase('missing', null),
+  ];
+}
