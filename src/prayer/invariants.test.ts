@@ -1,5 +1,5 @@
 // Sweeps dates, places and methods. PRAYER_SWEEP=full runs every combination of them.
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { findViolations } from '../../test/support/prayerInvariants';
 import { describeWithSharedData, readSharedJson } from '../../test/support/sharedData';

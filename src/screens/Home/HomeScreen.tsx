@@ -1,23 +1,30 @@
-// The prayers that start a lock.
-import type { ReactNode } from 'react';
+// Says whether apps are locked, why, what is left to read, and when the next prayer is.
+import { useFocusEffect } from '@react-navigation/native';
+import { type ReactNode, useCallback } from 'react';
 
-import { Card } from '../../components/Card';
-import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
 import { useTranslator } from '../../i18n/TranslatorContext';
-import { useAppSelector } from '../../store/hooks';
+import { useAppDispatch } from '../../store/hooks';
+import { startMinuteTicks } from '../../store/tick';
+import { ActiveRules } from './ActiveRules';
+import { HomeBanners } from './HomeBanners';
+import { PlaceAndDate } from './PlaceAndDate';
+import { PrayerList } from './PrayerList';
+import { Shortcuts } from './Shortcuts';
+import { StatusCard } from './StatusCard';
 
 export function HomeScreen(): ReactNode {
+  const dispatch = useAppDispatch();
   const { t } = useTranslator();
-  const enabledPrayers = useAppSelector((state) => state.preferences.enabledPrayers);
+  useFocusEffect(useCallback(() => dispatch(startMinuteTicks()), [dispatch]));
 
   return (
-    <Screen title={t('common.appName')} testID="screen-Home">
-      <Card>
-        {enabledPrayers.map((prayer) => (
-          <ListRow key={prayer} title={t(`common.prayers.${prayer}`)} />
-        ))}
-      </Card>
+    <Screen title={t('common.appName')} headerContent={<PlaceAndDate />} testID="screen-Home">
+      <HomeBanners />
+      <StatusCard />
+      <ActiveRules />
+      <Shortcuts />
+      <PrayerList />
     </Screen>
   );
 }

@@ -1,0 +1,30 @@
+// A prayer's time on the device's clock, labelled when it is an estimate.
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { useTranslator } from '../../i18n/TranslatorContext';
+import { Text } from '../Text';
+import { useTimeFormatter } from '../useTimeFormatter';
+
+interface Props {
+  startMs: number;
+  isEstimated: boolean;
+}
+
+export function PrayerTime({ startMs, isEstimated }: Props): ReactNode {
+  const { t } = useTranslator();
+  const formatTime = useTimeFormatter();
+
+  return (
+    <View>
+      <Text variant="label" isCentered>
+        {formatTime(startMs)}
+      </Text>
+      {isEstimated && (
+        <Text variant="caption" color="accent" isCentered>
+          {t('setup.place.estimated')}
+        </Text>
+      )}
+    </View>
+  );
+}

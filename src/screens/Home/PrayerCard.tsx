@@ -1,0 +1,68 @@
+// One of today's prayers, with its time and the state of its lock.
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Icon, type IconName } from '../../components/Icon';
+import { PRAYER_ICONS } from '../../components/setup/prayerIcons';
+import { PrayerTime } from '../../components/setup/PrayerTime';
+import { Star } from '../../components/Star';
+import { Text } from '../../components/Text';
+import { useTranslator } from '../../i18n/TranslatorContext';
+import type { TodayPrayer } from '../../store/prayerSelectors';
+import { useColors } from '../../theme/ColorsContext';
+import { RADII, SPACING } from '../../theme/metrics';
+
+/** Any other state shows the prayer's own icon. */
+const STATE_ICONS: Partial<Record<TodayPrayer['state'], IconName>> = {
+  locked: 'lock-closed',
+  done: 'checkmark',
+  ineffective: 'lock-open-outline',
+};
+
+export function PrayerCard({ prayer, startMs, isEstimated, state }: TodayPrayer): ReactNode {
+  const colors = useColors();
+  const { t } = useTranslator();
+  const isLocked = state === 'locked';
+  const isHighlighted = isLocked || state === 'done';
+  const stateColor = isHighlighted ? 'accent' : 'textMuted';
+
+  return (
+    <View
+      accessible
+      testID={`prayer-${prayer}`}
+      style={[
+        styles.card,
+        { backgroundColor: colors.card, borderColor: isLocked ? colors.accent : colors.card },
+      ]}
+    >
+      <Star size={40} color={isHighlighted ? 'accent' : 'border'} isFilled={isLocked}>
+        <Icon
+          name={STATE_ICONS[state] ?? PRAYER_ICONS[prayer]}
+          size={18}
+          color={isLocked ? 'onAccent' : stateColor}
+        />
+      </Star>
+      <View style={styles.texts}>
+        <Text variant="label">{t(`common.prayers.${prayer}`)}</Text>
+        <Text variant="caption" color={stateColor}>
+          {t(`home.states.${state}`)}
+        </Text>
+      </View>
+      <PrayerTime startMs={startMs} isEstimated={isEstimated} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    borderWidth: 1,
+    borderRadius: RADII.pill,
+    paddingStart: SPACING.md,
+    paddingEnd: SPACING.lg,
+    paddingVertical: SPACING.xs,
+  },
+  texts: { flex: 1 },
+});

@@ -1,0 +1,84 @@
+// The tiles that open Progress and Azkar.
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Icon, type IconName } from '../../components/Icon';
+import { useAppNavigation } from '../../components/navigation';
+import { Star } from '../../components/Star';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import { useTranslator } from '../../i18n/TranslatorContext';
+import { selectAzkarPeriod } from '../../store/azkarSelectors';
+import { useAppSelector } from '../../store/hooks';
+import { selectStreak } from '../../store/progress';
+import { useColors } from '../../theme/ColorsContext';
+import { RADII, SPACING } from '../../theme/metrics';
+
+interface TileProps {
+  routeName: 'Progress' | 'Azkar';
+  icon: IconName;
+  title: string;
+  value: string;
+}
+
+function Tile({ routeName, icon, title, value }: TileProps): ReactNode {
+  const navigation = useAppNavigation();
+  const colors = useColors();
+
+  return (
+    <Touchable
+      onPress={() => navigation.navigate(routeName)}
+      testID={`open-${routeName}`}
+      style={[styles.tile, { backgroundColor: colors.card }]}
+    >
+      <Star size={40} color="accent">
+        <Icon name={icon} size={18} color="accent" />
+      </Star>
+      <View style={styles.texts}>
+        <Text variant="caption" color="textMuted">
+          {title}
+        </Text>
+        <Text variant="label">{value}</Text>
+      </View>
+    </Touchable>
+  );
+}
+
+export function Shortcuts(): ReactNode {
+  const { t } = useTranslator();
+  const streakDayCount = useAppSelector((state) => selectStreak(state).current);
+  const azkarPeriod = useAppSelector(selectAzkarPeriod);
+
+  return (
+    <View style={styles.row}>
+      <Tile
+        routeName="Progress"
+        icon="flame-outline"
+        title={t('home.streak')}
+        value={t('progress.dayCount', { count: streakDayCount })}
+      />
+      <Tile
+        routeName="Azkar"
+        icon="leaf-outline"
+        title={t('azkar.title')}
+        value={t(`azkar.periods.${azkarPeriod}`)}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  tile: {
+    flexGrow: 1,
+    minWidth: '46%',
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'flex-start',
+    gap: SPACING.sm,
+    borderRadius: RADII.card,
+    padding: SPACING.md,
+  },
+  texts: { flexShrink: 1 },
+});

@@ -1,0 +1,80 @@
+// The lock's state, its reason, the reading that is left, and the way into the reader.
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { useAppNavigation } from '../../components/navigation';
+import { Text } from '../../components/Text';
+import { useTimeFormatter } from '../../components/useTimeFormatter';
+import { useTranslator } from '../../i18n/TranslatorContext';
+import { selectHolds } from '../../store/holdSelectors';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { startLockNow } from '../../store/lockThunks';
+import { selectNextLock, selectStartablePrayer } from '../../store/prayerSelectors';
+import { SPACING } from '../../theme/metrics';
+import { selectLockStatus } from './lockStatus';
+import { MinutesRing } from './MinutesRing';
+
+export function StatusCard(): ReactNode {
+  const dispatch = useAppDispatch();
+  const navigation = useAppNavigation();
+  const { t } = useTranslator();
+  const formatTime = useTimeFormatter();
+  const status = useAppSelector(selectLockStatus);
+  const [firstHold] = useAppSelector(selectHolds);
+  const nextLock = useAppSelector(selectNextLock);
+  const startablePrayer = useAppSelector(selectStartablePrayer);
+
+  return (
+    <Card style={styles.card} testID="lock-status">
+      <View style={styles.summary}>
+        <MinutesRing />
+        <View style={styles.texts}>
+          <Text role="heading" variant="heading">
+            {t(`home.status.${status}`)}
+          </Text>
+          {firstHold && (
+            <Text variant="label" color="accent">
+              {t('home.hold', { title: firstHold.title, detail: firstHold.detail })}
+            </Text>
+          )}
+          {status === 'unlocked' && nextLock && (
+            <Text color="textMuted">
+              {t('home.nextLock', {
+                prayer: t(`common.prayers.${nextLock.prayer}`),
+                time: formatTime(nextLock.startMs),
+              })}
+            </Text>
+          )}
+        </View>
+      </View>
+      <Button
+        icon="book-outline"
+        label={t('home.readNow')}
+        onPress={() => navigation.navigate('Reels', firstHold?.firstUnreadAyah ?? undefined)}
+        testID="read-now"
+      />
+      {startablePrayer && (
+        <>
+          <Text variant="caption" color="textMuted" isCentered>
+            {t('home.startNote', { prayer: t(`common.prayers.${startablePrayer}`) })}
+          </Text>
+          <Button
+            variant="secondary"
+            icon="lock-closed-outline"
+            label={t('home.startNow')}
+            onPress={() => dispatch(startLockNow())}
+            testID="start-now"
+          />
+        </>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: SPACING.md },
+  summary: { flexDirection: 'row', alignItems: 'center', gap: SPACING.lg },
+  texts: { flex: 1, gap: SPACING.xs },
+});

@@ -1,0 +1,24 @@
+// Settings: the place, the calculation method and the per-prayer adjustments.
+import type { ReactNode } from 'react';
+
+import { useGoBack } from '../../components/navigation';
+import { Screen } from '../../components/Screen';
+import { MethodChooser } from '../../components/setup/MethodChooser';
+import { PlaceChooser } from '../../components/setup/PlaceChooser';
+import { useTranslator } from '../../i18n/TranslatorContext';
+import { useAppSelector } from '../../store/hooks';
+import { AdjustmentList } from './AdjustmentList';
+
+export function LocationScreen(): ReactNode {
+  const goBack = useGoBack();
+  const { t } = useTranslator();
+  const hasLocation = useAppSelector((state) => state.preferences.location !== null);
+
+  return (
+    <Screen title={t('settings.location')} onBack={goBack} testID="screen-Location">
+      <PlaceChooser />
+      <MethodChooser />
+      {hasLocation && <AdjustmentList />}
+    </Screen>
+  );
+}

@@ -1,0 +1,23 @@
+// Asks for the calculation method, under the times that it gives today.
+import type { ReactNode } from 'react';
+
+import { Card } from '../../components/Card';
+import { Intro } from '../../components/setup/Intro';
+import { MethodChooser } from '../../components/setup/MethodChooser';
+import { TimesPreview } from '../../components/setup/TimesPreview';
+import { useTranslator } from '../../i18n/TranslatorContext';
+import { StepLayout, type StepProps } from './StepLayout';
+
+export function MethodStep({ flow }: StepProps): ReactNode {
+  const { t } = useTranslator();
+
+  return (
+    <StepLayout flow={flow} title={t('setup.method.title')}>
+      <Intro icon="time-outline" message={t('setup.method.body')} />
+      <Card>
+        <TimesPreview />
+      </Card>
+      <MethodChooser />
+    </StepLayout>
+  );
+}

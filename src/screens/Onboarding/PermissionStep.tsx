@@ -1,0 +1,57 @@
+// Explains the block permission, then requests it.
+import { type ReactNode, useState } from 'react';
+
+import { Banner } from '../../components/Banner';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { EmptyState } from '../../components/EmptyState';
+import { ListRow } from '../../components/ListRow';
+import { useTranslator } from '../../i18n/TranslatorContext';
+import { requestShieldPermission } from '../../store/appThunks';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { selectShieldStatus } from '../../store/lock';
+import { StepLayout, type StepProps } from './StepLayout';
+
+export function PermissionStep({ flow }: StepProps): ReactNode {
+  const dispatch = useAppDispatch();
+  const { t } = useTranslator();
+  const isGranted = useAppSelector((state) => selectShieldStatus(state)?.permission === 'granted');
+  // The state of the request that this step made.
+  const [request, setRequest] = useState<'none' | 'pending' | 'denied'>('none');
+
+  async function requestPermission(): Promise<void> {
+    setRequest('pending');
+    if ((await dispatch(requestShieldPermission())) === 'granted') flow.goForward();
+    else setRequest('denied');
+  }
+
+  const requestButton = (
+    <Button
+      label={t('setup.permission.title')}
+      isBusy={request === 'pending'}
+      onPress={requestPermission}
+      testID="request-permission"
+    />
+  );
+  return (
+    <StepLayout
+      flow={flow}
+      title={t('setup.permission.title')}
+      isIncomplete={!isGranted}
+      action={!isGranted && requestButton}
+    >
+      {request === 'denied' && !isGranted && (
+        <Banner severity="info" message={t('setup.permission.missing')} />
+      )}
+      <EmptyState
+        icon="shield-checkmark-outline"
+        message={t(isGranted ? 'setup.permission.granted' : 'setup.permission.body')}
+      />
+      <Card>
+        <ListRow icon="phone-portrait-outline" title={t('setup.permission.local')} />
+        <ListRow icon="eye-off-outline" title={t('setup.permission.private')} />
+        <ListRow icon="lock-open-outline" title={t('setup.permission.reversible')} />
+      </Card>
+    </StepLayout>
+  );
+}

@@ -1,0 +1,56 @@
+// The rows that open each lock setting, with its current value.
+import type { ReactNode } from 'react';
+
+import { Card } from '../../components/Card';
+import { ListRow } from '../../components/ListRow';
+import { useAppNavigation } from '../../components/navigation';
+import { useTranslator } from '../../i18n/TranslatorContext';
+import { useAppSelector } from '../../store/hooks';
+import { selectBlockedApps } from '../../store/lock';
+
+export function LockSettings(): ReactNode {
+  const navigation = useAppNavigation();
+  const { t } = useTranslator();
+  const appCount = useAppSelector((state) => selectBlockedApps(state).length);
+  const { location, calculation, enabledPrayers, intention } = useAppSelector(
+    (state) => state.preferences,
+  );
+  const method = t(`setup.methods.${calculation.method}`);
+
+  return (
+    <Card>
+      <ListRow
+        icon="apps-outline"
+        title={t('setup.apps.title')}
+        description={t('rules.appCount', { count: appCount })}
+        onPress={() => navigation.navigate('BlockedApps')}
+        testID="open-BlockedApps"
+      />
+      <ListRow
+        icon="moon-outline"
+        title={t('setup.prayers.title')}
+        description={t('settings.prayerCount', { count: enabledPrayers.length })}
+        onPress={() => navigation.navigate('Prayers')}
+        testID="open-Prayers"
+      />
+      <ListRow
+        icon="location-outline"
+        title={t('settings.location')}
+        description={
+          location
+            ? t('settings.locationSummary', { city: location.city, method })
+            : t('settings.notSet')
+        }
+        onPress={() => navigation.navigate('Location')}
+        testID="open-Location"
+      />
+      <ListRow
+        icon="heart-outline"
+        title={t('setup.intention.title')}
+        description={intention?.text ?? t('settings.notSet')}
+        onPress={() => navigation.navigate('Intention')}
+        testID="open-Intention"
+      />
+    </Card>
+  );
+}
