@@ -1,5 +1,6 @@
 // The root component: providers and fonts.
 import { useFonts } from 'expo-font';
+import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { type ReactNode, useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
@@ -48,6 +49,10 @@ function ThemedApp(): ReactNode {
   const colors = useAppSelector(selectColors);
   const translator = useAppSelector(selectTranslator);
   const isReady = isStoreLoaded && (areFontsLoaded || fontError !== null);
+
+  useEffect(() => {
+    if (isReady) hideSplashScreen();
+  }, [isReady]);
 
   if (!isReady) return null;
   return (

@@ -1,0 +1,38 @@
+// The production entry: injects the device's own services into the app.
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { registerRootComponent } from 'expo';
+import { preventAutoHideAsync } from 'expo-splash-screen';
+import { openDatabaseAsync } from 'expo-sqlite';
+import { createElement } from 'react';
+
+import { CONTENT_ASSET } from './content/asset';
+import { AppLabel, nativeShield } from './modules/shield';
+import { App } from './src/App';
+import { SystemTimeInput } from './src/components/SystemTimeInput';
+import { createContentOpener } from './src/quran/contentOpener';
+import { systemClock } from './src/services/clock';
+import { deviceLocator } from './src/services/deviceLocator';
+import { createFileAudioHost } from './src/services/fileAudioHost';
+import { systemLifecycle } from './src/services/lifecycle';
+import type { Services } from './src/services/services';
+import { createStoreBilling } from './src/services/storeBilling';
+
+const audioHostUrl = process.env.EXPO_PUBLIC_AUDIO_HOST;
+
+const services: Services = {
+  clock: systemClock,
+  lifecycle: systemLifecycle,
+  shield: nativeShield,
+  locator: deviceLocator,
+  billing: createStoreBilling(process.env.EXPO_PUBLIC_PREMIUM_PRODUCT_IDS),
+  audioHost: audioHostUrl ? createFileAudioHost(audioHostUrl) : undefined,
+  preferenceStorage: AsyncStorage,
+  openUserDatabase: () => openDatabaseAsync('mawqut.db'),
+  getContentDatabase: createContentOpener(CONTENT_ASSET),
+  AppLabel,
+  TimeInput: SystemTimeInput,
+};
+
+// App hides the splash screen once its first screen is ready.
+void preventAutoHideAsync();
+registerRootComponent(() => createElement(App, { services }));
