@@ -13,6 +13,7 @@ import { DirectionView } from './components/DirectionView';
 import { PlayerProvider } from './components/reader/PlayerProvider';
 import { ToastHost } from './components/ToastHost';
 import { TranslatorContext } from './i18n/TranslatorContext';
+import { OnboardingScreen } from './screens/Onboarding/OnboardingScreen';
 import type { Services } from './services/services';
 import { ServicesContext } from './services/ServicesContext';
 import { createAppStore, selectIsLoaded } from './store/createAppStore';
@@ -48,6 +49,7 @@ function ThemedApp(): ReactNode {
   const isStoreLoaded = useAppSelector(selectIsLoaded);
   const colors = useAppSelector(selectColors);
   const translator = useAppSelector(selectTranslator);
+  const isOnboarded = useAppSelector((state) => state.preferences.onboardedAtMs !== null);
   const isReady = isStoreLoaded && (areFontsLoaded || fontError !== null);
 
   useEffect(() => {
@@ -64,9 +66,7 @@ function ThemedApp(): ReactNode {
         >
           <StatusBar style="light" />
           <CrashBoundary screenName="App">
-            <PlayerProvider>
-              <Tabs />
-            </PlayerProvider>
+            <PlayerProvider>{isOnboarded ? <Tabs /> : <OnboardingScreen />}</PlayerProvider>
           </CrashBoundary>
           <ToastHost />
         </DirectionView>

@@ -9,11 +9,16 @@ import { TabBar } from './components/TabBar';
 import { useTranslator } from './i18n/TranslatorContext';
 import { AboutScreen } from './screens/About/AboutScreen';
 import { AzkarScreen } from './screens/Azkar/AzkarScreen';
+import { BlockedAppsScreen } from './screens/BlockedApps/BlockedAppsScreen';
 import { HomeScreen } from './screens/Home/HomeScreen';
+import { IntentionScreen } from './screens/Intention/IntentionScreen';
+import { LocationScreen } from './screens/Location/LocationScreen';
 import { PaywallScreen } from './screens/Paywall/PaywallScreen';
+import { PrayersScreen } from './screens/Prayers/PrayersScreen';
 import { ProgressScreen } from './screens/Progress/ProgressScreen';
 import { ReelsScreen } from './screens/Reels/ReelsScreen';
 import { RuleEditorScreen } from './screens/RuleEditor/RuleEditorScreen';
+import { SettingsScreen } from './screens/Settings/SettingsScreen';
 import { useColors } from './theme/ColorsContext';
 
 const Tab = createBottomTabNavigator<RouteParams>();
@@ -59,10 +64,15 @@ export function Tabs(): ReactNode {
       >
         <Tab.Screen name="Home" getComponent={() => HomeScreen} />
         <Tab.Screen name="Reels" getComponent={() => ReelsScreen} />
+        <Tab.Screen name="Settings" getComponent={() => SettingsScreen} />
         <Tab.Screen name="RuleEditor" getComponent={() => RuleEditorScreen} />
         <Tab.Screen name="Azkar" getComponent={() => AzkarScreen} />
         <Tab.Screen name="Progress" getComponent={() => ProgressScreen} />
         <Tab.Screen name="Paywall" getComponent={() => PaywallScreen} />
+        <Tab.Screen name="BlockedApps" getComponent={() => BlockedAppsScreen} />
+        <Tab.Screen name="Prayers" getComponent={() => PrayersScreen} />
+        <Tab.Screen name="Location" getComponent={() => LocationScreen} />
+        <Tab.Screen name="Intention" getComponent={() => IntentionScreen} />
         <Tab.Screen name="About" getComponent={() => AboutScreen} />
       </Tab.Navigator>
     </NavigationContainer>
