@@ -2,9 +2,8 @@
 import type { ReactNode } from 'react';
 
 import { Card } from '../../components/Card';
-import { EmptyState } from '../../components/EmptyState';
+import { ContentFallback } from '../../components/ContentFallback';
 import { ListRow } from '../../components/ListRow';
-import { LoadingState } from '../../components/LoadingState';
 import { SectionTitle } from '../../components/SectionTitle';
 import { useContentQuery } from '../../components/useContentQuery';
 import { LANGUAGES } from '../../i18n/languages';
@@ -21,18 +20,10 @@ const OTHER_SOURCES = [
 
 export function CreditSections(): ReactNode {
   const { t, language } = useTranslator();
-  const { data: credits, hasFailed, retryQuery } = useContentQuery(getCredits);
+  const creditsQuery = useContentQuery(getCredits);
+  const credits = creditsQuery.data;
 
-  if (hasFailed) {
-    return (
-      <EmptyState
-        icon="alert-circle-outline"
-        message={t('about.credits.loadFailed')}
-        action={{ label: t('common.retry'), onPress: retryQuery }}
-      />
-    );
-  }
-  if (!credits) return <LoadingState />;
+  if (!credits) return <ContentFallback query={creditsQuery} />;
 
   return (
     <>
