@@ -3,6 +3,8 @@ import { SCENARIO_PARAMETER_NAMES, type ScenarioQuery } from '../scenarios/scena
 import { addFieldListener } from '../standIns/observableState';
 import type { Phone } from './createPhone';
 
+const RELOAD_DELAY_MS = 1000;
+
 /** Returns the scenario parameters and removes them from the URL, so a reload keeps stored state. */
 export function consumeScenarioQuery(): ScenarioQuery | null {
   const url = new URL(window.location.href);
@@ -23,6 +25,15 @@ export function openBrowserPath(path: string): void {
 export function connectBrowserPage(phone: Phone): void {
   // Browser tests and the developer console drive the phone through this global.
   Object.assign(window, { simulatedPhone: phone });
+
+  // Another tab, or the previous page's worker during an import, can still hold SQLite's files.
+  // expo-sqlite's worker cannot recover from that failure, so the page loads again.
+  const initialUrl = window.location.href;
+  addFieldListener(phone.state, 'startupError', (message) => {
+    if (!message?.includes('NoModificationAllowedError')) return;
+    phone.state.updateFields({ startupError: 'Waiting for Mawqut’s other tab to close.' });
+    setTimeout(() => window.location.replace(initialUrl), RELOAD_DELAY_MS);
+  });
 
   // On a narrow viewport the control panel is below the screen that it has just changed.
   addFieldListener(phone.state, 'foreground', () => window.scrollTo(0, 0));

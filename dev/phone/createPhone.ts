@@ -51,9 +51,17 @@ export function createPhone(): Phone {
   const audioSource = createHttpAudioSource(getServerOrigin());
   const standIns = createStandIns(getRealClockOptions(), createShieldDialogs(state), audioSource);
   const { clock, lifecycle } = standIns;
-  const services = createDevServices(standIns, databaseFile.getConnection);
+  const services = createDevServices(standIns, () =>
+    databaseFile.getConnection().catch(haltStartup),
+  );
   const storedStateLoaded = persistStandIns(standIns);
   let isHostForeground = true;
+
+  /** Never settles, so that Mawqut does not mistake the phone's failure for a storage fault. */
+  function haltStartup(error: unknown): Promise<never> {
+    state.updateFields({ isMawqutRunning: false, startupError: String(error) });
+    return new Promise(() => {});
+  }
 
   function updateLifecycle(): void {
     lifecycle.setForeground(isHostForeground && state.getSnapshot().foreground === 'mawqut');
@@ -81,7 +89,7 @@ export function createPhone(): Phone {
       }
       state.updateFields({ isMawqutRunning: true });
     } catch (error) {
-      state.updateFields({ startupError: String(error) });
+      await haltStartup(error);
     }
   }
 
