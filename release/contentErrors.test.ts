@@ -1,0 +1,56 @@
+import { readFileSync } from 'node:fs';
+import path from 'node:path';
+
+import { TRANSLATION_LANGUAGES } from '../content/media/translations';
+import { SURAH_COUNT } from '../src/quran/ayah';
+import { openSqlJsDatabase } from '../test/support/sqlJsDatabase';
+import { findContentErrors } from './contentErrors';
+
+interface ContentOptions {
+  languages?: string[];
+  missingSurahsByReciter?: Record<string, number[]>;
+}
+
+async function createContentBytes({
+  languages = TRANSLATION_LANGUAGES,
+  missingSurahsByReciter = { alafasy: [] },
+}: ContentOptions): Promise<Uint8Array> {
+  const database = await openSqlJsDatabase();
+  await database.execAsync(readFileSync(path.join(__dirname, '../content/schema.sql'), 'utf8'));
+  for (const language of languages) {
+    await database.runAsync("INSERT INTO editions VALUES (?, 'Translator', 0)", [language]);
+  }
+  for (const [reciterId, missingSurahs] of Object.entries(missingSurahsByReciter)) {
+    await database.runAsync("INSERT INTO reciters VALUES (NULL, ?, 'Name', 'اسم')", [reciterId]);
+    for (let surah = 1; surah <= SURAH_COUNT; surah++) {
+      const row = [reciterId, surah, missingSurahs.includes(surah) ? null : 1000];
+      await database.runAsync("INSERT INTO timelines VALUES (?, ?, ?, 0, '')", row);
+    }
+  }
+  return database.exportBytes();
+}
+
+test('accepts a complete reciter and 14 translations', async () => {
+  expect(await findContentErrors(await createContentBytes({}))).toEqual([]);
+});
+
+test('requires a reciter', async () => {
+  const bytes = await createContentBytes({ missingSurahsByReciter: {} });
+  expect(await findContentErrors(bytes)).toEqual([expect.stringContaining('No reciter')]);
+});
+
+test('names an incomplete reciter even when another is complete', async () => {
+  const bytes = await createContentBytes({
+    missingSurahsByReciter: { alafasy: [], husary: [2, 114] },
+  });
+  expect(await findContentErrors(bytes)).toEqual([
+    'Reciter "husary" lacks 2 of 114 audio files, starting with MEDIA_DIR/recitations/husary/002.mp3.',
+  ]);
+});
+
+test('names a missing translation', async () => {
+  const languages = TRANSLATION_LANGUAGES.filter((language) => language !== 'it');
+  expect(await findContentErrors(await createContentBytes({ languages }))).toEqual([
+    'Translation "it" is not bundled. Add MEDIA_DIR/translations/it.txt.',
+  ]);
+});
