@@ -4,6 +4,8 @@ import type { Location } from '../src/prayer/types';
 import { readSourceCities, type SourceCity } from './geoNames';
 
 const MIN_POPULATION = 15_000;
+/** For a time zone's largest town, so that a position in Bermuda or Nuuk gets its own zone. */
+const MIN_ZONE_TOWN_POPULATION = 1000;
 /** A city's own name outranks an alternate name of a city up to this many times larger. */
 const PRIMARY_NAME_FACTOR = 10;
 /** GeoNames lists airport codes (all upper case) and machine romanisations (all lower case). */
@@ -20,6 +22,17 @@ interface CityName {
 export interface BundledCity extends Location {
   region: string | null;
   names: CityName[];
+}
+
+function selectCities(cities: SourceCity[]): SourceCity[] {
+  const coveredZones = new Set<string>();
+  return cities
+    .sort((first, second) => second.population - first.population)
+    .filter((city) => {
+      const isLargestInZone = !coveredZones.has(city.timezone);
+      coveredZones.add(city.timezone);
+      return city.population >= (isLargestInZone ? MIN_ZONE_TOWN_POPULATION : MIN_POPULATION);
+    });
 }
 
 function createNames(city: SourceCity): CityName[] {
@@ -64,9 +77,7 @@ function getRegionLabel(city: SourceCity, regionCities: SourceCity[]): string | 
 
 /** Returns the cities in descending order of population. */
 export function readCities(): BundledCity[] {
-  const cities = readSourceCities()
-    .filter((city) => city.population >= MIN_POPULATION)
-    .sort((first, second) => second.population - first.population);
+  const cities = selectCities(readSourceCities());
   const getNameKey = (city: SourceCity) => `${city.countryCode}:${createSearchKey(city.name)}`;
   const getRegionKey = (city: SourceCity) => `${city.countryCode}:${city.admin1Code}`;
   const citiesByName = groupCities(cities, getNameKey);

@@ -13,6 +13,9 @@ export interface City extends Location {
 }
 
 const MAX_RESULT_COUNT = 20;
+/** One letter matches up to 20,000 names. Only this many of the best are grouped by city. */
+const MAX_NAME_COUNT = 200;
+const EXACT_MATCH_FACTOR = 100;
 const MAX_CODE_POINT = '\u{10ffff}';
 /** Each latitude band is searched only if the previous one has no city within its radius. */
 const SEARCH_RADII_DEGREES = [0.5, 5, 360];
@@ -27,8 +30,12 @@ const COUNTRY_JOIN = `
 const SEARCH_SQL = `
   SELECT COALESCE(spelling, cities.name) AS city, ${CITY_COLUMNS}
   FROM (
-    SELECT city_id, spelling, MAX((search_key = ?2) * 1e9 + weight) AS score
-    FROM city_names WHERE search_key BETWEEN ?2 AND ?3
+    SELECT city_id, spelling, MAX(name_score) AS score
+    FROM (
+      SELECT city_id, spelling, weight * IIF(search_key = ?2, ${EXACT_MATCH_FACTOR}, 1) AS name_score
+      FROM city_names WHERE search_key BETWEEN ?2 AND ?3
+      ORDER BY name_score DESC LIMIT ${MAX_NAME_COUNT}
+    )
     GROUP BY city_id ORDER BY score DESC LIMIT ${MAX_RESULT_COUNT}
   )
   CROSS JOIN cities ON cities.id = city_id ${COUNTRY_JOIN}
@@ -63,7 +70,7 @@ function matchesQualifier(city: City, qualifier: string): boolean {
 }
 
 /**
- * Finds cities by a prefix of any of their names: exact matches first, then by population.
+ * Finds cities by a prefix of any of their names, ranked by population, with a boost for exact matches.
  * A country or region may follow the name, as in "London, Canada". A city matched in a non-Latin
  * script is named in that script.
  */
