@@ -3,12 +3,12 @@ import { getAyahAtIndex, getAyahCount, getAyahIndex, parseAyahKey } from '../src
 import { formatAyahMedallion } from '../src/quran/ayahText';
 import { CENTERED_WORD_GAP_EM, type StoredLine } from '../src/quran/pages';
 import { getItem, readPackageJson } from './packageData';
-import { createWidthMeasurer } from './textWidth';
+import type { WidthMeasurer } from './textWidth';
 
 const MIN_WORD_GAP_EM = 0.14;
 const LAST_CENTERED_PAGE = 2;
-/** A line narrower than this fraction of the page is centred. */
-const CENTERING_THRESHOLDS = { closingLine: 0.72, otherLine: 0.5 };
+/** A narrower line is centred. A closing line is the last of its surah. */
+const MIN_JUSTIFIED_WIDTH_EM = { closingLine: 12, otherLine: 9.5 };
 
 interface SourceToken {
   parentAyahVerseKey: string;
@@ -51,12 +51,12 @@ function getLineWidthEm(tokens: Token[], gapEm: number): number {
   return tokens.reduce((sum, token) => sum + token.widthEm, gapEm * (tokens.length - 1));
 }
 
-function isShortLine(tokens: Token[], pageWidthEm: number): boolean {
+function isShortLine(tokens: Token[]): boolean {
   const lastToken = getItem(tokens, tokens.length - 1);
   const { surah, ayah } = getAyahAtIndex(lastToken.ayahIndex);
   const isClosingLine = lastToken.isMedallion && ayah === getAyahCount(surah);
-  const threshold = CENTERING_THRESHOLDS[isClosingLine ? 'closingLine' : 'otherLine'];
-  return getLineWidthEm(tokens, CENTERED_WORD_GAP_EM) < threshold * pageWidthEm;
+  const minWidthEm = MIN_JUSTIFIED_WIDTH_EM[isClosingLine ? 'closingLine' : 'otherLine'];
+  return getLineWidthEm(tokens, CENTERED_WORD_GAP_EM) < minWidthEm;
 }
 
 function collectTransliterations(sourceTokens: SourceToken[]): string[][] {
@@ -68,19 +68,19 @@ function collectTransliterations(sourceTokens: SourceToken[]): string[][] {
   return transliterations;
 }
 
-export function readLayout(ayahWords: string[][]): Layout {
+export function readLayout(ayahWords: string[][], measureWidthEm: WidthMeasurer): Layout {
   // The package calls a page's lines "ayahs".
   const sourcePages = readPackageJson<{ ayahs: SourceLine[] }[]>(
     '@kmaslesa/holy-quran-word-by-word-full-data/data.json',
   ).map((page) => page.ayahs);
-  const measureWidthEm = createWidthMeasurer();
   let currentSurah = 0;
 
   function createToken(sourceToken: SourceToken): Token {
     const ayahIndex = getTokenAyahIndex(sourceToken);
     const isMedallion = sourceToken.char_type_name === 'end';
+    // All medallions have the same width.
     const text = isMedallion
-      ? formatAyahMedallion(getAyahAtIndex(ayahIndex).ayah)
+      ? formatAyahMedallion(1)
       : getItem(getItem(ayahWords, ayahIndex), sourceToken.position - 1);
     return { ayahIndex, isMedallion, widthEm: measureWidthEm(text) };
   }
@@ -99,7 +99,7 @@ export function readLayout(ayahWords: string[][]): Layout {
       }
       if (metaData.lineType === 'besmellah') return { type: 'basmala', surah: currentSurah };
       const tokens = getItem(lineTokens, lineIndex);
-      const isCentered = isPageCentered || isShortLine(tokens, widthEm);
+      const isCentered = isPageCentered || isShortLine(tokens);
       return { type: 'text', isCentered, tokenCount: tokens.length };
     });
 

@@ -8,6 +8,7 @@ import { type Layout, readLayout } from './layout';
 import { type BundledReciter, readMediaReciters } from './media/recitations';
 import { readMediaEditions } from './media/translations';
 import { readSurahs } from './surahs';
+import { createWidthMeasurer } from './textWidth';
 import { readAyahWords } from './words';
 
 const JUZ_COUNT = 30;
@@ -42,7 +43,7 @@ export async function readContent(mediaDirectory: string | null): Promise<Conten
     ({ language }) => !mediaEditions.some((edition) => edition.language === language),
   );
   return {
-    ...readLayout(ayahWords),
+    ...readLayout(ayahWords, await createWidthMeasurer()),
     surahs: readSurahs(),
     ayahWords,
     juzAyahIndices: readJuzAyahIndices(),
