@@ -13,14 +13,12 @@ CREATE TABLE surahs (
 
 CREATE TABLE ayahs (
   ayah_index INTEGER PRIMARY KEY,
-  page INTEGER NOT NULL,
   words TEXT NOT NULL, -- joined by WORD_SEPARATOR
   transliterations TEXT NOT NULL -- joined by WORD_SEPARATOR
 );
 
 CREATE TABLE pages (
   number INTEGER PRIMARY KEY,
-  juz INTEGER NOT NULL,
   first_ayah_index INTEGER NOT NULL,
   last_ayah_index INTEGER NOT NULL,
   width_em REAL NOT NULL,

@@ -6,7 +6,6 @@ import initSqlJs, { type Database, type SqlValue } from 'sql.js';
 import { LANGUAGE_CODES } from '../src/i18n/languages';
 import { TOTAL_AYAH_COUNT } from '../src/quran/ayah';
 import { WORD_SEPARATOR } from '../src/quran/ayahText';
-import { type DivisionStart, findDivisionNumber } from '../src/quran/pages';
 import { encodeTimings } from '../src/quran/timeline';
 import { getItem } from './packageData';
 import type { Content } from './readContent';
@@ -14,13 +13,7 @@ import type { Content } from './readContent';
 /** Rows by table name. Each row lists its values in the column order of schema.sql. */
 type Tables = Record<string, SqlValue[][]>;
 
-function createDivisionStarts(ayahIndices: number[]): DivisionStart[] {
-  return ayahIndices.map((ayahIndex, index) => ({ number: index + 1, ayahIndex }));
-}
-
 function createQuranTables(content: Content): Tables {
-  const pageStarts = createDivisionStarts(content.pages.map((page) => page.firstAyahIndex));
-  const juzStarts = createDivisionStarts(content.juzAyahIndices);
   return {
     surahs: content.surahs.map((surah) => [
       surah.number,
@@ -31,20 +24,17 @@ function createQuranTables(content: Content): Tables {
     ]),
     ayahs: content.ayahWords.map((words, ayahIndex) => [
       ayahIndex,
-      findDivisionNumber(pageStarts, ayahIndex),
       words.join(WORD_SEPARATOR),
       getItem(content.transliterations, ayahIndex).join(WORD_SEPARATOR),
     ]),
     pages: content.pages.map((page, index) => [
       index + 1,
-      // A page on which a juz begins belongs to that juz, so a jump to it shows its number.
-      findDivisionNumber(juzStarts, page.lastAyahIndex),
       page.firstAyahIndex,
       page.lastAyahIndex,
       page.widthEm,
       JSON.stringify(page.lines),
     ]),
-    juz: juzStarts.map((start) => [start.number, start.ayahIndex]),
+    juz: content.juzAyahIndices.map((ayahIndex, index) => [index + 1, ayahIndex]),
   };
 }
 

@@ -24,7 +24,6 @@ interface Translation {
 export interface Ayah extends AyahReference {
   key: AyahKey;
   index: number;
-  page: number;
   /** Word number n, as timelines count it, is `words[n - 1]`. */
   words: Word[];
   /** Null in Arabic. */
@@ -33,7 +32,6 @@ export interface Ayah extends AyahReference {
 
 interface AyahRow {
   ayahIndex: number;
-  page: number;
   words: string;
   transliterations: string;
   text: string;
@@ -42,7 +40,7 @@ interface AyahRow {
 }
 
 const AYAHS_SQL = `
-  SELECT ayah_index AS ayahIndex, page, words, transliterations, text, language, translator
+  SELECT ayah_index AS ayahIndex, words, transliterations, text, language, translator
   FROM editions
   JOIN ayahs ON ayah_index BETWEEN ? AND ?
   JOIN translations ON translations.id = editions.first_translation_id + ayah_index
@@ -57,7 +55,6 @@ function createAyah(row: AyahRow, requestedLanguage: Language): Ayah {
     ...reference,
     key: formatAyahKey(reference),
     index: row.ayahIndex,
-    page: row.page,
     words: row.words
       .split(WORD_SEPARATOR)
       .map((arabic, index) => ({ arabic, transliteration: transliterations[index] ?? '' })),

@@ -1,0 +1,100 @@
+// The surah, juz and page, which open the jump list, between the page-turn buttons.
+import { type ReactNode, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Icon } from '../../components/Icon';
+import { IconButton } from '../../components/IconButton';
+import { usePlayer, usePlayerState } from '../../components/reader/PlayerContext';
+import { ReadingStatus } from '../../components/reader/ReadingStatus';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import { useTranslator } from '../../i18n/TranslatorContext';
+import { type AyahReference, getAyahIndex } from '../../quran/ayah';
+import { type Divisions, findDivisionNumber, getFirstAyah } from '../../quran/divisions';
+import { isValidPage } from '../../quran/pages';
+import { useAppSelector } from '../../store/hooks';
+import { selectSurahName } from '../../store/surahs';
+import { useColors } from '../../theme/ColorsContext';
+import { SPACING } from '../../theme/metrics';
+import { JumpList } from './JumpList';
+
+interface Props {
+  pageNumber: number;
+  divisions: Divisions;
+  onOpenAyah: (reference: AyahReference) => void;
+}
+
+export function MushafHeader({ pageNumber, divisions, onOpenAyah }: Props): ReactNode {
+  const colors = useColors();
+  const { t, isRightToLeft } = useTranslator();
+  const player = usePlayer();
+  const surah = usePlayerState((state) => state.surah);
+  const juz = usePlayerState((state) => findDivisionNumber(divisions.juz, getAyahIndex(state)));
+  const surahName = useAppSelector((state) => selectSurahName(state, surah));
+  // The ayah at which the jump list was opened, or null while it is closed.
+  const [jumpListAyah, setJumpListAyah] = useState<AyahReference | null>(null);
+  // The next page lies to the left in every language.
+  const startPageStep = isRightToLeft ? -1 : 1;
+
+  function renderTurnButton(icon: 'chevron-back' | 'chevron-forward', pageStep: number) {
+    return (
+      <IconButton
+        icon={icon}
+        label={t(pageStep > 0 ? 'mushaf.nextPage' : 'mushaf.previousPage')}
+        isDisabled={!isValidPage(pageNumber + pageStep)}
+        onPress={() => onOpenAyah(getFirstAyah(divisions.pages, pageNumber + pageStep))}
+        testID={pageStep > 0 ? 'next-page' : 'previous-page'}
+      />
+    );
+  }
+
+  return (
+    <View style={{ backgroundColor: colors.header }}>
+      <View style={styles.row}>
+        {renderTurnButton('chevron-back', startPageStep)}
+        <Touchable
+          accessibilityHint={t('mushaf.jumpTitle')}
+          onPress={() => setJumpListAyah(player.getState())}
+          testID="jump-button"
+          style={styles.title}
+        >
+          <View style={styles.surahName}>
+            <Text variant="heading" maxFontSizeMultiplier={1.2}>
+              {surahName}
+            </Text>
+            <Icon name="caret-down" size={13} color="textMuted" />
+          </View>
+          <Text
+            variant="caption"
+            color="textMuted"
+            maxFontSizeMultiplier={1.2}
+            testID="mushaf-position"
+            style={styles.position}
+          >
+            {t('mushaf.position', { juz, page: pageNumber })}
+          </Text>
+        </Touchable>
+        {renderTurnButton('chevron-forward', -startPageStep)}
+      </View>
+      <ReadingStatus />
+      {jumpListAyah && (
+        <JumpList
+          currentAyah={jumpListAyah}
+          divisions={divisions}
+          onSelect={(reference) => {
+            setJumpListAyah(null);
+            onOpenAyah(reference);
+          }}
+          onClose={() => setJumpListAyah(null)}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: SPACING.sm },
+  title: { flex: 1, alignItems: 'center', paddingVertical: SPACING.xs },
+  surahName: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  position: { marginTop: -SPACING.xs },
+});

@@ -1,0 +1,76 @@
+// One page in its frame. It scrolls vertically where the screen is too short for 15 lines.
+import { memo, type ReactNode, useDeferredValue } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView } from 'react-native-gesture-handler';
+
+import { ContentFallback } from '../../components/ContentFallback';
+import { DirectionView } from '../../components/DirectionView';
+import { useContentQuery } from '../../components/useContentQuery';
+import type { AyahReference } from '../../quran/ayah';
+import { getPage, type Page } from '../../quran/pages';
+import { useColors } from '../../theme/ColorsContext';
+import { PageLine } from './PageLine';
+import { FRAME, getPageMetrics, type Size } from './pageMetrics';
+import { useLineFollowing } from './useLineFollowing';
+
+interface Props {
+  pageNumber: number;
+  /** False for the off-screen neighbours of the open page. */
+  isCurrent: boolean;
+  size: Size;
+  onPressAyah: (reference: AyahReference) => void;
+}
+
+function FramedPage({ page, isCurrent, size, onPressAyah }: Props & { page: Page }): ReactNode {
+  const colors = useColors();
+  const { fontScale } = useWindowDimensions();
+  const metrics = getPageMetrics(size, page.widthEm, fontScale);
+  const scrollRef = useLineFollowing(page, metrics.lineHeight, size.height);
+
+  return (
+    <ScrollView
+      ref={scrollRef}
+      aria-hidden={!isCurrent}
+      scrollEnabled={isCurrent}
+      alwaysBounceVertical={false}
+      contentContainerStyle={styles.fill}
+    >
+      <DirectionView
+        isRightToLeft
+        testID={`mushaf-page-${page.number}`}
+        style={[styles.frame, { borderColor: colors.border }]}
+      >
+        {page.lines.map((line, index) => (
+          <PageLine
+            key={index}
+            line={line}
+            {...metrics}
+            isEnabled={isCurrent}
+            onPressAyah={onPressAyah}
+          />
+        ))}
+      </DirectionView>
+    </ScrollView>
+  );
+}
+
+export const MushafPage = memo(function MushafPage(props: Props): ReactNode {
+  const colors = useColors();
+  const pageQuery = useContentQuery(getPage, props.pageNumber);
+  // A neighbour renders at low priority, so that it delays neither a jump nor a turn.
+  const deferredPage = useDeferredValue(pageQuery.data ?? null, null);
+  const page = props.isCurrent ? pageQuery.data : deferredPage;
+
+  if (page) return <FramedPage {...props} page={page} />;
+  if (!props.isCurrent) return null;
+  return (
+    <View style={[styles.fill, pageQuery.hasFailed && { backgroundColor: colors.sheet }]}>
+      <ContentFallback query={pageQuery} />
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  fill: { flexGrow: 1 },
+  frame: { ...FRAME, flexGrow: 1, justifyContent: 'center', borderRadius: 14 },
+});

@@ -1,0 +1,78 @@
+// The 604-page Madinah Mushaf.
+import { useIsFocused } from '@react-navigation/native';
+import { type ReactNode, useCallback, useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { ContentFallback } from '../../components/ContentFallback';
+import { usePlayer } from '../../components/reader/PlayerContext';
+import { PlayerSheet } from '../../components/reader/PlayerSheet';
+import { useReadingSession } from '../../components/reader/useReadingSession';
+import { useContentQuery } from '../../components/useContentQuery';
+import type { AyahReference } from '../../quran/ayah';
+import { type Divisions, getDivisions, getFirstAyah } from '../../quran/divisions';
+import { getPage } from '../../quran/pages';
+import { useColors } from '../../theme/ColorsContext';
+import { MushafHeader } from './MushafHeader';
+import { PageSwiper } from './PageSwiper';
+import { useCurrentPage } from './useCurrentPage';
+
+function MushafReader({ divisions }: { divisions: Divisions }): ReactNode {
+  const colors = useColors();
+  const player = usePlayer();
+  const pageNumber = useCurrentPage(divisions.pages);
+  const { data: page } = useContentQuery(getPage, pageNumber);
+  const visibleAyahs = useMemo(() => page?.ayahs ?? [], [page]);
+  const { recordInteraction, interactionProps } = useReadingSession('mushaf', visibleAyahs);
+
+  function openAyah(reference: AyahReference): void {
+    player.seekToAyah(reference);
+    recordInteraction();
+  }
+
+  const playAyah = useCallback(
+    (reference: AyahReference) => {
+      player.playFrom(reference);
+      recordInteraction();
+    },
+    [player, recordInteraction],
+  );
+
+  return (
+    <View {...interactionProps} style={[styles.fill, { backgroundColor: colors.paper }]}>
+      <MushafHeader pageNumber={pageNumber} divisions={divisions} onOpenAyah={openAyah} />
+      <PageSwiper
+        pageNumber={pageNumber}
+        onTurnPage={(nextPage) => openAyah(getFirstAyah(divisions.pages, nextPage))}
+        onPressAyah={playAyah}
+      />
+      <PlayerSheet onInteraction={recordInteraction} />
+    </View>
+  );
+}
+
+export function MushafScreen(): ReactNode {
+  const colors = useColors();
+  const insets = useSafeAreaInsets();
+  const isFocused = useIsFocused();
+  const divisionsQuery = useContentQuery(getDivisions);
+  const divisions = divisionsQuery.data;
+
+  return (
+    <View
+      testID="screen-Mushaf"
+      style={[styles.fill, { backgroundColor: colors.header, paddingTop: insets.top }]}
+    >
+      {isFocused &&
+        (divisions ? (
+          <MushafReader divisions={divisions} />
+        ) : (
+          <ContentFallback query={divisionsQuery} />
+        ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+});

@@ -1,0 +1,61 @@
+// A word or an ayah medallion on a page. A word is drawn on gold while it is recited.
+import { memo, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { usePlayerState } from '../../components/reader/PlayerContext';
+import { QURAN_LINE_HEIGHT_EM, QuranText } from '../../components/reader/QuranText';
+import { getWordTestId } from '../../components/reader/wordTestId';
+import type { AyahReference } from '../../quran/ayah';
+import type { Token } from '../../quran/pages';
+import { isWordLit } from '../../recitation/playerState';
+import { useColors } from '../../theme/ColorsContext';
+
+/** Cancels the space that QuranText adds on each side, because the line sets the word gaps. */
+const SIDE_MARGIN_EM = -0.25;
+const HIGHLIGHT_PADDING = 2;
+
+interface Props extends Token {
+  reference: AyahReference;
+  fontSize: number;
+}
+
+export const PageToken = memo(function PageToken({
+  reference,
+  word,
+  text,
+  fontSize,
+}: Props): ReactNode {
+  const colors = useColors();
+  const isLit = usePlayerState((state) => word !== null && isWordLit(state, reference, word));
+
+  const token = (
+    <QuranText
+      fontSize={fontSize}
+      color={word === null ? colors.header : colors.ink}
+      testID={word === null ? undefined : getWordTestId(reference, word, isLit)}
+      // The explicit height exceeds the line's, so a native text view clips no mark.
+      style={{
+        height: Math.ceil(fontSize * QURAN_LINE_HEIGHT_EM),
+        marginHorizontal: fontSize * SIDE_MARGIN_EM,
+        flexShrink: 0,
+      }}
+    >
+      {text}
+    </QuranText>
+  );
+  if (!isLit) return token;
+  return <View style={[styles.highlight, { backgroundColor: colors.accent }]}>{token}</View>;
+});
+
+const styles = StyleSheet.create({
+  highlight: {
+    // Behind the ink of adjacent words.
+    zIndex: -1,
+    alignSelf: 'stretch',
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginHorizontal: -HIGHLIGHT_PADDING,
+    paddingHorizontal: HIGHLIGHT_PADDING,
+    borderRadius: 6,
+  },
+});
