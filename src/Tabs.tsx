@@ -13,6 +13,7 @@ import { BlockedAppsScreen } from './screens/BlockedApps/BlockedAppsScreen';
 import { HomeScreen } from './screens/Home/HomeScreen';
 import { IntentionScreen } from './screens/Intention/IntentionScreen';
 import { LocationScreen } from './screens/Location/LocationScreen';
+import { MushafScreen } from './screens/Mushaf/MushafScreen';
 import { PaywallScreen } from './screens/Paywall/PaywallScreen';
 import { PrayersScreen } from './screens/Prayers/PrayersScreen';
 import { ProgressScreen } from './screens/Progress/ProgressScreen';
@@ -64,6 +65,7 @@ export function Tabs(): ReactNode {
       >
         <Tab.Screen name="Home" getComponent={() => HomeScreen} />
         <Tab.Screen name="Reels" getComponent={() => ReelsScreen} />
+        <Tab.Screen name="Mushaf" getComponent={() => MushafScreen} />
         <Tab.Screen name="Settings" getComponent={() => SettingsScreen} />
         <Tab.Screen name="RuleEditor" getComponent={() => RuleEditorScreen} />
         <Tab.Screen name="Azkar" getComponent={() => AzkarScreen} />
