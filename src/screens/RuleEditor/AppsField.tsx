@@ -2,15 +2,15 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
-import { showToast } from '../../components/ToastHost';
+import { useAppNavigation } from '../../components/navigation';
+import { AddAppsButton } from '../../components/setup/AddAppsButton';
+import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useTranslator } from '../../i18n/TranslatorContext';
 import { useServices } from '../../services/ServicesContext';
-import { pickAndAddApps } from '../../store/appThunks';
-import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { useAppSelector } from '../../store/hooks';
 import { selectBlockedApps } from '../../store/lock';
 import { useColors } from '../../theme/ColorsContext';
 import { SPACING } from '../../theme/metrics';
@@ -19,17 +19,12 @@ import { toggleValue } from './ruleFormSchema';
 import { useRuleField } from './useRuleField';
 
 export function AppsField(): ReactNode {
-  const dispatch = useAppDispatch();
+  const navigation = useAppNavigation();
   const colors = useColors();
   const { AppLabel } = useServices();
   const { t } = useTranslator();
   const blockedApps = useAppSelector(selectBlockedApps);
   const { field, fieldState } = useRuleField('appIds');
-
-  async function addApps(): Promise<void> {
-    const result = await dispatch(pickAndAddApps());
-    if (result === 'failed') showToast(t('rules.errors.addAppsFailed'));
-  }
 
   return (
     <Card role="group" aria-label={t('rules.fields.apps')}>
@@ -55,7 +50,10 @@ export function AppsField(): ReactNode {
           </Touchable>
         );
       })}
-      <Button variant="secondary" icon="add" label={t('rules.fields.addApps')} onPress={addApps} />
+      <AddAppsButton variant="secondary" onLimitReached={() => navigation.navigate('Paywall')} />
+      <Text variant="caption" color="textMuted" isCentered>
+        {t('rules.fields.appsNote')}
+      </Text>
     </Card>
   );
 }

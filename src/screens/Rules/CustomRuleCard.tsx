@@ -1,0 +1,50 @@
+// A custom rule: its goal, schedule and progress. Its title row opens the editor.
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Card } from '../../components/Card';
+import { Icon } from '../../components/Icon';
+import { ListRow } from '../../components/ListRow';
+import { PremiumBadge } from '../../components/PremiumBadge';
+import { useMinuteOfDayFormatter } from '../../components/useMinuteOfDayFormatter';
+import { useWeekdays } from '../../components/useWeekdays';
+import { useTranslator } from '../../i18n/TranslatorContext';
+import type { RuleView } from '../../store/ruleSelectors';
+import { GoalProgress } from './GoalProgress';
+
+interface Props {
+  view: RuleView;
+  hasPremiumBadge: boolean;
+  onEdit: () => void;
+}
+
+export function CustomRuleCard({ view, hasPremiumBadge, onEdit }: Props): ReactNode {
+  const { t } = useTranslator();
+  const { weekdays, formatWeekday } = useWeekdays();
+  const formatMinuteOfDay = useMinuteOfDayFormatter();
+  const { goal, schedule, days, startMinute, appIds } = view.rule;
+
+  const descriptionParts =
+    schedule === 'weekdays'
+      ? weekdays.filter((day) => days.includes(day)).map((day) => formatWeekday(day, 'short'))
+      : [t(`rules.schedules.${schedule}`)];
+  if (startMinute !== null) descriptionParts.push(formatMinuteOfDay(startMinute));
+  descriptionParts.push(t('rules.appCount', { count: appIds.length }));
+
+  const editIcon = (
+    <View role="img" aria-label={t('rules.editRule')}>
+      <Icon name="create-outline" color="textMuted" />
+    </View>
+  );
+  return (
+    <Card testID="custom-rule">
+      <ListRow
+        title={view.title}
+        description={descriptionParts.join(' · ')}
+        trailing={hasPremiumBadge ? <PremiumBadge /> : editIcon}
+        onPress={onEdit}
+      />
+      <GoalProgress {...view} unit={goal.type === 'minutes' ? 'minute' : 'ayah'} />
+    </Card>
+  );
+}

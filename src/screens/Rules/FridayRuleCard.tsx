@@ -1,0 +1,32 @@
+// The Friday Al-Kahf rule, with its switch.
+import type { ReactNode } from 'react';
+
+import { Card } from '../../components/Card';
+import { SwitchRow } from '../../components/SwitchRow';
+import { useTranslator } from '../../i18n/TranslatorContext';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { updatePreferences } from '../../store/preferences';
+import type { RuleView } from '../../store/ruleSelectors';
+import { GoalProgress } from './GoalProgress';
+
+interface Props {
+  view: RuleView;
+}
+
+export function FridayRuleCard({ view }: Props): ReactNode {
+  const dispatch = useAppDispatch();
+  const { t } = useTranslator();
+  const isEnabled = useAppSelector((state) => state.preferences.isFridayRuleEnabled);
+
+  return (
+    <Card testID="friday-rule">
+      <SwitchRow
+        title={view.title}
+        description={t('rules.fridaySchedule')}
+        isOn={isEnabled}
+        onChange={(isFridayRuleEnabled) => dispatch(updatePreferences({ isFridayRuleEnabled }))}
+      />
+      {isEnabled && <GoalProgress {...view} unit="ayah" />}
+    </Card>
+  );
+}

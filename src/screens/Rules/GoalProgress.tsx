@@ -1,0 +1,64 @@
+// A goal's state and progress. While it is armed, a button opens the reader.
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '../../components/Button';
+import { Icon, type IconName } from '../../components/Icon';
+import { useAppNavigation } from '../../components/navigation';
+import { ProgressBar } from '../../components/ProgressBar';
+import { Text } from '../../components/Text';
+import { useTranslator } from '../../i18n/TranslatorContext';
+import type { RuleView } from '../../store/ruleSelectors';
+import { SPACING } from '../../theme/metrics';
+
+const STATE_ICONS: Record<RuleView['state'], IconName> = {
+  armed: 'lock-closed',
+  met: 'checkmark-circle',
+  paused: 'pause-circle-outline',
+  scheduled: 'time-outline',
+};
+
+interface Props extends Pick<RuleView, 'state' | 'progress' | 'target' | 'firstUnreadAyah'> {
+  /** The unit of `progress` and `target`. */
+  unit: 'ayah' | 'minute';
+}
+
+export function GoalProgress({ state, progress, target, firstUnreadAyah, unit }: Props): ReactNode {
+  const navigation = useAppNavigation();
+  const { t } = useTranslator();
+  const hasStarted = state === 'armed' || state === 'met';
+  const stateColor = hasStarted ? 'accent' : 'textMuted';
+
+  return (
+    <View style={styles.container}>
+      <View style={styles.row}>
+        <Icon name={STATE_ICONS[state]} size={16} color={stateColor} />
+        <Text variant="caption" color={stateColor} testID="rule-state" style={styles.state}>
+          {t(`rules.states.${state}`)}
+        </Text>
+        {hasStarted && (
+          <Text variant="caption" color="textMuted">
+            {t(`rules.${unit}Progress`, { done: progress, count: target })}
+          </Text>
+        )}
+      </View>
+      {hasStarted && <ProgressBar fraction={progress / target} />}
+      {state === 'armed' && (
+        <Button
+          variant="secondary"
+          icon="book-outline"
+          label={t('rules.read')}
+          onPress={() => navigation.navigate('Reels', { ...firstUnreadAyah })}
+          style={styles.button}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { gap: SPACING.sm, paddingHorizontal: SPACING.xs },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm },
+  state: { flexGrow: 1 },
+  button: { marginTop: SPACING.xs },
+});

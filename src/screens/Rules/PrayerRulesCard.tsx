@@ -1,0 +1,70 @@
+// The fixed rule of each prayer, and the progress of the current one.
+import { secondsToMinutes } from 'date-fns/secondsToMinutes';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Card } from '../../components/Card';
+import { ListRow } from '../../components/ListRow';
+import { useAppNavigation } from '../../components/navigation';
+import { PrayerStar } from '../../components/PrayerStar';
+import { Text } from '../../components/Text';
+import { useTranslator } from '../../i18n/TranslatorContext';
+import { GOAL_SECONDS } from '../../lock/windows';
+import { useAppSelector } from '../../store/hooks';
+import { selectCurrentGoal, selectTodayPrayers } from '../../store/prayerSelectors';
+import { SPACING } from '../../theme/metrics';
+import { GoalProgress } from './GoalProgress';
+
+export function PrayerRulesCard(): ReactNode {
+  const navigation = useAppNavigation();
+  const { t } = useTranslator();
+  const prayers = useAppSelector(selectTodayPrayers);
+  const goal = useAppSelector(selectCurrentGoal);
+  const hasLocation = prayers.length > 0;
+
+  return (
+    <Card testID="prayer-rules">
+      <ListRow
+        title={t('rules.prayers.title')}
+        description={t(hasLocation ? 'rules.prayers.description' : 'home.noPlace')}
+        onPress={() => navigation.navigate(hasLocation ? 'Prayers' : 'Location')}
+      />
+      <View style={styles.prayers}>
+        {prayers.map(({ prayer, state }) => {
+          const name = t(`common.prayers.${prayer}`);
+          return (
+            <View
+              key={prayer}
+              accessible
+              role="img"
+              aria-label={t('rules.prayers.status', {
+                prayer: name,
+                state: t(`home.states.${state}`),
+              })}
+              style={styles.prayer}
+            >
+              <PrayerStar prayer={prayer} state={state} />
+              <Text variant="caption" color="textMuted" isCentered maxFontSizeMultiplier={1.2}>
+                {name}
+              </Text>
+            </View>
+          );
+        })}
+      </View>
+      {goal && (
+        <GoalProgress
+          state={goal.isMet ? 'met' : 'armed'}
+          progress={secondsToMinutes(goal.secondsRead)}
+          target={secondsToMinutes(GOAL_SECONDS)}
+          firstUnreadAyah={null}
+          unit="minute"
+        />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  prayers: { flexDirection: 'row', flexWrap: 'wrap' },
+  prayer: { flexGrow: 1, alignItems: 'center', gap: SPACING.xs, paddingVertical: SPACING.sm },
+});
