@@ -12,6 +12,7 @@ import {
 import { addCalendarDays, getCalendarDate } from '../prayer/calendar';
 import { getPrayerDay } from '../prayer/prayerTimes';
 import { type CalendarDate, type Prayer, type PrayerDay, PRAYERS } from '../prayer/types';
+import { selectMustPickAppsAgain } from './appThunks';
 import type { RootState } from './createAppStore';
 import { selectNowMs, selectShieldStatus } from './lock';
 import { selectLockData, selectLockSettings, selectPrayerLocks } from './lockSelectors';
@@ -66,7 +67,9 @@ const selectNearbyDays = createSelector(
   { memoize: lruMemoize },
 );
 
-function selectIsShieldIneffective(state: RootState): boolean {
+/** True when a lock blocks nothing: no permission, a stopped service or voided tokens. */
+export function selectIsShieldIneffective(state: RootState): boolean {
+  if (selectMustPickAppsAgain(state)) return true;
   const status = selectShieldStatus(state);
   return status !== null && (status.permission !== 'granted' || status.isServiceStopped);
 }

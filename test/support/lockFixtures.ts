@@ -68,6 +68,21 @@ export function createRule(fields: Partial<RuleDraft> = {}): RuleDraft {
   };
 }
 
+/** 100 apps and 50 rules. Each rule has its own start time, and no two weekdays are alike. */
+export function createLargeRuleSet(): { apps: BlockedApp[]; rules: RuleDraft[] } {
+  const apps = createApps(100, createIosToken);
+  const rules = Array.from({ length: 50 }, (_, index) =>
+    createRule({
+      goal: { type: 'ayahs', surah: 2, ayahCount: 200 + index },
+      appIds: apps.slice(index, index + 50).map(({ id }) => id),
+      schedule: 'weekdays',
+      days: [0, 1, 2, 3, 4, 5, 6].filter((day) => day !== index),
+      startMinute: 7 * 60 + index * 13,
+    }),
+  );
+  return { apps, rules };
+}
+
 interface PlanOptions {
   /** The user finishes onboarding in Cairo at this instant. */
   nowMs: number;

@@ -3,7 +3,7 @@ import type { LockPlan } from '../../src/lock/planFormat';
 import { getBlockedTokens, getBlockReason } from '../../src/lock/planLookup';
 import {
   createApps,
-  createIosToken,
+  createLargeRuleSet,
   createRule,
   createTestPlan,
   DAY_MS,
@@ -51,23 +51,10 @@ function createUnblockedCase(name: string, planJson: string | null, nowMs = FAJR
   return { name, planJson, checks: [{ nowMs, blocked: [] }] };
 }
 
-/**
- * The largest plan that 100 apps and 50 rules produce: every rule has its own start time and skips
- * one weekday, and only Isha hides the rules' intervals under a prayer lock.
- */
-export function createLargestPlan(): LockPlan {
-  const apps = createApps(100, createIosToken);
-  const rules = Array.from({ length: 50 }, (_, index) =>
-    createRule({
-      goal: { type: 'ayahs', surah: 2, ayahCount: 200 + index },
-      appIds: apps.slice(index, index + 50).map(({ id }) => id),
-      schedule: 'weekdays',
-      days: [0, 1, 2, 3, 4, 5, 6].filter((day) => day !== index),
-      startMinute: 7 * 60 + index * 13,
-    }),
-  );
-  const intention = 'ن'.repeat(280);
-  return createTestPlan({ nowMs: PLANNED_AT_MS, apps, rules, enabledPrayers: ['isha'], intention });
+/** Only Isha is enabled, because a prayer lock hides the intervals of the rules under it. */
+export function createLargePlan(): LockPlan {
+  const options = { nowMs: PLANNED_AT_MS, intention: 'ن'.repeat(280) };
+  return createTestPlan({ ...options, ...createLargeRuleSet(), enabledPrayers: ['isha'] });
 }
 
 export function createPlanCases(): PlanCase[] {
@@ -103,7 +90,7 @@ export function createPlanCases(): PlanCase[] {
         1,
       ),
     ),
-    createValidCase('100 apps and 50 rules', createLargestPlan(), 3),
+    createValidCase('100 apps and 50 rules', createLargePlan(), 3),
     createUnblockedCase('expired', fullPlanJson, fullPlan.expiresAtMs + DAY_MS),
     createUnblockedCase('expired early', JSON.stringify({ ...fullPlan, expiresAtMs: FAJR_MS })),
     createUnblockedCase('newer version', JSON.stringify({ ...fullPlan, version: 2 })),

@@ -1,0 +1,39 @@
+import { array, assert, boolean, integer, property, record } from 'fast-check';
+
+import { addInteraction, createCounter, isIdle, sampleCounter } from './readingTime';
+
+test('a gap between two samples earns at most 2 seconds', () => {
+  expect(sampleCounter(createCounter(0, 0), 45_000, 45_000).readMs).toBe(2000);
+});
+
+test('a touch after idling earns only the time since the touch', () => {
+  const { counter } = sampleCounter(createCounter(0, null), 90_000, null);
+  expect(sampleCounter(addInteraction(counter, 90_700), 91_000, null).readMs).toBe(300);
+});
+
+test('a short break in the audio earns nothing but is not reported as idle', () => {
+  const playing = sampleCounter(createCounter(0, 0), 90_000, 90_000);
+  const stalled = sampleCounter(playing.counter, 92_000, 90_000);
+  expect(stalled.readMs).toBe(0);
+  expect(isIdle(stalled.counter, 92_000)).toBe(false);
+});
+
+test('a sample never earns more than the time that elapsed', () => {
+  const step = record({
+    gapMs: integer({ min: 0, max: 90_000 }),
+    isTouched: boolean(),
+    positionMs: integer({ min: 0 }),
+  });
+  const neverExceedsElapsed = property(array(step), (steps) => {
+    let counter = createCounter(0, 0);
+    let nowMs = 0;
+    for (const { gapMs, isTouched, positionMs } of steps) {
+      nowMs += gapMs;
+      if (isTouched) counter = addInteraction(counter, nowMs);
+      const sample = sampleCounter(counter, nowMs, positionMs);
+      expect(sample.readMs).toBeLessThanOrEqual(Math.min(gapMs, 2000));
+      counter = sample.counter;
+    }
+  });
+  assert(neverExceedsElapsed, { seed: 4103 });
+});
