@@ -19,6 +19,7 @@ import { PrayersScreen } from './screens/Prayers/PrayersScreen';
 import { ProgressScreen } from './screens/Progress/ProgressScreen';
 import { ReelsScreen } from './screens/Reels/ReelsScreen';
 import { RuleEditorScreen } from './screens/RuleEditor/RuleEditorScreen';
+import { RulesScreen } from './screens/Rules/RulesScreen';
 import { SettingsScreen } from './screens/Settings/SettingsScreen';
 import { useColors } from './theme/ColorsContext';
 
@@ -66,6 +67,7 @@ export function Tabs(): ReactNode {
         <Tab.Screen name="Home" getComponent={() => HomeScreen} />
         <Tab.Screen name="Reels" getComponent={() => ReelsScreen} />
         <Tab.Screen name="Mushaf" getComponent={() => MushafScreen} />
+        <Tab.Screen name="Rules" getComponent={() => RulesScreen} />
         <Tab.Screen name="Settings" getComponent={() => SettingsScreen} />
         <Tab.Screen name="RuleEditor" getComponent={() => RuleEditorScreen} />
         <Tab.Screen name="Azkar" getComponent={() => AzkarScreen} />
