@@ -87,7 +87,8 @@ const config: ExpoConfig = {
         locationWhenInUsePermission: getLocationPrompt('en'),
         locationAlwaysPermission: false,
         locationAlwaysAndWhenInUsePermission: false,
-        motionUsagePermission: false,
+        // Never shown. expo-location links Core Motion, so App Store Connect requires this key.
+        motionUsagePermission: 'Mawqut does not use motion data and never asks for it.',
       },
     ],
     [

@@ -100,14 +100,16 @@ describe('iOS', () => {
     });
   });
 
-  test('prompts for foreground location only', () => {
+  test('has no microphone or background location prompt', () => {
     const promptKeys = Object.keys(readAppInfoPlist()).filter((key) =>
       key.endsWith('UsageDescription'),
     );
     // expo-dev-client adds the local network prompt and removes it from release builds.
-    expect(promptKeys).toEqual([
+    // App Store Connect requires the motion key, which the app never prompts for.
+    expect(promptKeys.sort()).toEqual([
       'NSLocalNetworkUsageDescription',
       'NSLocationWhenInUseUsageDescription',
+      'NSMotionUsageDescription',
     ]);
   });
 

@@ -5,6 +5,13 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 
 const PROJECT_ROOT = path.resolve(__dirname, '../..');
+const BASE_ENVIRONMENT = {
+  PATH: process.env.PATH,
+  HOME: process.env.HOME,
+  CI: '1',
+  EXPO_OFFLINE: '1',
+  EXPO_NO_TELEMETRY: '1',
+};
 
 export interface ProjectCopy {
   directory: string;
@@ -24,13 +31,12 @@ export function createProjectCopy(relativePaths: string[]): ProjectCopy {
   }
   symlinkSync(path.join(PROJECT_ROOT, 'node_modules'), path.join(directory, 'node_modules'));
 
-  const { PATH, HOME } = process.env;
   return {
     directory,
     runCommand: (command, environment) =>
       spawnSync(command, {
         cwd: directory,
-        env: { PATH, HOME, CI: '1', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', ...environment },
+        env: { ...BASE_ENVIRONMENT, ...environment },
         encoding: 'utf8',
         shell: true,
       }),
