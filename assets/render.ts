@@ -1,4 +1,4 @@
-// Renders the SVG files in this directory to the committed PNG files: `npx tsx assets/render.ts`.
+// Renders the SVG files in this directory to the committed PNG files: `npm run icons`.
 import { readFileSync, writeFileSync } from 'node:fs';
 
 import { Resvg } from '@resvg/resvg-js';

@@ -21,7 +21,7 @@ test('About credits the sources and the translators of the content', async ({ ph
   await expect(phone.app.getByTestId('translator-en')).toContainText('Saheeh International');
 });
 
-test('Back leads from a deep link to About to Home', async ({ phone }) => {
+test('Back opens Home when About was opened by a deep link', async ({ phone }) => {
   await phone.app.getByRole('button', { name: 'Back' }).click();
 
   await expect(phone.app.getByTestId('screen-Home')).toBeVisible();

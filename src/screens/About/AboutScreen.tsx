@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Logo } from '../../components/Logo';
 import { useGoBack } from '../../components/navigation';
+import { LegalLinks } from '../../components/paywall/LegalLinks';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { useTranslator } from '../../i18n/TranslatorContext';
@@ -19,7 +20,8 @@ export function AboutScreen(): ReactNode {
 
   return (
     <Screen title={t('about.title')} onBack={goBack} testID="screen-About">
-      <View style={styles.identity}>
+      {/* Focusable, because a keyboard can only scroll content that has a focus target. */}
+      <View tabIndex={0} style={styles.identity}>
         <Logo />
         <Text variant="title" isCentered style={styles.paragraph}>
           {t('common.appName')}
@@ -35,6 +37,7 @@ export function AboutScreen(): ReactNode {
       </View>
       <PrivacyStatement />
       <CreditSections />
+      <LegalLinks />
     </Screen>
   );
 }
