@@ -9,6 +9,7 @@ import { DevicePanel } from '../panel/DevicePanel';
 import type { Phone } from './createPhone';
 import { useObservableState } from './hooks';
 import { PhoneOverlay } from './PhoneOverlay';
+import { isMawqutCovered } from './phoneState';
 import { SYSTEM_COLORS, SystemTheme } from './SystemTheme';
 
 const MemoizedApp = memo(App);
@@ -18,17 +19,17 @@ interface Props {
 }
 
 export function SimulatedPhone({ phone }: Props): ReactNode {
-  const { isMawqutRunning, foreground, dialog, startupError } = useObservableState(phone.state);
-  const isMawqutCovered = foreground !== 'mawqut' || dialog !== null || startupError !== null;
+  const state = useObservableState(phone.state);
+  const isCovered = isMawqutCovered(state);
 
   return (
     <SystemTheme>
       <View id="phone-screen" style={styles.screen}>
-        <View testID="mawqut" aria-hidden={isMawqutCovered} style={styles.app}>
-          {isMawqutRunning && <MemoizedApp services={phone.services} />}
+        <View id="mawqut" testID="mawqut" aria-hidden={isCovered} style={styles.app}>
+          {state.isMawqutRunning && <MemoizedApp services={phone.services} />}
         </View>
-        {isMawqutCovered && (
-          <View id="phone-overlay" style={[StyleSheet.absoluteFill, styles.overlay]}>
+        {isCovered && (
+          <View style={[StyleSheet.absoluteFill, styles.overlay]}>
             <PhoneOverlay phone={phone} />
           </View>
         )}

@@ -2,6 +2,7 @@
 import { SCENARIO_PARAMETER_NAMES, type ScenarioQuery } from '../scenarios/scenarioOptions';
 import { addFieldListener } from '../standIns/observableState';
 import type { Phone } from './createPhone';
+import { isMawqutCovered } from './phoneState';
 
 const RELOAD_DELAY_MS = 1000;
 
@@ -33,6 +34,10 @@ export function connectBrowserPage(phone: Phone): void {
     if (!message?.includes('NoModificationAllowedError')) return;
     phone.state.updateFields({ startupError: 'Waiting for Mawqut’s other tab to close.' });
     setTimeout(() => window.location.replace(initialUrl), RELOAD_DELAY_MS);
+  });
+
+  phone.state.addChangeListener(() => {
+    document.body.classList.toggle('mawqut-covered', isMawqutCovered(phone.state.getSnapshot()));
   });
 
   // On a narrow viewport the control panel is below the screen that it has just changed.

@@ -31,6 +31,10 @@ export const INITIAL_PHONE_STATE: PhoneState = {
   startupError: null,
 };
 
+export function isMawqutCovered({ foreground, dialog, startupError }: PhoneState): boolean {
+  return foreground !== 'mawqut' || dialog !== null || startupError !== null;
+}
+
 export function createShieldDialogs(state: ObservableState<PhoneState>): ShieldDialogs {
   function showDialog<Answer>(
     createDialog: (onAnswer: (answer: Answer) => void) => SystemDialog,

@@ -30,8 +30,9 @@
         width: 100%;
       }
 
-      /* react-native-web appends each modal to the body, above whatever covers Mawqut. */
-      body:has(#phone-overlay) > div:not(#root) {
+      /* Hides a covered Mawqut, and its modals, which react-native-web appends to the body. */
+      body.mawqut-covered #mawqut,
+      body.mawqut-covered > div:not(#root) {
         visibility: hidden;
       }
 

@@ -112,6 +112,13 @@ export class PhoneDriver {
     await this.page.evaluate((value) => simulatedPhone.setSwitches(value), switches);
   }
 
+  /** Waits for the first launch's import of the Quran content. */
+  async waitForContent() {
+    await this.page.evaluate(async () => {
+      await simulatedPhone.services.getContentDatabase();
+    });
+  }
+
   private async waitForScreen() {
     await this.page.locator('[data-testid^="screen-"]:visible').first().waitFor();
   }

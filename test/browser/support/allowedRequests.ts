@@ -10,7 +10,9 @@ const ALLOWED_PATH_PATTERNS = [
 ];
 
 /** True for the page itself, and for a GET of an asset or audio file that carries no query. */
-export function isAllowedRequest(request: Request): boolean {
+export function isAllowedRequest(
+  request: Pick<Request, 'url' | 'method' | 'isNavigationRequest'>,
+): boolean {
   const { origin, pathname, search } = new URL(request.url());
   if (origin !== PREVIEW_URL || request.method() !== 'GET') return false;
   if (request.isNavigationRequest()) return true;
