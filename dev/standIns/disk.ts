@@ -42,7 +42,6 @@ export function createSimulatedDisk(): SimulatedDisk {
         database.getAllAsync<Row>(applyFault(sql), parameters),
       getFirstAsync: async <Row>(sql: string, parameters: SqlValue[]) =>
         database.getFirstAsync<Row>(applyFault(sql), parameters),
-      withTransactionAsync: (task) => database.withTransactionAsync(task),
       closeAsync: () => database.closeAsync(),
     }),
   };

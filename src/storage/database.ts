@@ -7,6 +7,5 @@ export interface Database {
   runAsync(sql: string, parameters: SqlValue[]): Promise<unknown>;
   getAllAsync<Row>(sql: string, parameters: SqlValue[]): Promise<Row[]>;
   getFirstAsync<Row>(sql: string, parameters: SqlValue[]): Promise<Row | null>;
-  withTransactionAsync(task: () => Promise<void>): Promise<void>;
   closeAsync(): Promise<void>;
 }
