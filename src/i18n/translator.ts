@@ -1,6 +1,6 @@
 // Builds one language's message, number and date formatters.
 import { I18n, useMakePlural as createPluralizer } from 'i18n-js';
-import { ar, bn, de, en, es, fa, fr, hi, id, it, ms, pt, ru, tr, ur } from 'make-plural/cardinals';
+import { ar, bn, de, en, es, fa, fr, hi, id, it, ms, pt, ru, tr, ur } from 'make-plural';
 
 import type { CalendarDate } from '../prayer/types';
 import { getCatalog, type MessageKey } from './catalogs';
