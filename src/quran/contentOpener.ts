@@ -4,7 +4,7 @@ import { deleteDatabaseAsync, importDatabaseFromAssetAsync, openDatabaseAsync } 
 
 import type { Database } from '../storage/database';
 
-const IMPORTED_NAME_KEY = 'contentDatabaseName';
+const IMPORT_RECORD_KEY = 'contentImport';
 
 export interface ContentAsset {
   /** The bundler's module id of the SQLite file. */
@@ -12,35 +12,49 @@ export interface ContentAsset {
   version: string;
 }
 
-/** False for an empty or truncated file: SQLite rejects the query on both. */
-async function isImportComplete(database: Database): Promise<boolean> {
+/** The most recent import. SQLite cannot list its files, or detect a truncated last page. */
+interface ImportRecord {
+  name: string;
+  isComplete: boolean;
+}
+
+async function readImportRecord(): Promise<ImportRecord | null> {
+  return JSON.parse((await AsyncStorage.getItem(IMPORT_RECORD_KEY)) ?? 'null');
+}
+
+function writeImportRecord(record: ImportRecord): Promise<void> {
+  return AsyncStorage.setItem(IMPORT_RECORD_KEY, JSON.stringify(record));
+}
+
+/** Returns null when the file is missing or unreadable. */
+async function openImportedCopy(name: string): Promise<Database | null> {
+  const database = await openDatabaseAsync(name);
   try {
-    return (await database.getFirstAsync('SELECT 1 FROM surahs LIMIT 1', [])) !== null;
+    await database.getFirstAsync('SELECT 1 FROM surahs LIMIT 1', []);
+    return database;
   } catch {
-    return false;
+    await database.closeAsync();
+    return null;
   }
 }
 
-async function deleteOutdatedCopy(currentName: string): Promise<void> {
-  const importedName = await AsyncStorage.getItem(IMPORTED_NAME_KEY);
-  if (importedName === currentName) return;
-  if (importedName !== null) {
-    // Deletion rejects when the file is already absent, which must not block the new version.
-    await deleteDatabaseAsync(importedName).catch(() => undefined);
-  }
-  await AsyncStorage.setItem(IMPORTED_NAME_KEY, currentName);
+async function deleteCopy(name: string): Promise<void> {
+  // Deletion rejects when the file does not exist.
+  await deleteDatabaseAsync(name).catch(() => undefined);
 }
 
 async function openContentDatabase({ assetId, version }: ContentAsset): Promise<Database> {
   const name = `content-${version}.db`;
-  await deleteOutdatedCopy(name);
+  const record = await readImportRecord();
+  const database = record?.name === name && record.isComplete && (await openImportedCopy(name));
+  if (database) return database;
 
-  const existingDatabase = await openDatabaseAsync(name);
-  if (await isImportComplete(existingDatabase)) return existingDatabase;
-
-  await existingDatabase.closeAsync();
-  await deleteDatabaseAsync(name);
+  if (record && record.name !== name) await deleteCopy(record.name);
+  await writeImportRecord({ name, isComplete: false });
+  // The import is skipped when a file of that name exists, even a partial one.
+  await deleteCopy(name);
   await importDatabaseFromAssetAsync(name, { assetId });
+  await writeImportRecord({ name, isComplete: true });
   return openDatabaseAsync(name);
 }
 

@@ -9,8 +9,12 @@ const DATABASE_PATH = path.join(__dirname, '../../dev/content/generated/content.
 
 let connection: Promise<Database> | undefined;
 
+export function readContentBytes(): Uint8Array {
+  return readFileSync(DATABASE_PATH);
+}
+
 /** Every call returns the same connection. */
 export function openContentDatabase(): Promise<Database> {
-  connection ??= openSqlJsDatabase(readFileSync(DATABASE_PATH));
+  connection ??= openSqlJsDatabase(readContentBytes());
   return connection;
 }

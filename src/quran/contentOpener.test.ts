@@ -1,0 +1,85 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+import { readContentBytes } from '../../test/support/contentDatabase';
+import {
+  assetFiles,
+  databaseFiles,
+  importDatabaseFromAssetAsync,
+} from '../../test/support/sqliteFiles';
+import { createContentOpener } from './contentOpener';
+import { getSurahs } from './surahs';
+
+jest.mock('expo-sqlite', () => jest.requireActual('../../test/support/sqliteFiles'));
+jest.mock('@react-native-async-storage/async-storage', () =>
+  jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+
+const ASSET = { assetId: 1, version: 'first' };
+const UPDATED_ASSET = { assetId: 1, version: 'second' };
+
+beforeAll(() => {
+  assetFiles.set(ASSET.assetId, readContentBytes());
+});
+
+beforeEach(async () => {
+  databaseFiles.clear();
+  importDatabaseFromAssetAsync.mockClear();
+  await AsyncStorage.clear();
+});
+
+test('concurrent calls share one connection', async () => {
+  const getDatabase = createContentOpener(ASSET);
+
+  const [first, second] = await Promise.all([getDatabase(), getDatabase()]);
+
+  expect(second).toBe(first);
+});
+
+test('a second launch does not import again', async () => {
+  await createContentOpener(ASSET)();
+  await createContentOpener(ASSET)();
+
+  expect(importDatabaseFromAssetAsync).toHaveBeenCalledTimes(1);
+});
+
+test('a new version replaces the old copy', async () => {
+  await createContentOpener(ASSET)();
+  await createContentOpener(UPDATED_ASSET)();
+
+  expect([...databaseFiles.keys()]).toEqual(['content-second.db']);
+});
+
+test('a new version opens when the old copy is already absent', async () => {
+  await createContentOpener(ASSET)();
+  databaseFiles.clear();
+
+  expect(await getSurahs(await createContentOpener(UPDATED_ASSET)())).toHaveLength(114);
+});
+
+test('an interrupted import is repeated on the next launch', async () => {
+  const assetBytes = assetFiles.get(ASSET.assetId);
+  importDatabaseFromAssetAsync.mockImplementationOnce(async (name) => {
+    databaseFiles.set(name, assetBytes.subarray(0, -100));
+    throw new Error('process killed');
+  });
+  await expect(createContentOpener(ASSET)()).rejects.toThrow('process killed');
+
+  await createContentOpener(ASSET)();
+
+  expect(databaseFiles.get('content-first.db').length).toBe(assetBytes.length);
+});
+
+test.each([0, 5_000_000])('a copy later truncated to %i bytes is replaced', async (byteCount) => {
+  await createContentOpener(ASSET)();
+  databaseFiles.set('content-first.db', assetFiles.get(ASSET.assetId).subarray(0, byteCount));
+
+  expect(await getSurahs(await createContentOpener(ASSET)())).toHaveLength(114);
+});
+
+test('a failed import is retried by the next call', async () => {
+  const getDatabase = createContentOpener(ASSET);
+  importDatabaseFromAssetAsync.mockRejectedValueOnce(new Error('disk full'));
+
+  await expect(getDatabase()).rejects.toThrow('disk full');
+  expect(await getSurahs(await getDatabase())).toHaveLength(114);
+});
