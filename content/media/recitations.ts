@@ -1,6 +1,5 @@
 // Reads the reciters in the publisher's media directory and checks their audio files.
-import { parseFile } from 'music-metadata';
-import { existsSync, statSync } from 'node:fs';
+import { statSync } from 'node:fs';
 import path from 'node:path';
 import * as v from 'valibot';
 
@@ -8,11 +7,10 @@ import type { Reciter } from '../../src/quran/reciters';
 import type { SurahTimeline } from '../../src/quran/timeline';
 import { getAudioPath } from '../../src/services/audioHost';
 import { createTimelines, describeRepairs } from '../timings/timelines';
+import { measureAudioFile } from './audioFile';
 import { listEntries, MediaError, parseJson, parseTextFile } from './mediaFiles';
 import { parseSegmentsText } from './segmentsFile';
 
-/** Timings often end slightly after the audio. */
-const DURATION_TOLERANCE_MS = 1000;
 /** The id becomes part of a URL and of a file name. */
 const RECITER_ID = /^[\w-]+$/;
 
@@ -21,26 +19,6 @@ const RECITER_FILE = v.object({ name: NAME, nameArabic: NAME });
 
 export interface BundledReciter extends Reciter {
   timelines: SurahTimeline[];
-}
-
-/** Returns the file's size, or null if it does not exist. Throws if it is shorter than `timeline`. */
-async function measureAudioFile(
-  mediaDirectory: string,
-  timeline: SurahTimeline,
-): Promise<number | null> {
-  const filePath = path.join(mediaDirectory, getAudioPath(timeline));
-  if (!existsSync(filePath)) return null;
-
-  const { format } = await parseFile(filePath, { duration: true }).catch((error: Error) => {
-    throw new MediaError(`${filePath}: ${error.message}`);
-  });
-  const durationMs = Math.round((format.duration ?? 0) * 1000);
-  if (durationMs + DURATION_TOLERANCE_MS < timeline.durationMs) {
-    throw new MediaError(
-      `${filePath}: the audio lasts ${durationMs} ms, but its timings end at ${timeline.durationMs} ms.`,
-    );
-  }
-  return statSync(filePath).size;
 }
 
 function readReciter(directory: string, ayahWords: string[][]): BundledReciter {
@@ -67,7 +45,8 @@ export async function readMediaReciters(
     .filter((entryPath) => statSync(entryPath).isDirectory())
     .map((directory) => readReciter(directory, ayahWords));
   for (const timeline of reciters.flatMap((reciter) => reciter.timelines)) {
-    timeline.byteCount = await measureAudioFile(mediaDirectory, timeline);
+    const filePath = path.join(mediaDirectory, getAudioPath(timeline));
+    timeline.byteCount = await measureAudioFile(filePath, timeline.durationMs);
   }
   return reciters;
 }
