@@ -24,7 +24,7 @@ interface Props {
 function FramedPage({ page, isCurrent, size, onPressAyah }: Props & { page: Page }): ReactNode {
   const colors = useColors();
   const { fontScale } = useWindowDimensions();
-  const metrics = getPageMetrics(size, page.widthEm, fontScale);
+  const metrics = getPageMetrics(size, page, fontScale);
   const scrollRef = useLineFollowing(page, metrics.lineHeight, size.height);
 
   return (

@@ -1,6 +1,8 @@
 // Sizes a page's text to the space that it has.
+import type { Page } from '../../quran/pages';
 
-const LINES_PER_PAGE = 15;
+/** The 8 lines of pages 1 and 2 are sized as this many, which leaves a margin around them. */
+const MIN_LINE_COUNT = 11;
 /** Keeps the marks of adjacent lines apart. */
 const MIN_LINE_HEIGHT_EM = 1.7;
 /** A screen too short for 15 such lines scrolls instead of shrinking the text further. */
@@ -23,14 +25,15 @@ export interface PageMetrics {
   lineHeight: number;
 }
 
-/** `widthEm` is the page's widest line. Lines never wrap, so it also limits a large `fontScale`. */
-export function getPageMetrics(size: Size, widthEm: number, fontScale: number): PageMetrics {
+/** Lines never wrap, so the page's widest line also limits a large `fontScale`. */
+export function getPageMetrics(size: Size, page: Page, fontScale: number): PageMetrics {
   const frameThickness = FRAME.margin + FRAME.borderWidth;
   const textWidth = size.width - 2 * (frameThickness + FRAME.paddingHorizontal);
   const textHeight = size.height - 2 * (frameThickness + FRAME.paddingVertical);
 
-  const maxFontSize = textWidth / widthEm;
+  const maxFontSize = textWidth / page.widthEm;
+  const lineCount = Math.max(page.lines.length, MIN_LINE_COUNT);
   const minLineHeight = Math.min(MIN_LINE_HEIGHT * fontScale, maxFontSize * MIN_LINE_HEIGHT_EM);
-  const lineHeight = Math.max(textHeight / LINES_PER_PAGE, minLineHeight);
+  const lineHeight = Math.max(textHeight / lineCount, minLineHeight);
   return { lineHeight, fontSize: Math.min(maxFontSize, lineHeight / MIN_LINE_HEIGHT_EM) };
 }
