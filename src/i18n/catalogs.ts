@@ -1,6 +1,8 @@
 // The interface strings of each language, and the type of their keys.
 import type { Language } from './languages';
+import ar from './locales/ar.json';
 import { en } from './locales/en';
+import ur from './locales/ur.json';
 
 type Message = string | { other: string };
 
@@ -12,7 +14,9 @@ export type MessageKey = KeyPaths<typeof en>;
 
 /** Getters, so that Metro's inline requires evaluate only the language in use. */
 const CATALOG_GETTERS: Partial<Record<Language, () => object>> = {
+  ar: () => ar,
   en: () => en,
+  ur: () => ur,
 };
 
 export function getCatalog(language: Language): object {
