@@ -62,7 +62,7 @@ export const PlayerSheet = memo(function PlayerSheet({ onInteraction }: Props): 
         </View>
         <View style={styles.side}>
           <IconButton
-            icon="mic-outline"
+            icon="headset-outline"
             label={t('reader.reciter')}
             onPress={() => setIsReciterPickerOpen(true)}
             testID="reciter-button"

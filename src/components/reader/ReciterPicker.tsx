@@ -46,7 +46,7 @@ export function ReciterPicker({ onClose }: Props): ReactNode {
     <ModalCard title={t('reader.reciter')} onClose={onClose}>
       {!reciters && <ContentFallback query={query} />}
       {reciters?.length === 0 && (
-        <EmptyState icon="mic-off-outline" message={t('reader.noReciters')} />
+        <EmptyState icon="headset-outline" message={t('reader.noReciters')} />
       )}
       <View role="radiogroup" aria-label={t('reader.reciter')}>
         {reciters?.map((reciter) => (

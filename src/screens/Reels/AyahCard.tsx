@@ -77,7 +77,6 @@ const styles = StyleSheet.create({
   content: {
     justifyContent: 'center',
     gap: SPACING.lg,
-    paddingHorizontal: SPACING.md,
-    paddingVertical: SPACING.xl,
+    padding: SPACING.md,
   },
 });

@@ -84,13 +84,13 @@ export const AyahContent = memo(function AyahContent({ ayah, onWordLit }: Props)
 });
 
 const styles = StyleSheet.create({
-  opening: { gap: SPACING.md, paddingHorizontal: SPACING.sm },
+  opening: { gap: SPACING.sm, paddingHorizontal: SPACING.sm },
   words: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'flex-start',
     justifyContent: 'center',
-    rowGap: SPACING.sm,
+    rowGap: 6,
   },
   ending: { flexShrink: 1 },
 });

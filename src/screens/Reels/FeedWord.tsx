@@ -7,9 +7,11 @@ import { QuranText } from '../../components/reader/QuranText';
 import { getWordTestId } from '../../components/reader/wordTestId';
 import type { AyahReference } from '../../quran/ayah';
 import { useColors } from '../../theme/ColorsContext';
-import { MIN_TOUCH_SIZE } from '../../theme/metrics';
+import { MIN_TOUCH_SIZE, SPACING } from '../../theme/metrics';
 
 const TRANSLITERATION = { sizeRatio: 0.4, minFontSize: 13, lineHeightEm: 1.4 };
+/** Hexadecimal. The tint marks the word for readers who cannot tell gold from white. */
+const LIT_BACKGROUND_ALPHA = '1c';
 
 interface Props {
   reference: AyahReference;
@@ -53,7 +55,11 @@ export function FeedWord({
       importantForAccessibility="no-hide-descendants"
       tabIndex={-1}
       onPress={() => player.playFrom(reference, word)}
-      style={({ pressed }) => [styles.word, pressed && styles.pressed]}
+      style={({ pressed }) => [
+        styles.word,
+        isLit && { backgroundColor: colors.accent + LIT_BACKGROUND_ALPHA },
+        pressed && styles.pressed,
+      ]}
     >
       <QuranText
         fontSize={fontSize}
@@ -82,7 +88,12 @@ export function FeedWord({
 }
 
 const styles = StyleSheet.create({
-  word: { minWidth: MIN_TOUCH_SIZE },
+  word: { minWidth: MIN_TOUCH_SIZE, borderRadius: SPACING.md },
   pressed: { opacity: 0.65 },
-  transliteration: { paddingHorizontal: 6, textAlign: 'center', writingDirection: 'ltr' },
+  transliteration: {
+    paddingHorizontal: 6,
+    paddingBottom: 6,
+    textAlign: 'center',
+    writingDirection: 'ltr',
+  },
 });
