@@ -1,13 +1,13 @@
-// When repeating rules arm and disarm.
+// When rules arm and disarm.
 import { millisecondsInDay } from 'date-fns/constants';
 
 import { getWeekday } from '../prayer/calendar';
 import type { CalendarDate } from '../prayer/types';
-import { createDeviceTimeConverter } from './deviceTime';
 import { upsertRecord } from './records';
 import { getActiveRules, NO_PROGRESS } from './rules';
 import { containsInstant, hasEnded, type TimeRange } from './timeRange';
 import type { LockContext, LockData, LockDay, Rule, RuleOccurrence } from './types';
+import { createWallTimeConverter, findNextDeviceTimeMs } from './wallTime';
 
 /** How far outside its day an occurrence can lie when the device is in another time zone. */
 const ZONE_MARGIN_MS = 2 * millisecondsInDay;
@@ -22,6 +22,11 @@ export function createOccurrence(
   return { id, ruleId, date, startMs, endMs, readMs, ayahs, metAtMs: null };
 }
 
+/** When a `once` rule that is saved now arms. */
+export function getOnceStartMs({ startMinute }: Rule, context: LockContext): number {
+  return startMinute === null ? context.nowMs : findNextDeviceTimeMs(startMinute, context);
+}
+
 function scheduleDay(
   day: LockDay,
   rules: Rule[],
@@ -33,7 +38,7 @@ function scheduleDay(
   if (dueRules.length === 0) return [];
 
   const { fajr, maghrib } = day.windows;
-  const convertDeviceTime = createDeviceTimeConverter(day.date, context);
+  const convertDeviceTime = createWallTimeConverter(day.date, context.getUtcOffsetMinutes);
   const fajrTimesMs = [fajr.startMs, ...data.days.map(({ endMs }) => endMs)]
     .filter((fajrMs) => Math.abs(fajrMs - day.midnightMs) < 2 * ZONE_MARGIN_MS)
     .sort((first, second) => first - second);
@@ -49,12 +54,14 @@ function scheduleDay(
     return endMs === undefined ? null : { startMs, endMs };
   }
 
-  return dueRules
-    .map((rule) => {
-      const range = getArmedRange(rule);
-      return range && createOccurrence(rule.id, day.date, range);
-    })
-    .filter((occurrence) => occurrence !== null);
+  const occurrences: RuleOccurrence[] = [];
+  for (const rule of dueRules) {
+    const range = getArmedRange(rule);
+    if (range && !hasEnded(range, context.nowMs)) {
+      occurrences.push(createOccurrence(rule.id, day.date, range));
+    }
+  }
+  return occurrences;
 }
 
 /**
@@ -67,11 +74,13 @@ export function scheduleOccurrences(
   untilMs: number,
 ): RuleOccurrence[] {
   const rules = getActiveRules(data.rules, context).filter((rule) => rule.schedule !== 'once');
-  return data.days
-    .filter((day) => day.endMs > context.nowMs - ZONE_MARGIN_MS)
-    .filter((day) => day.windows.fajr.startMs < untilMs + ZONE_MARGIN_MS)
-    .flatMap((day) => scheduleDay(day, rules, data, context))
-    .filter((occurrence) => !hasEnded(occurrence, context.nowMs));
+  const occurrences: RuleOccurrence[] = [];
+  for (const day of data.days) {
+    const isPast = day.endMs + ZONE_MARGIN_MS <= context.nowMs;
+    const isTooLate = day.windows.fajr.startMs - ZONE_MARGIN_MS >= untilMs;
+    if (!isPast && !isTooLate) occurrences.push(...scheduleDay(day, rules, data, context));
+  }
+  return occurrences;
 }
 
 /** Applies new times, but never disarms an armed occurrence or rearms one that has ended. */
@@ -97,6 +106,14 @@ export function armRules(data: LockData, context: LockContext): LockData {
     if (!stored && scheduled.startMs > nowMs) continue;
     const occurrence = stored ? rescheduleOccurrence(stored, scheduled, nowMs) : scheduled;
     if (occurrence !== stored) occurrences = upsertRecord(occurrences, occurrence);
+  }
+
+  // After the clock is moved back, a `once` rule arms no later than it would if saved now.
+  for (const stored of data.occurrences) {
+    if (stored.date !== null || stored.startMs <= nowMs) continue;
+    const rule = data.rules.find(({ id }) => id === stored.ruleId);
+    const startMs = rule ? getOnceStartMs(rule, context) : stored.startMs;
+    if (startMs < stored.startMs) occurrences = upsertRecord(occurrences, { ...stored, startMs });
   }
   return occurrences === data.occurrences ? data : { ...data, occurrences };
 }

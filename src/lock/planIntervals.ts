@@ -24,7 +24,9 @@ export function createIntervals(
   const intervals: PlanInterval[] = [];
 
   function addInterval(startMs: number, endMs: number, reasonList: number[]): void {
-    const reasonListIndex = reasonLists.getIndex(reasonList.join(), () => reasonList);
+    // One UTF-16 code unit per index makes a key several times faster than `join` does.
+    const key = String.fromCharCode(...reasonList);
+    const reasonListIndex = reasonLists.getIndex(key, () => reasonList);
     const previous = intervals.at(-1);
     if (previous?.endMs === startMs && previous.reasonListIndex === reasonListIndex) {
       previous.endMs = endMs;
@@ -35,15 +37,21 @@ export function createIntervals(
 
   const sortedRanges = [...ranges].sort(compareByStart);
   let activeRanges: ReasonRange[] = [];
+  let firstEndMs = Infinity;
   sortedRanges.forEach((range, index) => {
+    activeRanges.push(range);
+    firstEndMs = Math.min(firstEndMs, range.endMs);
+
     // Emits the intervals between the start of this range and the start of the next.
     const nextStartMs = sortedRanges[index + 1]?.startMs ?? Infinity;
     let { startMs } = range;
-    activeRanges.push(range);
     while (activeRanges.length > 0 && startMs < nextStartMs) {
-      const endMs = activeRanges.reduce((min, active) => Math.min(min, active.endMs), nextStartMs);
+      const endMs = Math.min(firstEndMs, nextStartMs);
       addInterval(startMs, endMs, getReasonList(activeRanges));
-      activeRanges = activeRanges.filter((active) => active.endMs > endMs);
+      if (endMs === firstEndMs) {
+        activeRanges = activeRanges.filter((active) => active.endMs > endMs);
+        firstEndMs = Math.min(...activeRanges.map((active) => active.endMs));
+      }
       startMs = endMs;
     }
   });

@@ -1,6 +1,5 @@
 // Adds, edits and removes custom rules.
-import { findNextDeviceTimeMs } from './deviceTime';
-import { createOccurrence } from './occurrences';
+import { createOccurrence, getOnceStartMs } from './occurrences';
 import { upsertRecord } from './records';
 import { getGoalTarget } from './rules';
 import type { LockContext, LockData, Rule, RuleDraft } from './types';
@@ -38,8 +37,7 @@ export function upsertRule(
 
   const occurrences = data.occurrences.filter(({ ruleId }) => ruleId !== id);
   if (schedule === 'once') {
-    const startMs =
-      startMinute === null ? context.nowMs : findNextDeviceTimeMs(startMinute, context);
+    const startMs = getOnceStartMs(rule, context);
     occurrences.push(createOccurrence(id, null, { startMs, endMs: null }));
   }
   return { ...data, rules, occurrences };

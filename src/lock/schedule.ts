@@ -1,10 +1,11 @@
 // Generates the next 30 days of prayer windows, and regenerates them when the settings change.
-import { addCalendarDays, convertWallTimeToEpochMs, getCalendarDate } from '../prayer/calendar';
+import { addCalendarDays, getCalendarDate, getZoneOffsetMinutes } from '../prayer/calendar';
 import { prayerTimesOn } from '../prayer/prayerTimes';
 import { type CalendarDate, mapPrayers, type Place, type Prayer, PRAYERS } from '../prayer/types';
 import { updateSummary } from './records';
 import { containsInstant } from './timeRange';
 import type { LockContext, LockData, LockDay, LockSettings, PrayerWindow } from './types';
+import { createWallTimeConverter } from './wallTime';
 import { formatWindowId, listWindows } from './windows';
 
 /** Windows exist from yesterday until this many days after today. */
@@ -42,7 +43,8 @@ function createDay(date: CalendarDate, generation: Generation): LockDay {
       metAtMs: null,
     };
   });
-  const midnightMs = convertWallTimeToEpochMs(nextDate, 0, place.timeZone);
+  const getPlaceOffset = (epochMs: number) => getZoneOffsetMinutes(epochMs, place.timeZone);
+  const midnightMs = createWallTimeConverter(nextDate, getPlaceOffset)(0);
   return { date, midnightMs, endMs, windows };
 }
 

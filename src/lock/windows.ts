@@ -28,11 +28,12 @@ export function listWindows({ windows }: LockDay): PrayerWindow[] {
  * the next Fajr, whichever is first.
  */
 export function getPrayerLocks(days: LockDay[]): PrayerLock[] {
-  const locks = days.flatMap((day) =>
-    listWindows(day)
-      .filter((window) => window.isEnabled)
-      .map((window) => ({ window, startMs: window.startMs, endMs: day.endMs })),
-  );
+  const locks: PrayerLock[] = [];
+  for (const day of days) {
+    for (const window of listWindows(day)) {
+      if (window.isEnabled) locks.push({ window, startMs: window.startMs, endMs: day.endMs });
+    }
+  }
   // After a change of place, started windows keep their old times, so date order is not enough.
   locks.sort(compareByStart);
   locks.forEach((lock, index) => {

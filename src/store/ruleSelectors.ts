@@ -1,4 +1,6 @@
 // Each rule with its state and progress.
+import { weakMapMemoize } from '@reduxjs/toolkit';
+
 import { describeRule, type Description } from '../lock/describe';
 import {
   findFirstUnreadAyah,
@@ -24,6 +26,9 @@ export interface RuleView extends Description {
   firstUnreadAyah: AyahReference | null;
 }
 
+/** A tick translates only the rules whose progress it changed. */
+const describeRuleMemoized = weakMapMemoize(describeRule);
+
 function getRuleState(isActive: boolean, occurrence?: RuleOccurrence): RuleView['state'] {
   if (!isActive) return 'paused';
   if (!occurrence) return 'scheduled';
@@ -42,7 +47,7 @@ export const selectRuleViews = createStableSelector(
       const progress = occurrence ?? NO_PROGRESS;
       return {
         rule,
-        ...describeRule(rule, progress, translator),
+        ...describeRuleMemoized(rule, progress, translator),
         state: getRuleState(activeRules.includes(rule), occurrence),
         progress: getGoalProgress(rule.goal, progress),
         target: getGoalTarget(rule.goal),

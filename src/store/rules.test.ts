@@ -90,6 +90,12 @@ describe('a schedule', () => {
     expect(phone.getBlockScreen()).toBe('10 ayahs of Surah 2: 10 ayahs left');
   });
 
+  test('of once stays armed when the clock is moved back', async () => {
+    const phone = await createPhoneWithRules(createRule());
+    await phone.setWallClock(phone.clock.getEpochMs() - 10 * DAY_MS);
+    expect(getCustomRule(phone).state).toBe('armed');
+  });
+
   test('of once with a start time that has passed arms tomorrow', async () => {
     const phone = await createPhoneWithRules(createRule({ startMinute: 9 * 60 }));
     await phone.advanceTo(Date.parse(`${TUESDAY}T09:00+02:00`) - 1);

@@ -51,7 +51,7 @@ describe('data stored in format version 1', () => {
     expect(phone.store.getState()).toMatchObject({
       preferences: { seedColor: 'plum', speed: 1.25, intention: { text: 'نيتي 🌙' } },
       entitlement: { premium: true, status: 'active' },
-      azkar: { talliesByDate: { [FRIDAY]: { 'morning-ikhlas': 1 } } },
+      azkar: { talliesByDate: { [FRIDAY]: { 'morning.ikhlas': 1 } } },
       readingPosition: { reelsAyah: { surah: 2, ayah: 255 }, mushafPage: 293 },
     });
   });

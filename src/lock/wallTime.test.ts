@@ -1,5 +1,5 @@
 import { getZoneOffsetMinutes } from '../prayer/calendar';
-import { createDeviceTimeConverter, findNextDeviceTimeMs } from './deviceTime';
+import { createWallTimeConverter, findNextDeviceTimeMs } from './wallTime';
 
 const getUtcOffsetMinutes = (epochMs: number) => getZoneOffsetMinutes(epochMs, 'Europe/Berlin');
 
@@ -10,8 +10,8 @@ test.each([
   ['in the repeated hour', '2027-10-31', 150, '02:30+02:00'],
   ['after summer time ends', '2027-10-31', 180, '03:00+01:00'],
 ])('converts a wall time %s', (_name, date, minuteOfDay, expectedTime) => {
-  const convertDeviceTime = createDeviceTimeConverter(date, { getUtcOffsetMinutes });
-  expect(convertDeviceTime(minuteOfDay)).toBe(Date.parse(`${date}T${expectedTime}`));
+  const convertWallTime = createWallTimeConverter(date, getUtcOffsetMinutes);
+  expect(convertWallTime(minuteOfDay)).toBe(Date.parse(`${date}T${expectedTime}`));
 });
 
 test('the next instant of the current minute is now', () => {

@@ -1,4 +1,4 @@
-// Converts a time of day on the device's clock to an instant.
+// Converts a time of day, on the device's clock or the place's, to an instant.
 import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 
 import { addCalendarDays, getCalendarDate } from '../prayer/calendar';
@@ -9,9 +9,9 @@ import type { LockContext } from './types';
  * Returns a function from a minute of `date` to epoch milliseconds. A wall time that a daylight
  * saving transition repeats gives its first instant, and one that it skips moves forward.
  */
-export function createDeviceTimeConverter(
+export function createWallTimeConverter(
   date: CalendarDate,
-  { getUtcOffsetMinutes }: LockContext,
+  getUtcOffsetMinutes: (epochMs: number) => number,
 ): (minuteOfDay: number) => number {
   const utcMidnightMs = Date.parse(date);
   const earlierOffset = getUtcOffsetMinutes(utcMidnightMs - millisecondsInDay);
@@ -31,7 +31,7 @@ export function createDeviceTimeConverter(
 export function findNextDeviceTimeMs(minuteOfDay: number, context: LockContext): number {
   const { nowMs, getUtcOffsetMinutes } = context;
   const today = getCalendarDate(nowMs + getUtcOffsetMinutes(nowMs) * millisecondsInMinute, 'UTC');
-  const todayMs = createDeviceTimeConverter(today, context)(minuteOfDay);
+  const todayMs = createWallTimeConverter(today, getUtcOffsetMinutes)(minuteOfDay);
   if (todayMs > nowMs - millisecondsInMinute) return Math.max(todayMs, nowMs);
-  return createDeviceTimeConverter(addCalendarDays(today, 1), context)(minuteOfDay);
+  return createWallTimeConverter(addCalendarDays(today, 1), getUtcOffsetMinutes)(minuteOfDay);
 }
