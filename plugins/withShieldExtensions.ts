@@ -15,33 +15,23 @@ interface Options {
  */
 const SHARED_SOURCES_PATH = '../modules/shield/ios/Shared';
 
-/** Reuses the group of an earlier `expo prebuild`. */
-function ensureSharedSourcesGroup(project: XcodeProject): PBXFileSystemSynchronizedRootGroup {
-  const { children } = project.rootObject.props.mainGroup.props;
-  const existingGroup = children
-    .filter((child) => PBXFileSystemSynchronizedRootGroup.is(child))
-    .find((child) => child.props.path === SHARED_SOURCES_PATH);
-  if (existingGroup) return existingGroup;
-
-  const group = PBXFileSystemSynchronizedRootGroup.create(project, {
+function configureExtensions(project: XcodeProject, { appGroupIdentifier }: Options): void {
+  const { mainGroup, targets } = project.rootObject.props;
+  const sharedSourcesGroup = PBXFileSystemSynchronizedRootGroup.create(project, {
     path: SHARED_SOURCES_PATH,
     sourceTree: '<group>',
     explicitFileTypes: {},
     explicitFolders: [],
   });
-  children.push(group);
-  return group;
-}
+  mainGroup.props.children.push(sharedSourcesGroup);
 
-function configureExtensions(project: XcodeProject, { appGroupIdentifier }: Options): void {
-  const sharedSourcesGroup = ensureSharedSourcesGroup(project);
-  const extensions = project.rootObject.props.targets
+  const extensions = targets
     .filter((target) => PBXNativeTarget.is(target))
     .filter((target) => target.props.productType === 'com.apple.product-type.app-extension');
 
   for (const { props } of extensions) {
-    const groups = new Set(props.fileSystemSynchronizedGroups).add(sharedSourcesGroup);
-    props.fileSystemSynchronizedGroups = [...groups];
+    props.fileSystemSynchronizedGroups ??= [];
+    props.fileSystemSynchronizedGroups.push(sharedSourcesGroup);
     // Each extension's Info.plist expands this build setting into AppGroupIdentifier.
     for (const configuration of props.buildConfigurationList.props.buildConfigurations) {
       Object.assign(configuration.props.buildSettings, {
