@@ -10,6 +10,7 @@ import { millisecondsInMinute } from 'date-fns/constants';
 
 import { toLocalNoon } from './calendar';
 import { createMethodParameters } from './methods';
+import { findOutliers } from './outliers';
 import {
   type CalendarDate,
   mapPrayers,
@@ -60,11 +61,6 @@ function getParameters({ method, asrSchool, lat }: Place): ParameterPair {
   return pair;
 }
 
-function runAdhan(solarDate: CalendarDate, place: Place): AdhanTimes {
-  const coordinates = new Coordinates(place.lat, place.lng);
-  return new AdhanTimes(coordinates, toLocalNoon(solarDate), getParameters(place).bounded);
-}
-
 /** adhan rounds the seconds but can leave milliseconds. */
 function toWholeMinutes(result: AdhanTimes): PrayerTimes {
   return mapPrayers(
@@ -78,14 +74,12 @@ function recalculateTimes(result: AdhanTimes, parameters: CalculationParameters)
 
 /** adhan does not report when a night fraction replaced an angle, so this compares two runs. */
 function findBoundedTwilights(result: AdhanTimes, place: Place): { fajr: boolean; isha: boolean } {
-  const isMoonsighting = place.method === 'MoonsightingCommittee';
-  const canBeBounded = isMoonsighting
-    ? place.lat >= MOONSIGHTING_RULE_LATITUDE
-    : Math.abs(place.lat) > FULL_NIGHT_LATITUDE;
-  if (!canBeBounded) return { fajr: false, isha: false };
+  const { fajr, maghrib, isha } = toWholeMinutes(result);
+  // Without a sunset, there is no night to take a fraction of.
+  if (Number.isNaN(maghrib)) return { fajr: false, isha: false };
 
-  const { fajr, isha } = toWholeMinutes(result);
-  if (isMoonsighting) {
+  if (place.method === 'MoonsightingCommittee') {
+    if (place.lat < MOONSIGHTING_RULE_LATITUDE) return { fajr: false, isha: false };
     const bounds = recalculateTimes(result, seventhOfNightParameters);
     return { fajr: fajr === bounds.fajr, isha: isha === bounds.isha };
   }
@@ -93,21 +87,20 @@ function findBoundedTwilights(result: AdhanTimes, place: Place): { fajr: boolean
   return { fajr: fajr !== unbounded.fajr, isha: isha !== unbounded.isha };
 }
 
-/** A time that does not exist on `solarDate` is NaN. */
-export function calculateAdhanTimes(solarDate: CalendarDate, place: Place): PrayerTimes {
-  return toWholeMinutes(runAdhan(solarDate, place));
-}
-
-/** `calculateAdhanTimes`, with each fallback of adhan's marked as estimated. */
+/** A time that does not exist on `solarDate`, or is an outlier, is NaN. */
 export function calculateAdhanDay(solarDate: CalendarDate, place: Place): PrayerDay {
-  const result = runAdhan(solarDate, place);
+  const parameters = getParameters(place).bounded;
+  const coordinates = new Coordinates(place.lat, place.lng);
+  const result = new AdhanTimes(coordinates, toLocalNoon(solarDate), parameters);
+  const times = toWholeMinutes(result);
+  if (Math.abs(place.lat) <= FULL_NIGHT_LATITUDE) {
+    return { times, isEstimated: mapPrayers(() => false) };
+  }
+
   const { fajr, isha } = findBoundedTwilights(result, place);
   // For a method with a Maghrib angle, adhan falls back to sunset.
-  const maghrib =
-    result.calculationParameters.maghribAngle > 0 &&
-    result.maghrib.getTime() === result.sunset.getTime();
-  return {
-    times: toWholeMinutes(result),
-    isEstimated: { fajr, dhuhr: false, asr: false, maghrib, isha },
-  };
+  const maghrib = parameters.maghribAngle > 0 && times.maghrib === result.sunset.getTime();
+  const isEstimated = { fajr, dhuhr: false, asr: false, maghrib, isha };
+  const isOutlier = findOutliers(result, isEstimated);
+  return { times: mapPrayers((prayer) => (isOutlier[prayer] ? NaN : times[prayer])), isEstimated };
 }

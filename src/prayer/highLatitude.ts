@@ -1,7 +1,7 @@
 // Completes and orders a day on which the sun does not supply five separate times.
 import { millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
 
-import { calculateAdhanDay, calculateAdhanTimes } from './adhanDay';
+import { calculateAdhanDay } from './adhanDay';
 import {
   type CalendarDate,
   mapPrayers,
@@ -14,12 +14,10 @@ import {
 
 const MIN_GAP_MS = 15 * millisecondsInMinute;
 const LATITUDE_STEP = 0.5;
-/** The time from Dhuhr to Maghrib at an equinox. */
-const EQUINOX_AFTERNOON_MS = 6 * millisecondsInHour;
 /** Half a day, plus room for a night fraction or a fixed Isha interval. */
 const MAX_DISTANCE_FROM_DHUHR_MS = 14 * millisecondsInHour;
 
-/** False for NaN, and for the outliers that adhan returns when the sun barely reaches an angle. */
+/** False for NaN, and for a time that is out of order, or too near or too far from Dhuhr. */
 function isUsableTime(times: PrayerTimes, prayer: Prayer): boolean {
   if (prayer === 'dhuhr') return true;
   if (prayer === 'asr' && times.asr >= times.maghrib) return false;
@@ -34,10 +32,11 @@ function isCompleteDay(times: PrayerTimes): boolean {
 /** The times at the nearest latitude toward the equator that has all five. */
 function findNearestCompleteTimes(solarDate: CalendarDate, place: Place): PrayerTimes {
   for (let degrees = Math.abs(place.lat) - LATITUDE_STEP; degrees > 0; degrees -= LATITUDE_STEP) {
-    const times = calculateAdhanTimes(solarDate, { ...place, lat: Math.sign(place.lat) * degrees });
+    const lat = Math.sign(place.lat) * degrees;
+    const { times } = calculateAdhanDay(solarDate, { ...place, lat });
     if (isCompleteDay(times)) return times;
   }
-  return calculateAdhanTimes(solarDate, { ...place, lat: 0 });
+  return calculateAdhanDay(solarDate, { ...place, lat: 0 }).times;
 }
 
 /** Five valid times. Only those missing at the place come from another latitude. */
@@ -47,10 +46,6 @@ export function calculateCompleteDay(solarDate: CalendarDate, place: Place): Pra
 
   const nearestTimes = findNearestCompleteTimes(solarDate, place);
   const isMissing = mapPrayers((prayer) => !isUsableTime(localDay.times, prayer));
-  // adhan returns an Asr during the polar night, although there is no shadow to measure.
-  const isWinter = nearestTimes.maghrib - nearestTimes.dhuhr < EQUINOX_AFTERNOON_MS;
-  if (isMissing.maghrib && isWinter) isMissing.asr = true;
-
   return {
     times: mapPrayers((prayer) => (isMissing[prayer] ? nearestTimes : localDay.times)[prayer]),
     isEstimated: mapPrayers((prayer) => isMissing[prayer] || localDay.isEstimated[prayer]),

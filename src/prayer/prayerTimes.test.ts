@@ -1,6 +1,7 @@
 import { CalculationMethod, Coordinates, PrayerTimes as AdhanTimes } from 'adhan';
 
 import { addCalendarDays, getCalendarDate, toLocalNoon } from './calendar';
+import { METHOD_IDS } from './methods';
 import { getPrayerDay, prayerTimesOn } from './prayerTimes';
 import { type Place, type Prayer, PRAYERS } from './types';
 
@@ -95,6 +96,12 @@ describe('estimated times', () => {
     expect(listEstimatedPrayers(date, place)).toEqual(expectedPrayers);
   });
 
+  test.each(METHOD_IDS)('Asr and Maghrib in London are never estimated with %s', (method) => {
+    const dates = Array.from({ length: 52 }, (_, week) => addCalendarDays('2027-01-01', week * 7));
+    const prayers = dates.flatMap((date) => listEstimatedPrayers(date, { ...LONDON, method }));
+    expect(prayers.filter((prayer) => prayer === 'asr' || prayer === 'maghrib')).toEqual([]);
+  });
+
   test.each([LONDON, TROMSO])('every other time at lat $lat is the one from adhan', (place) => {
     for (let dayIndex = 0; dayIndex < 365; dayIndex++) {
       const date = addCalendarDays('2027-01-01', dayIndex);
@@ -110,6 +117,16 @@ describe('estimated times', () => {
       expect({ date, movedPrayers }).toEqual({ date, movedPrayers: [] });
     }
   });
+});
+
+test.each<[Prayer, number, string]>([
+  ['isha', 57.9, '2027-08-12'],
+  ['maghrib', 67.9, '2027-07-17'],
+])("adhan's outlier for %s at lat %d on %s is replaced", (prayer, lat, date) => {
+  const place = createPlace(lat, 20, 'Europe/Stockholm');
+  const nextDayMs = prayerTimesOn(addCalendarDays(date, 1), place)[prayer];
+  const shiftMinutes = (nextDayMs - prayerTimesOn(date, place)[prayer]) / MINUTE_MS - 24 * 60;
+  expect(Math.abs(shiftMinutes)).toBeLessThan(30);
 });
 
 describe('adjustments', () => {
