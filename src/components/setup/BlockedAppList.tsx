@@ -14,8 +14,8 @@ import { useColors } from '../../theme/ColorsContext';
 import { SPACING } from '../../theme/metrics';
 import { Card } from '../Card';
 import { ConfirmDialog } from '../ConfirmDialog';
-import { EmptyState } from '../EmptyState';
 import { IconButton } from '../IconButton';
+import { Hero } from './Hero';
 import { Intro } from './Intro';
 import { Note } from './Note';
 
@@ -43,7 +43,7 @@ export function BlockedAppList(): ReactNode {
   return (
     <>
       {apps.length === 0 ? (
-        <EmptyState icon="apps-outline" message={t('setup.apps.body')} />
+        <Hero icon="apps-outline" message={t('setup.apps.body')} />
       ) : (
         <Intro icon="apps-outline" message={t('setup.apps.body')} />
       )}

@@ -12,9 +12,9 @@ import { updatePreferences } from '../../store/preferences';
 import { Banner } from '../Banner';
 import { Button } from '../Button';
 import { Card } from '../Card';
-import { EmptyState } from '../EmptyState';
 import { Text } from '../Text';
 import { CitySearch } from './CitySearch';
+import { Hero } from './Hero';
 import { TimesPreview } from './TimesPreview';
 
 type LocateFailure = 'denied' | 'unavailable';
@@ -70,7 +70,7 @@ export function PlaceChooser(): ReactNode {
           <TimesPreview />
         </Card>
       ) : (
-        <EmptyState icon="location-outline" message={t('setup.place.body')} />
+        <Hero icon="location-outline" message={t('setup.place.body')} />
       )}
       {(status === 'denied' || status === 'unavailable') && (
         <Banner severity="info" message={t(`setup.place.${status}`)} />

@@ -9,15 +9,17 @@ import { useTimeFormatter } from '../useTimeFormatter';
 interface Props {
   startMs: number;
   isEstimated: boolean;
+  /** Small enough for five 12-hour times to share a row. */
+  isCompact?: boolean;
 }
 
-export function PrayerTime({ startMs, isEstimated }: Props): ReactNode {
+export function PrayerTime({ startMs, isEstimated, isCompact }: Props): ReactNode {
   const { t } = useTranslator();
   const formatTime = useTimeFormatter();
 
   return (
     <View>
-      <Text variant="label" isCentered>
+      <Text variant={isCompact ? 'caption' : 'label'} isCentered>
         {formatTime(startMs)}
       </Text>
       {isEstimated && (

@@ -26,7 +26,11 @@ export function TimesPreview(): ReactNode {
             <Text variant="caption" color="textMuted">
               {t(`common.prayers.${prayer}`)}
             </Text>
-            <PrayerTime startMs={day.times[prayer]} isEstimated={day.isEstimated[prayer]} />
+            <PrayerTime
+              startMs={day.times[prayer]}
+              isEstimated={day.isEstimated[prayer]}
+              isCompact
+            />
           </View>
         ))}
       </View>
@@ -43,6 +47,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     justifyContent: 'space-evenly',
     gap: SPACING.xs,
+    marginHorizontal: -SPACING.sm,
     paddingVertical: SPACING.xs,
   },
   column: { alignItems: 'center' },

@@ -2,29 +2,19 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Icon, type IconName } from '../../components/Icon';
-import { PRAYER_ICONS } from '../../components/setup/prayerIcons';
+import { PrayerStar } from '../../components/PrayerStar';
 import { PrayerTime } from '../../components/setup/PrayerTime';
-import { Star } from '../../components/Star';
 import { Text } from '../../components/Text';
 import { useTranslator } from '../../i18n/TranslatorContext';
 import type { TodayPrayer } from '../../store/prayerSelectors';
 import { useColors } from '../../theme/ColorsContext';
 import { RADII, SPACING } from '../../theme/metrics';
 
-/** Any other state shows the prayer's own icon. */
-const STATE_ICONS: Partial<Record<TodayPrayer['state'], IconName>> = {
-  locked: 'lock-closed',
-  done: 'checkmark',
-  ineffective: 'lock-open-outline',
-};
-
 export function PrayerCard({ prayer, startMs, isEstimated, state }: TodayPrayer): ReactNode {
   const colors = useColors();
   const { t } = useTranslator();
   const isLocked = state === 'locked';
-  const isHighlighted = isLocked || state === 'done';
-  const stateColor = isHighlighted ? 'accent' : 'textMuted';
+  const stateColor = isLocked || state === 'done' ? 'accent' : 'textMuted';
 
   return (
     <View
@@ -35,13 +25,7 @@ export function PrayerCard({ prayer, startMs, isEstimated, state }: TodayPrayer)
         { backgroundColor: colors.card, borderColor: isLocked ? colors.accent : colors.card },
       ]}
     >
-      <Star size={40} color={isHighlighted ? 'accent' : 'border'} isFilled={isLocked}>
-        <Icon
-          name={STATE_ICONS[state] ?? PRAYER_ICONS[prayer]}
-          size={18}
-          color={isLocked ? 'onAccent' : stateColor}
-        />
-      </Star>
+      <PrayerStar prayer={prayer} state={state} />
       <View style={styles.texts}>
         <Text variant="label">{t(`common.prayers.${prayer}`)}</Text>
         <Text variant="caption" color={stateColor}>

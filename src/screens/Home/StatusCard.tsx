@@ -1,6 +1,6 @@
 // The lock's state, its reason, the reading that is left, and the way into the reader.
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
@@ -16,10 +16,14 @@ import { SPACING } from '../../theme/metrics';
 import { selectLockStatus } from './lockStatus';
 import { MinutesRing } from './MinutesRing';
 
+/** With less room than this, at the system's font scale, the texts wrap below the ring. */
+const MIN_TEXT_WIDTH = 128;
+
 export function StatusCard(): ReactNode {
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
   const { t } = useTranslator();
+  const { fontScale } = useWindowDimensions();
   const formatTime = useTimeFormatter();
   const status = useAppSelector(selectLockStatus);
   const [firstHold] = useAppSelector(selectHolds);
@@ -30,7 +34,7 @@ export function StatusCard(): ReactNode {
     <Card style={styles.card} testID="lock-status">
       <View style={styles.summary}>
         <MinutesRing />
-        <View style={styles.texts}>
+        <View style={[styles.texts, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
           <Text role="heading" variant="heading">
             {t(`home.status.${status}`)}
           </Text>
@@ -75,6 +79,12 @@ export function StatusCard(): ReactNode {
 
 const styles = StyleSheet.create({
   card: { gap: SPACING.md },
-  summary: { flexDirection: 'row', alignItems: 'center', gap: SPACING.lg },
-  texts: { flex: 1, gap: SPACING.xs },
+  summary: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    alignItems: 'center',
+    gap: SPACING.lg,
+  },
+  texts: { flexGrow: 1, flexShrink: 1, gap: SPACING.xs },
 });

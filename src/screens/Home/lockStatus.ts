@@ -1,12 +1,17 @@
-// The one-word answer to whether the user's apps are locked.
+// Whether the user's apps are locked, as Home's headline states it.
 import type { RootState } from '../../store/createAppStore';
 import { selectHolds } from '../../store/holdSelectors';
-import { selectBlockedApps, selectShieldStatus } from '../../store/lock';
+import { selectBlockedApps } from '../../store/lock';
+import { selectIsShieldIneffective } from '../../store/prayerSelectors';
 
 /** `off` means that no lock can block an app, now or later. A banner gives the reason. */
-export function selectLockStatus(state: RootState): 'locked' | 'unlocked' | 'off' {
-  if ((selectShieldStatus(state)?.permission ?? 'granted') !== 'granted') return 'off';
-  if (selectHolds(state).length > 0) return 'locked';
-  const canLock = state.preferences.location !== null && selectBlockedApps(state).length > 0;
-  return canLock ? 'unlocked' : 'off';
+type LockStatus = 'locked' | 'partlyLocked' | 'unlocked' | 'off';
+
+export function selectLockStatus(state: RootState): LockStatus {
+  const appCount = selectBlockedApps(state).length;
+  if (appCount === 0 || selectIsShieldIneffective(state)) return 'off';
+
+  const lockedAppCount = new Set(selectHolds(state).flatMap(({ appIds }) => appIds)).size;
+  if (lockedAppCount > 0) return lockedAppCount === appCount ? 'locked' : 'partlyLocked';
+  return state.preferences.location ? 'unlocked' : 'off';
 }

@@ -15,7 +15,7 @@ export function LocationScreen(): ReactNode {
   const hasLocation = useAppSelector((state) => state.preferences.location !== null);
 
   return (
-    <Screen title={t('settings.location')} onBack={goBack} testID="screen-Location">
+    <Screen title={t('setup.method.title')} onBack={goBack} testID="screen-Location">
       <PlaceChooser />
       <MethodChooser />
       {hasLocation && <AdjustmentList />}

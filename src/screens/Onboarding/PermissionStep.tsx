@@ -4,8 +4,8 @@ import { type ReactNode, useState } from 'react';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
-import { EmptyState } from '../../components/EmptyState';
 import { ListRow } from '../../components/ListRow';
+import { Hero } from '../../components/setup/Hero';
 import { useTranslator } from '../../i18n/TranslatorContext';
 import { requestShieldPermission } from '../../store/appThunks';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
@@ -43,7 +43,7 @@ export function PermissionStep({ flow }: StepProps): ReactNode {
       {request === 'denied' && !isGranted && (
         <Banner severity="info" message={t('setup.permission.missing')} />
       )}
-      <EmptyState
+      <Hero
         icon="shield-checkmark-outline"
         message={t(isGranted ? 'setup.permission.granted' : 'setup.permission.body')}
       />

@@ -1,6 +1,7 @@
 // Asks where to calculate prayer times for.
 import type { ReactNode } from 'react';
 
+import { Intro } from '../../components/setup/Intro';
 import { PlaceChooser } from '../../components/setup/PlaceChooser';
 import { useTranslator } from '../../i18n/TranslatorContext';
 import { useAppSelector } from '../../store/hooks';
@@ -12,6 +13,7 @@ export function PlaceStep({ flow }: StepProps): ReactNode {
 
   return (
     <StepLayout flow={flow} title={t('setup.place.title')} isIncomplete={!hasLocation}>
+      {hasLocation && <Intro icon="location-outline" message={t('setup.place.body')} />}
       <PlaceChooser />
     </StepLayout>
   );

@@ -63,7 +63,7 @@ export function StepLayout({
     </View>
   );
   const footer = (
-    <>
+    <View style={styles.footer}>
       {action}
       <Button
         variant={isIncomplete ? 'plain' : 'primary'}
@@ -71,7 +71,7 @@ export function StepLayout({
         onPress={goForward}
         testID="onboarding-next"
       />
-    </>
+    </View>
   );
 
   return (
@@ -89,6 +89,7 @@ export function StepLayout({
 }
 
 const styles = StyleSheet.create({
+  footer: { gap: SPACING.sm },
   progress: {
     flexDirection: 'row',
     justifyContent: 'center',

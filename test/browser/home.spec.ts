@@ -1,0 +1,102 @@
+// Prayer locks, as Home and the block screen show them.
+import { en } from '../../src/i18n/locales/en';
+import { PRAYERS } from '../../src/prayer/types';
+import { expect, test } from './support/fixtures';
+import type { PhoneDriver } from './support/PhoneDriver';
+
+/** Moves to the next ayah every 50 simulated seconds, which is within the idle timeout. */
+async function readUntilUnlocked(phone: PhoneDriver): Promise<void> {
+  await phone.page.getByTestId('read-now').click();
+  for (let elapsedSeconds = 0; elapsedSeconds <= 300; elapsedSeconds += 50) {
+    await phone.page.getByRole('button', { name: 'Next ayah' }).click();
+    await phone.advanceTime(50_000);
+  }
+  await phone.openTab('Home');
+  await expect(phone.page.getByTestId('lock-status')).toContainText('Your apps are open');
+}
+
+test('Acceptance 2: Lock at prayer start', async ({ phone }) => {
+  await phone.openScenario('beforeDhuhr');
+  await phone.openApp();
+  await expect(phone.openedApp).toBeVisible();
+  await phone.showLauncher();
+
+  await phone.advanceTime(2 * 60_000);
+  await phone.openApp();
+  await expect(phone.blockScreen).toContainText('Dhuhr');
+  await expect(phone.blockScreen).toContainText('I, Maryam, want to meet the Quran');
+});
+
+test('Acceptance 4: Relock at next prayer', async ({ page, phone }) => {
+  await phone.openScenario('locked');
+  await readUntilUnlocked(phone);
+  await expect(page.getByTestId('prayer-dhuhr')).toContainText('Done');
+
+  await phone.jumpToPrayer('asr');
+  await expect(page.getByTestId('prayer-asr')).toContainText('Locked');
+  await expect(page.getByTestId('minutes-ring')).toContainText('0/5');
+  await phone.openApp();
+  await expect(phone.blockScreen).toContainText('Asr');
+});
+
+test('Acceptance 12: Streak reset', async ({ page, phone }) => {
+  await phone.openScenario('streak');
+  await expect(page.getByTestId('open-Progress')).toContainText('4 days');
+
+  await phone.setClock('2027-01-14T09:00:00Z');
+  await expect(page.getByTestId('open-Progress')).toContainText('0 days');
+});
+
+test('with the app killed, each prayer of the next week locks under its own name', async ({
+  phone,
+}) => {
+  await phone.openScenario('locked', { now: '2027-01-13T23:00:00Z' });
+  await phone.openApp();
+  await expect(phone.blockScreen).toBeVisible();
+  await phone.killMawqut();
+  await phone.openApp();
+
+  for (let dayIndex = 0; dayIndex < 7; dayIndex++) {
+    for (const prayer of PRAYERS) {
+      await phone.jumpToPrayer(prayer);
+      await expect(phone.blockScreen.getByRole('heading')).toContainText(en.common.prayers[prayer]);
+    }
+  }
+});
+
+test('Home says why apps are locked, what is left and what is next', async ({ page, phone }) => {
+  await phone.openScenario('locked');
+
+  await expect(page.getByTestId('lock-status')).toContainText('Your apps are locked');
+  await expect(page.getByTestId('lock-status')).toContainText('Dhuhr: 5 minutes left');
+  await expect(page.getByTestId('next-prayer')).toContainText('Next: Asr');
+});
+
+test('Home shows a lock that starts while it is open', async ({ page, phone }) => {
+  await phone.openScenario('beforeDhuhr');
+  await expect(page.getByTestId('prayer-dhuhr')).toContainText('Upcoming');
+
+  await phone.advanceTime(2 * 60_000);
+  await expect(page.getByTestId('prayer-dhuhr')).toContainText('Locked');
+});
+
+test("after Isha, the next prayer is tomorrow's Fajr", async ({ page, phone }) => {
+  await phone.openScenario('locked', { now: '2027-01-13T23:00:00Z' });
+  await expect(page.getByTestId('next-prayer')).toContainText('Next: Fajr');
+});
+
+test("at 02:00, yesterday's unmet Isha still locks and can be met", async ({ page, phone }) => {
+  await phone.openScenario('locked');
+  await phone.setClock('2027-01-14T02:00:00Z');
+  await expect(page.getByTestId('lock-status')).toContainText('Isha: 5 minutes left');
+
+  await readUntilUnlocked(phone);
+  await phone.openApp();
+  await expect(phone.openedApp).toBeVisible();
+});
+
+test('an active rule opens the reader at its surah', async ({ page, phone }) => {
+  await phone.openScenario('friday');
+  await page.getByTestId('active-rules').getByText('Friday Al-Kahf').click();
+  await expect(page.getByTestId('word-18:1:1')).toBeInViewport();
+});
