@@ -21,16 +21,18 @@ interface Props {
 
 export function AzkarCard({ item, period }: Props): ReactNode {
   const { t, language } = useTranslator();
+  const counter = <TapCounter itemId={getTallyId(period, item)} repeatCount={item.repeatCount} />;
 
   return (
     <Card testID={`azkar-${item.id}`} style={styles.card}>
       {item.kind === 'quran' ? (
-        <QuranPassage item={item} />
+        <QuranPassage item={item} counter={counter} />
       ) : (
         <>
           <Text accessibilityLanguage="ar" isCentered style={styles.supplication}>
             {SUPPLICATIONS[item.id]}
           </Text>
+          {counter}
           {language !== 'ar' && (
             <Meaning label={t('azkar.approximateMeaning')} text={t(`azkar.meanings.${item.id}`)} />
           )}
@@ -43,7 +45,6 @@ export function AzkarCard({ item, period }: Props): ReactNode {
           citation: localizeDigits(item.citation, language),
         })}
       </Text>
-      <TapCounter itemId={getTallyId(period, item)} repeatCount={item.repeatCount} />
     </Card>
   );
 }

@@ -1,8 +1,9 @@
 // A translation under a label that says where it comes from.
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Text } from '../../components/Text';
+import { SPACING } from '../../theme/metrics';
 
 interface Props {
   label: string;
@@ -11,13 +12,15 @@ interface Props {
 
 export function Meaning({ label, text }: Props): ReactNode {
   return (
-    <View>
-      <Text variant="caption" color="accent" isCentered>
+    <View style={styles.meaning}>
+      <Text variant="caption" color="accent">
         {label}
       </Text>
-      <Text color="textMuted" isCentered>
-        {text}
-      </Text>
+      <Text color="textMuted">{text}</Text>
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  meaning: { gap: SPACING.xs, paddingHorizontal: SPACING.xs },
+});

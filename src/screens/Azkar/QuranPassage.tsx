@@ -19,13 +19,15 @@ const FONT_SIZE = 26;
 
 interface Props {
   item: QuranItem;
+  /** Drawn between the Arabic and its translation. */
+  counter: ReactNode;
 }
 
 function joinWords({ words }: Ayah): string {
   return words.map((word) => word.arabic).join(' ');
 }
 
-export function QuranPassage({ item }: Props): ReactNode {
+export function QuranPassage({ item, counter }: Props): ReactNode {
   const colors = useColors();
   const fontSize = FONT_SIZE * useWindowDimensions().fontScale;
   const { t, language } = useTranslator();
@@ -36,6 +38,8 @@ export function QuranPassage({ item }: Props): ReactNode {
 
   const { basmala, ayahs } = query.data;
   const edition = ayahs[0]?.translation;
+  // An edition can repeat one passage for several ayahs.
+  const translationLines = new Set(ayahs.map((ayah) => ayah.translation?.text));
   return (
     <>
       <Text role="heading" variant="heading" isCentered>
@@ -47,8 +51,9 @@ export function QuranPassage({ item }: Props): ReactNode {
         </QuranText>
       )}
       <QuranText accessibilityLanguage="ar" fontSize={fontSize} color={colors.text}>
-        {ayahs.map((ayah) => `${joinWords(ayah)} ${formatAyahMedallion(ayah.ayah)}`).join(' ')}
+        {ayahs.map((ayah) => `${joinWords(ayah)}\u00a0${formatAyahMedallion(ayah.ayah)}`).join(' ')}
       </QuranText>
+      {counter}
       {edition && (
         <Meaning
           label={
@@ -56,7 +61,7 @@ export function QuranPassage({ item }: Props): ReactNode {
               ? t('reader.fallbackTranslation')
               : t('reader.translator', { name: edition.translator })
           }
-          text={ayahs.map((ayah) => ayah.translation?.text).join(' ')}
+          text={[...translationLines].join('\n')}
         />
       )}
     </>

@@ -36,7 +36,7 @@ export function TapCounter({ itemId, repeatCount }: Props): ReactNode {
     else void Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Light);
   }
 
-  // The reset button stays clear of the counter, so that one tap too many cannot reset it.
+  // Reset is disabled until the item is done, so a stray tap cannot discard a long count.
   return (
     <View style={styles.row}>
       <Touchable

@@ -51,14 +51,23 @@ interface Props {
 
 export function MonthGrid({ month, today, outcomesByDate }: Props): ReactNode {
   const { firstWeekday, weekdays, formatWeekday } = useWeekdays();
+  const { language } = useTranslator();
+  // CLDR's narrow weekday names for Urdu are Latin letters.
+  const weekdayWidth = language === 'ur' ? 'short' : 'narrow';
 
   return (
     <View>
       <View aria-hidden style={styles.week}>
         {weekdays.map((weekday) => (
           <View key={weekday} style={styles.cell}>
-            <Text variant="caption" color="textMuted" maxFontSizeMultiplier={1.2}>
-              {formatWeekday(weekday, 'narrow')}
+            <Text
+              variant="caption"
+              color="textMuted"
+              numberOfLines={1}
+              adjustsFontSizeToFit
+              maxFontSizeMultiplier={1.2}
+            >
+              {formatWeekday(weekday, weekdayWidth)}
             </Text>
           </View>
         ))}

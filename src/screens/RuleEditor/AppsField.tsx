@@ -13,7 +13,7 @@ import { useServices } from '../../services/ServicesContext';
 import { useAppSelector } from '../../store/hooks';
 import { selectBlockedApps } from '../../store/lock';
 import { useColors } from '../../theme/ColorsContext';
-import { SPACING } from '../../theme/metrics';
+import { MIN_TOUCH_SIZE, SPACING } from '../../theme/metrics';
 import { FieldError } from './FieldError';
 import { toggleValue } from './ruleFormSchema';
 import { useRuleField } from './useRuleField';
@@ -29,25 +29,26 @@ export function AppsField(): ReactNode {
   return (
     <Card role="group" aria-label={t('rules.fields.apps')}>
       {fieldState.invalid && <FieldError message={t('rules.errors.apps')} />}
-      {blockedApps.map((app) => {
+      {blockedApps.map((app, index) => {
         const isSelected = field.value.includes(app.id);
+        // As a sibling of the checkbox, the name that iOS draws stays reachable by VoiceOver.
         return (
-          <Touchable
-            key={app.id}
-            role="checkbox"
-            aria-checked={isSelected}
-            onPress={() => field.onChange(toggleValue(field.value, app.id))}
-            style={styles.row}
-          >
-            <View style={styles.label}>
-              <AppLabel app={app} textColor={colors.text} />
-            </View>
-            <Icon
-              name={isSelected ? 'checkbox' : 'square-outline'}
-              size={24}
-              color={isSelected ? 'accent' : 'textMuted'}
-            />
-          </Touchable>
+          <View key={app.id} style={styles.row}>
+            <AppLabel app={app} textColor={colors.text} />
+            <Touchable
+              role="checkbox"
+              aria-checked={isSelected}
+              aria-label={app.label || t('setup.apps.unnamed', { number: index + 1 })}
+              onPress={() => field.onChange(toggleValue(field.value, app.id))}
+              style={[StyleSheet.absoluteFill, styles.checkbox]}
+            >
+              <Icon
+                name={isSelected ? 'checkbox' : 'square-outline'}
+                size={24}
+                color={isSelected ? 'accent' : 'textMuted'}
+              />
+            </Touchable>
+          </View>
         );
       })}
       <AddAppsButton variant="secondary" onLimitReached={() => navigation.navigate('Paywall')} />
@@ -59,7 +60,13 @@ export function AppsField(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, padding: SPACING.xs },
-  // On iOS the label is a native view, which would otherwise take the row's touches.
-  label: { flex: 1, pointerEvents: 'none' },
+  row: {
+    minHeight: MIN_TOUCH_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginBottom: SPACING.xs,
+    paddingStart: SPACING.xs,
+    paddingEnd: MIN_TOUCH_SIZE,
+  },
+  checkbox: { alignItems: 'flex-end', paddingEnd: SPACING.xs },
 });

@@ -31,25 +31,25 @@ export function GoalProgress({ state, progress, target, firstUnreadAyah, unit }:
 
   return (
     <View style={styles.container}>
-      <View style={styles.row}>
-        <Icon name={STATE_ICONS[state]} size={16} color={stateColor} />
-        <Text variant="caption" color={stateColor} testID="rule-state" style={styles.state}>
-          {t(`rules.states.${state}`)}
-        </Text>
-        {hasStarted && (
-          <Text variant="caption" color="textMuted">
-            {t(`rules.${unit}Progress`, { done: progress, count: target })}
+      <View style={styles.progress}>
+        <View style={styles.labels}>
+          <Icon name={STATE_ICONS[state]} size={16} color={stateColor} />
+          <Text variant="caption" color={stateColor} testID="rule-state" style={styles.state}>
+            {t(`rules.states.${state}`)}
           </Text>
-        )}
+          {hasStarted && (
+            <Text variant="caption" color="textMuted">
+              {t(`rules.${unit}Progress`, { done: progress, count: target })}
+            </Text>
+          )}
+        </View>
+        {hasStarted && <ProgressBar fraction={progress / target} />}
       </View>
-      {hasStarted && <ProgressBar fraction={progress / target} />}
       {state === 'armed' && (
         <Button
           variant="secondary"
-          icon="book-outline"
           label={t('rules.read')}
           onPress={() => navigation.navigate('Reels', { ...firstUnreadAyah })}
-          style={styles.button}
         />
       )}
     </View>
@@ -57,8 +57,13 @@ export function GoalProgress({ state, progress, target, firstUnreadAyah, unit }:
 }
 
 const styles = StyleSheet.create({
-  container: { gap: SPACING.sm, paddingHorizontal: SPACING.xs },
-  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm },
+  container: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.lg,
+    paddingHorizontal: SPACING.xs,
+  },
+  progress: { flex: 1, gap: SPACING.sm, paddingBottom: SPACING.xs },
+  labels: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm },
   state: { flexGrow: 1 },
-  button: { marginTop: SPACING.xs },
 });
