@@ -4,6 +4,7 @@ import { createSelector, createSlice, type PayloadAction } from '@reduxjs/toolki
 import { getDeviceLanguage } from '../i18n/deviceLanguage';
 import type { Language } from '../i18n/languages';
 import { createTranslator } from '../i18n/translator';
+import { DEFAULT_METHOD } from '../prayer/methods';
 import { type Calculation, type Location, type Place, type Prayer, PRAYERS } from '../prayer/types';
 import { createColors, type SeedColorName } from '../theme/colors';
 
@@ -46,7 +47,7 @@ export function createDefaultPreferences(): Preferences {
     showTransliteration: true,
     textSize: TEXT_SIZE.default,
     location: null,
-    calculation: { method: 'MuslimWorldLeague', asrSchool: 'standard' },
+    calculation: { method: DEFAULT_METHOD, asrSchool: 'standard' },
     enabledPrayers: [...PRAYERS],
     isFridayRuleEnabled: true,
     intention: null,
