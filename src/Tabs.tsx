@@ -2,6 +2,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { DarkTheme, NavigationContainer, useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { CrashBoundary } from './components/CrashBoundary';
 import { LINKING, type RouteParams, useAppNavigation } from './components/navigation';
@@ -26,7 +27,14 @@ import { useColors } from './theme/ColorsContext';
 const Tab = createBottomTabNavigator<RouteParams>();
 
 /** Every other screen unmounts on blur, which resets its form and stops its subscriptions. */
-const ROUTES_KEPT_MOUNTED: (keyof RouteParams)[] = ['Home', 'Reels', 'Mushaf', 'Rules', 'Settings'];
+const ROUTES_KEPT_MOUNTED: (keyof RouteParams)[] = [
+  'Home',
+  'Reels',
+  'Mushaf',
+  'Rules',
+  'Settings',
+  'Intention',
+];
 
 interface RouteLayoutProps {
   routeName: keyof RouteParams;
@@ -38,10 +46,14 @@ function RouteLayout({ routeName, children }: RouteLayoutProps): ReactNode {
   const isFocused = useIsFocused();
 
   if (!isFocused && !ROUTES_KEPT_MOUNTED.includes(routeName)) return null;
+  // A phone detaches a blurred screen. A browser needs `inert` to keep keyboard focus out of it.
+  const webProps = { inert: !isFocused };
   return (
-    <CrashBoundary screenName={routeName} onReset={() => navigation.navigate('Home')}>
-      {children}
-    </CrashBoundary>
+    <View {...webProps} style={styles.route}>
+      <CrashBoundary screenName={routeName} onReset={() => navigation.navigate('Home')}>
+        {children}
+      </CrashBoundary>
+    </View>
   );
 }
 
@@ -82,3 +94,7 @@ export function Tabs(): ReactNode {
     </NavigationContainer>
   );
 }
+
+const styles = StyleSheet.create({
+  route: { flex: 1 },
+});
