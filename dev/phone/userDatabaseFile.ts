@@ -3,7 +3,6 @@ import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
 
 import type { Database } from '../../src/storage/database';
 
-/** Differs from the production name, so a scenario cannot erase real data on a device. */
 const DATABASE_NAME = 'simulated-phone.db';
 
 interface UserDatabaseFile {
