@@ -1,13 +1,13 @@
 // When rules arm and disarm.
 import { millisecondsInDay } from 'date-fns/constants';
 
-import { getWeekday } from '../prayer/calendar';
+import { createWallTimeConverter, getWeekday } from '../prayer/calendar';
 import type { CalendarDate } from '../prayer/types';
 import { upsertRecord } from './records';
 import { getActiveRules, NO_PROGRESS } from './rules';
 import { containsInstant, hasEnded, type TimeRange } from './timeRange';
 import type { LockContext, LockData, LockDay, Rule, RuleOccurrence } from './types';
-import { createWallTimeConverter, findNextDeviceTimeMs } from './wallTime';
+import { findNextDeviceTimeMs } from './wallTime';
 
 /** How far outside its day an occurrence can lie when the device is in another time zone. */
 const ZONE_MARGIN_MS = 2 * millisecondsInDay;

@@ -1,11 +1,10 @@
 // Generates the next 30 days of prayer windows, and regenerates them when the settings change.
-import { addCalendarDays, getCalendarDate, getZoneOffsetMinutes } from '../prayer/calendar';
+import { addCalendarDays, convertWallTimeToEpochMs, getCalendarDate } from '../prayer/calendar';
 import { prayerTimesOn } from '../prayer/prayerTimes';
 import { type CalendarDate, mapPrayers, type Place, type Prayer, PRAYERS } from '../prayer/types';
 import { updateSummary } from './records';
 import { containsInstant } from './timeRange';
 import type { LockContext, LockData, LockDay, LockSettings, PrayerWindow } from './types';
-import { createWallTimeConverter } from './wallTime';
 import { formatWindowId, listWindows } from './windows';
 
 /** Windows exist from yesterday until this many days after today. */
@@ -43,8 +42,7 @@ function createDay(date: CalendarDate, generation: Generation): LockDay {
       metAtMs: null,
     };
   });
-  const getPlaceOffset = (epochMs: number) => getZoneOffsetMinutes(epochMs, place.timeZone);
-  const midnightMs = createWallTimeConverter(nextDate, getPlaceOffset)(0);
+  const midnightMs = convertWallTimeToEpochMs(nextDate, 0, place.timeZone);
   return { date, midnightMs, endMs, windows };
 }
 

@@ -39,9 +39,15 @@ test.each([
   expect(getZoneOffsetMinutes(Date.parse('2027-01-01'), timeZone)).toBe(expectedMinutes);
 });
 
-test('convertWallTimeToEpochMs uses the offset in force at that wall time', () => {
-  const epochMs = convertWallTimeToEpochMs('2027-03-28', 9 * 60, 'Europe/London');
-  expect(epochMs).toBe(Date.parse('2027-03-28T09:00+01:00'));
+test.each([
+  ['before summer time starts', '2027-03-28', 90, '01:30+01:00'],
+  ['in the skipped hour', '2027-03-28', 150, '03:30+02:00'],
+  ['after summer time starts', '2027-03-28', 180, '03:00+02:00'],
+  ['in the repeated hour', '2027-10-31', 150, '02:30+02:00'],
+  ['after summer time ends', '2027-10-31', 180, '03:00+01:00'],
+])('converts a wall time %s', (_name, date, minuteOfDay, expectedTime) => {
+  const epochMs = convertWallTimeToEpochMs(date, minuteOfDay, 'Europe/Berlin');
+  expect(epochMs).toBe(Date.parse(`${date}T${expectedTime}`));
 });
 
 test('convertWallTimeToEpochMs moves a skipped midnight forward', () => {

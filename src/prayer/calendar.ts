@@ -1,7 +1,7 @@
 // Calendar date arithmetic and conversions between dates and instants.
-import { TZDateMini, tzOffset } from '@date-fns/tz';
+import { tzOffset } from '@date-fns/tz/tzOffset';
 import { addDays } from 'date-fns/addDays';
-import { millisecondsInMinute } from 'date-fns/constants';
+import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { formatISO } from 'date-fns/formatISO';
 
@@ -52,21 +52,33 @@ export function getCalendarDate(epochMs: number, timeZone: string): CalendarDate
 }
 
 /**
- * The instant at which a clock in `timeZone` shows `minuteOfDay` on `date`. A wall time that a
- * daylight saving transition skips moves forward by the length of the gap.
+ * Returns a function from a minute of `date` to epoch milliseconds. A wall time that a daylight
+ * saving transition repeats gives its first instant, and one that it skips moves forward.
  */
+export function createWallTimeConverter(
+  date: CalendarDate,
+  getUtcOffsetMinutes: (epochMs: number) => number,
+): (minuteOfDay: number) => number {
+  const utcMidnightMs = Date.parse(date);
+  const earlierOffset = getUtcOffsetMinutes(utcMidnightMs - millisecondsInDay);
+  const laterOffset = getUtcOffsetMinutes(utcMidnightMs + 2 * millisecondsInDay);
+
+  return (minuteOfDay) => {
+    const byEarlierOffsetMs = utcMidnightMs + (minuteOfDay - earlierOffset) * millisecondsInMinute;
+    const byLaterOffsetMs = utcMidnightMs + (minuteOfDay - laterOffset) * millisecondsInMinute;
+    const isAfterTransition =
+      earlierOffset !== laterOffset &&
+      getUtcOffsetMinutes(Math.min(byEarlierOffsetMs, byLaterOffsetMs)) === laterOffset;
+    return isAfterTransition ? byLaterOffsetMs : byEarlierOffsetMs;
+  };
+}
+
+/** The instant at which a clock in `timeZone` shows `minuteOfDay` on `date`. */
 export function convertWallTimeToEpochMs(
   date: CalendarDate,
   minuteOfDay: number,
   timeZone: string,
 ): number {
-  const noon = toLocalNoon(date);
-  return new TZDateMini(
-    noon.getFullYear(),
-    noon.getMonth(),
-    noon.getDate(),
-    Math.floor(minuteOfDay / 60),
-    minuteOfDay % 60,
-    timeZone,
-  ).getTime();
+  const getOffsetMinutes = (epochMs: number) => getZoneOffsetMinutes(epochMs, timeZone);
+  return createWallTimeConverter(date, getOffsetMinutes)(minuteOfDay);
 }
