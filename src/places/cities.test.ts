@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { openContentDatabase } from '../../test/support/contentDatabase';
 import type { Coordinates } from '../prayer/types';
