@@ -1,6 +1,9 @@
 // Prayer locks, as Home and the block screen show them.
+import { SCENARIO_PLACE } from '../../dev/scenarios/scenarios';
 import { en } from '../../src/i18n/locales/en';
-import { PRAYERS } from '../../src/prayer/types';
+import { addCalendarDays } from '../../src/prayer/calendar';
+import { prayerTimesOn } from '../../src/prayer/prayerTimes';
+import { type Prayer, PRAYERS } from '../../src/prayer/types';
 import { expect, test } from './support/fixtures';
 import type { PhoneDriver } from './support/PhoneDriver';
 
@@ -40,26 +43,40 @@ test('Acceptance 4: Relock at next prayer', async ({ page, phone }) => {
 });
 
 test('Acceptance 12: Streak reset', async ({ page, phone }) => {
-  await phone.openScenario('streak');
+  await phone.openScenario('streak', { now: '2027-01-13T20:00:00Z' });
+  await expect(page.getByTestId(/^prayer-/)).toContainText([
+    'Done',
+    'Done',
+    'Done',
+    'Done',
+    'Locked',
+  ]);
   await expect(page.getByTestId('open-Progress')).toContainText('4 days');
 
   await phone.setClock('2027-01-14T09:00:00Z');
   await expect(page.getByTestId('open-Progress')).toContainText('0 days');
 });
 
-test('with the app killed, each prayer of the next week locks under its own name', async ({
+test('with the app killed, each prayer of the next week locks on time under its own name', async ({
   phone,
 }) => {
   await phone.openScenario('locked', { now: '2027-01-13T23:00:00Z' });
   await phone.openApp();
   await expect(phone.blockScreen).toBeVisible();
   await phone.killMawqut();
+  await phone.setClockSpeed(0);
   await phone.openApp();
 
-  for (let dayIndex = 0; dayIndex < 7; dayIndex++) {
+  const heading = phone.blockScreen.getByRole('heading');
+  let previousPrayer: Prayer = 'isha';
+  for (let dayIndex = 1; dayIndex <= 7; dayIndex++) {
+    const times = prayerTimesOn(addCalendarDays('2027-01-13', dayIndex), SCENARIO_PLACE);
     for (const prayer of PRAYERS) {
-      await phone.jumpToPrayer(prayer);
-      await expect(phone.blockScreen.getByRole('heading')).toContainText(en.common.prayers[prayer]);
+      await phone.setClock(new Date(times[prayer] - 1000).toISOString());
+      await expect(heading).toContainText(en.common.prayers[previousPrayer]);
+      await phone.advanceTime(1000);
+      await expect(heading).toContainText(en.common.prayers[prayer]);
+      previousPrayer = prayer;
     }
   }
 });

@@ -16,7 +16,13 @@ export function PlaceAndDate(): ReactNode {
   if (!location) return null;
   const date = formatDate(today, { weekday: 'long', day: 'numeric', month: 'long' });
   return (
-    <Text variant="caption" color="textMuted" isCentered style={styles.line}>
+    <Text
+      variant="caption"
+      color="textMuted"
+      isCentered
+      maxFontSizeMultiplier={1.4}
+      style={styles.line}
+    >
       {t('home.placeAndDate', { city: location.city, date })}
     </Text>
   );

@@ -47,7 +47,8 @@ export function PermissionStep({ flow }: StepProps): ReactNode {
         icon="shield-checkmark-outline"
         message={t(isGranted ? 'setup.permission.granted' : 'setup.permission.body')}
       />
-      <Card>
+      {/* Focusable, so that a keyboard can scroll a step that has no control. */}
+      <Card tabIndex={0}>
         <ListRow icon="phone-portrait-outline" title={t('setup.permission.local')} />
         <ListRow icon="eye-off-outline" title={t('setup.permission.private')} />
         <ListRow icon="lock-open-outline" title={t('setup.permission.reversible')} />

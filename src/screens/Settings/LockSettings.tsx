@@ -47,7 +47,11 @@ export function LockSettings(): ReactNode {
       <ListRow
         icon="heart-outline"
         title={t('setup.intention.title')}
-        description={intention?.text ?? t('settings.notSet')}
+        description={
+          intention
+            ? t('settings.intentionQuote', { text: intention.text.replace(/\s+/g, ' ') })
+            : t('settings.notSet')
+        }
         onPress={() => navigation.navigate('Intention')}
         testID="open-Intention"
       />
