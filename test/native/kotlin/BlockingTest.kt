@@ -73,6 +73,28 @@ class BlockingTest : PhoneTest() {
   }
 
   @Test
+  fun `does not cover a split screen that includes the dialer`() {
+    val phone = startPhone()
+    phone.openApp(phone.defaultDialer)
+    phone.openAppInSplitScreen(VIDEO_APP)
+    phone.advanceOnePoll()
+
+    assertNull(phone.blockScreen)
+  }
+
+  @Test
+  fun `covers a blocked app once the dialer leaves split screen`() {
+    val phone = startPhone()
+    phone.openApp(phone.defaultDialer)
+    phone.openAppInSplitScreen(VIDEO_APP)
+    phone.advanceOnePoll()
+    phone.recordEvent(UsageEventType.PAUSED, phone.defaultDialer)
+    phone.advanceTime(PAUSE_GRACE_PERIOD_MS)
+
+    assertNotNull(phone.blockScreen)
+  }
+
+  @Test
   fun `shows and hides exactly once for each of 20 reopenings`() {
     val phone = startPhone()
     repeat(20) {

@@ -111,6 +111,8 @@ class FakePhone(private val directory: File, startMs: Long) : Device, WatcherHos
 
   override fun getExemptPackages() = setOf(LAUNCHER, defaultDialer)
 
+  override fun getDialerPackages() = setOf(defaultDialer)
+
   override fun queryUsageEvents(startMs: Long, endMs: Long): List<UsageEvent>? {
     queryLookbacksMs.add(getNowMs() - startMs)
     if (!hasUsageAccess) return null

@@ -4,8 +4,10 @@ package expo.modules.shield.core
 import org.junit.Assert.assertEquals
 import org.junit.Assert.assertFalse
 import org.junit.Assert.assertNotNull
+import org.junit.Assert.assertThrows
 import org.junit.Assert.assertTrue
 import org.junit.Test
+import java.io.IOException
 
 class ServiceLifecycleTest : PhoneTest() {
   @Test
@@ -79,6 +81,15 @@ class ServiceLifecycleTest : PhoneTest() {
 
     assertTrue(phone.isServiceRunning())
     assertFalse(phone.controller.isServiceStopped())
+  }
+
+  @Test
+  fun `starts when the plan cannot be written`() {
+    val phone = FakePhone(temporaryDirectory.root, DHUHR_MS)
+    temporaryDirectory.newFolder("$PLAN_FILE_NAME.tmp")
+    assertThrows(IOException::class.java) { phone.controller.schedulePlan(createPlanJson()) }
+
+    assertTrue(phone.isServiceRunning())
   }
 
   @Test
