@@ -28,7 +28,10 @@ export interface Shield {
   requestPermission(appearance: ShieldAppearance): Promise<ShieldPermission>;
   /** Opens the picker with nothing selected. Resolves to null when the user cancels. */
   pickApps(appearance: ShieldAppearance): Promise<AppSelection | null>;
-  /** Blocks exactly `tokens` now, until the stored plan's next boundary or `schedulePlan`. */
+  /**
+   * Blocks exactly `tokens` now, until the stored plan's next boundary or `schedulePlan`.
+   * Rejects without an unexpired plan.
+   */
   applyTokens(tokens: string[]): Promise<void>;
   /** Unblocks every app and deletes the stored plan. */
   clearBlocks(): Promise<void>;
