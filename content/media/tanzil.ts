@@ -10,6 +10,8 @@ import {
 import type { Edition } from '../editions';
 
 const TRANSLATOR_COMMENT = /^#\s*Translator\s*:\s*(.+)$/i;
+/** A spreadsheet quotes a text that contains quotation marks, and doubles those marks. */
+const CSV_QUOTED_TEXT = /^"[^"]*(""[^"]*)+"$/;
 
 interface AyahLine {
   ayahIndex: number;
@@ -22,22 +24,29 @@ function formatAyahIndex(ayahIndex: number): string {
 }
 
 function parseAyahLine(line: string, lineNumber: number): AyahLine {
-  const [surah = '', ayah = '', ...textParts] = line.split('|');
-  if (textParts.length === 0) {
-    throw new Error(`line ${lineNumber}: expected "surah|ayah|text", got "${line.slice(0, 40)}".`);
+  const fields = line.split('|').map((field) => field.trim());
+  if (fields.length !== 3) {
+    throw new Error(
+      `line ${lineNumber}: expected the 3 fields "surah|ayah|text", got ${fields.length}.`,
+    );
   }
-  const key = normalizeDigits(`${surah.trim()}:${ayah.trim()}`);
+  const [surah, ayah, text] = fields;
+  const key = normalizeDigits(`${surah}:${ayah}`);
   const reference = parseAyahKey(key);
   if (!reference) throw new Error(`line ${lineNumber}: ayah ${key} does not exist.`);
-
-  const text = textParts.join('|').trim();
-  if (text === '') throw new Error(`line ${lineNumber}: ayah ${key} has no text.`);
+  if (!text) throw new Error(`line ${lineNumber}: ayah ${key} has no text.`);
+  if (CSV_QUOTED_TEXT.test(text)) {
+    throw new Error(`line ${lineNumber}: the text has CSV quoting. Save the file as plain text.`);
+  }
   return { ayahIndex: getAyahIndex(reference), lineNumber, text };
 }
 
 /** Throws, naming the line, unless `fileText` holds each ayah once and names its translator. */
 export function parseTanzilText(fileText: string): Omit<Edition, 'language'> {
-  const lines = fileText.split(/\r\n|\r|\n/).map((line) => line.trim());
+  const lines = fileText
+    .normalize('NFC')
+    .split(/\r\n|\r|\n/)
+    .map((line) => line.trim());
   const ayahLines = new Map<number, AyahLine>();
 
   lines.forEach((line, index) => {
