@@ -17,6 +17,7 @@ const LONDON = createPlace(51.5074, -0.1278, 'Europe/London');
 const OSLO = createPlace(59.9139, 10.7522, 'Europe/Oslo');
 const TROMSO = createPlace(69.6492, 18.9553, 'Europe/Oslo');
 const ZURICH = createPlace(47.3769, 8.5417, 'Europe/Zurich');
+const REYKJAVIK = createPlace(64.1466, -21.9426, 'Atlantic/Reykjavik');
 const USHUAIA = createPlace(-54.8019, -68.303, 'America/Argentina/Ushuaia');
 
 function listEstimatedPrayers(date: string, place: Place): Prayer[] {
@@ -88,6 +89,12 @@ describe('estimated times', () => {
     ['London with a fixed Isha interval', '2027-06-21', { ...LONDON, method: 'Qatar' }, ['fajr']],
     ['London with the seasonal formula', '2027-06-21', { ...LONDON, ...MOONSIGHTING }, []],
     ['Oslo with 1/7 of the night', '2027-06-21', { ...OSLO, ...MOONSIGHTING }, ['fajr', 'isha']],
+    [
+      'Reykjavík with a Maghrib angle',
+      '2027-06-21',
+      { ...REYKJAVIK, method: 'Tehran' },
+      ['fajr', 'maghrib', 'isha'],
+    ],
     ['Zurich with a 20° Fajr', '2027-06-21', { ...ZURICH, method: 'Singapore' }, ['fajr']],
     ['Ushuaia in December', '2027-12-21', USHUAIA, ['fajr', 'isha']],
     ['Tromsø under the midnight sun', '2027-06-21', TROMSO, ['fajr', 'maghrib', 'isha']],
