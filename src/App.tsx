@@ -18,6 +18,7 @@ import type { Services } from './services/services';
 import { ServicesContext } from './services/ServicesContext';
 import { createAppStore, selectIsLoaded } from './store/createAppStore';
 import { useAppSelector } from './store/hooks';
+import { selectIsRehydrated } from './store/lockSelectors';
 import { selectColors, selectTranslator } from './store/preferences';
 import { Tabs } from './Tabs';
 import { ColorsContext } from './theme/ColorsContext';
@@ -50,7 +51,10 @@ function ThemedApp(): ReactNode {
   const colors = useAppSelector(selectColors);
   const translator = useAppSelector(selectTranslator);
   const isOnboarded = useAppSelector((state) => state.preferences.onboardedAtMs !== null);
-  const isReady = isStoreLoaded && (areFontsLoaded || fontError !== null);
+  const isRehydrated = useAppSelector(selectIsRehydrated);
+  // The first onboarding steps need only the preferences, so they do not wait for the database.
+  const isDataReady = isOnboarded ? isStoreLoaded : isRehydrated;
+  const isReady = isDataReady && (areFontsLoaded || fontError !== null);
 
   useEffect(() => {
     if (isReady) hideSplashScreen();
