@@ -7,6 +7,8 @@ const appConfig = require('../metro.config');
 const config = getDefaultConfig(__dirname);
 
 config.transformer.getTransformOptions = appConfig.transformer.getTransformOptions;
+// Escaping the translations' non-ASCII characters would add 200 KB to the web bundle.
+config.transformer.minifierConfig.output.ascii_only = false;
 config.resolver.assetExts.push('wasm');
 
 let audioServer;

@@ -1,5 +1,5 @@
 // The phone's screen and its control panel. In a browser, public/index.html positions them by id.
-import { memo, type ReactNode } from 'react';
+import { memo, type ReactNode, useDeferredValue } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { initialWindowMetrics } from 'react-native-safe-area-context';
 
@@ -21,6 +21,8 @@ interface Props {
 export function SimulatedPhone({ phone }: Props): ReactNode {
   const state = useObservableState(phone.state);
   const isCovered = isMawqutCovered(state);
+  // The panel renders at low priority, so that it does not delay Mawqut's first screen.
+  const isPanelRendered = useDeferredValue(true, false);
 
   return (
     <SystemTheme>
@@ -35,9 +37,7 @@ export function SimulatedPhone({ phone }: Props): ReactNode {
         )}
       </View>
       {Platform.OS === 'web' ? (
-        <View id="control-panel">
-          <ControlPanel phone={phone} />
-        </View>
+        <View id="control-panel">{isPanelRendered && <ControlPanel phone={phone} />}</View>
       ) : (
         <DevicePanel phone={phone} />
       )}

@@ -1,6 +1,5 @@
 // A clock that can be set, stopped, accelerated and moved to another time zone.
-import { tzOffset } from '@date-fns/tz';
-
+import { getZoneOffsetMinutes } from '../../src/prayer/calendar';
 import type { Clock } from '../../src/services/clock';
 import { createObservableState, type ObservableState } from './observableState';
 
@@ -100,7 +99,8 @@ export function createSimulatedClock({ epochMs, ...options }: ClockOptions): Sim
     state,
     getEpochMs,
     getMonotonicMs,
-    getUtcOffsetMinutes: (instantMs) => tzOffset(state.getSnapshot().timeZone, new Date(instantMs)),
+    getUtcOffsetMinutes: (instantMs) =>
+      getZoneOffsetMinutes(instantMs, state.getSnapshot().timeZone),
     startTimer(callback, delayMs) {
       const timer = { dueMonotonicMs: getMonotonicMs() + delayMs, callback };
       timers = [...timers, timer].sort((a, b) => a.dueMonotonicMs - b.dueMonotonicMs);

@@ -10,8 +10,8 @@ interface ShieldState extends ShieldStatus {
   mode: 'working' | 'rejecting' | 'hanging';
   /** The plan last scheduled. */
   plan: LockPlan | null;
-  /** Set by `applyTokens`. Replaces the plan until `endMs`, or indefinitely if that is null. */
-  override: { tokens: string[]; endMs: number | null } | null;
+  /** Set by `applyTokens`. Replaces the plan until `endMs`. */
+  override: { tokens: string[]; endMs: number } | null;
 }
 
 /** The system dialogs, answered by the simulated phone's user or by a test. */
@@ -52,10 +52,12 @@ export function createSimulatedShield(clock: Clock, dialogs: ShieldDialogs): Sim
     return operation();
   }
 
-  function findNextBoundaryMs(): number | null {
-    const intervals = state.getSnapshot().plan?.intervals ?? [];
-    const boundariesMs = intervals.flatMap(({ startMs, endMs }) => [startMs, endMs]);
-    return boundariesMs.find((boundaryMs) => boundaryMs > clock.getEpochMs()) ?? null;
+  function findNextBoundaryMs(): number {
+    const { plan } = state.getSnapshot();
+    const nowMs = clock.getEpochMs();
+    if (!plan || nowMs >= plan.expiresAtMs) throw new Error('No unexpired plan is stored.');
+    const boundariesMs = plan.intervals.flatMap(({ startMs, endMs }) => [startMs, endMs]);
+    return boundariesMs.find((boundaryMs) => boundaryMs > nowMs) ?? plan.expiresAtMs;
   }
 
   return {
@@ -90,7 +92,7 @@ export function createSimulatedShield(clock: Clock, dialogs: ShieldDialogs): Sim
       const { permission, isServiceStopped, plan, override } = state.getSnapshot();
       const nowMs = clock.getEpochMs();
       if (permission !== 'granted' || isServiceStopped) return [];
-      if (override && nowMs < (override.endMs ?? Infinity)) return override.tokens;
+      if (override && nowMs < override.endMs) return override.tokens;
       return getBlockedTokens(plan, nowMs);
     },
   };

@@ -19,6 +19,25 @@ test('a scenario replaces the stored state of the previous one', async ({ page, 
   await expect(phone.openedApp).toBeVisible();
 });
 
+test('the panel applies a scenario without a reload', async ({ page, phone }) => {
+  await phone.openScenario('fresh');
+  await page.getByTestId('phone-expand').click();
+
+  await page.getByTestId('phone-scenario-friday').click();
+
+  await expect(page.getByTestId('screen-Home')).toContainText('Al-Kahf');
+});
+
+test('the panel sets the clock to a typed local time', async ({ page, phone }) => {
+  await phone.openScenario('locked');
+  await page.getByTestId('phone-expand').click();
+
+  await page.getByTestId('phone-set-clock').fill('2027-07-02 9:30');
+  await page.keyboard.press('Enter');
+
+  await expect(page.getByTestId('phone-clock')).toContainText(/July 2, 2027.*09:30/);
+});
+
 test('an unknown scenario lists the valid ones', async ({ page }) => {
   await page.goto('/?scenario=unknown');
 

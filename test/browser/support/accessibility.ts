@@ -1,12 +1,17 @@
 // Audits whatever the phone shows with axe-core and a minimum target size.
-import AxeBuilder from '@axe-core/playwright';
+import { AxeBuilder } from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
 
 import { MIN_TOUCH_SIZE } from '../../../src/theme/metrics';
 
 const CONTROL_ROLES = ['button', 'link', 'tab', 'radio', 'checkbox', 'switch', 'slider'];
 const CONTROL_SELECTORS = [...CONTROL_ROLES.map((role) => `[role=${role}]`), 'input', 'textarea'];
-const EXCLUDED_SELECTORS = ['#control-panel *', '[aria-hidden=true] *'];
+const EXCLUDED_SELECTORS = [
+  '#control-panel *',
+  '[aria-hidden=true] *',
+  // An ayah is one printed line high, which WCAG 2.5.8 allows for targets inside text.
+  '[data-testid=mushaf-line] *',
+];
 
 async function findAxeViolations(page: Page): Promise<string[]> {
   // Legacy mode skips a second page that is needed only for cross-origin frames.
