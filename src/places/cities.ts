@@ -12,7 +12,9 @@ export interface City extends Location {
   region: string | null;
 }
 
-const MAX_RESULT_COUNT = 20;
+const MAX_RESULT_COUNT = 10;
+/** The cities among which a typed country or region selects. */
+const MAX_CANDIDATE_COUNT = 20;
 /** One letter matches up to 20,000 names. Only this many of the best are grouped by city. */
 const MAX_NAME_COUNT = 200;
 const EXACT_MATCH_FACTOR = 100;
@@ -36,7 +38,7 @@ const SEARCH_SQL = `
       FROM city_names WHERE search_key BETWEEN ?2 AND ?3
       ORDER BY name_score DESC LIMIT ${MAX_NAME_COUNT}
     )
-    GROUP BY city_id ORDER BY score DESC LIMIT ${MAX_RESULT_COUNT}
+    GROUP BY city_id ORDER BY score DESC LIMIT ${MAX_CANDIDATE_COUNT}
   )
   CROSS JOIN cities ON cities.id = city_id ${COUNTRY_JOIN}
   ORDER BY score DESC`;
@@ -84,11 +86,11 @@ export async function searchCities(
     const cities = await searchByPrefix(database, words.slice(0, nameLength).join(' '), language);
     const qualifier = words.slice(nameLength).join(' ');
     const matches = cities.filter((city) => matchesQualifier(city, qualifier));
-    if (matches.length > 0) return matches;
+    if (matches.length > 0) return matches.slice(0, MAX_RESULT_COUNT);
   }
   // The list has no state names, so an unknown qualifier after a comma is ignored.
   const commaIndex = query.search(/[,،]/);
-  return commaIndex < 0 ? [] : searchByPrefix(database, query.slice(0, commaIndex), language);
+  return commaIndex < 0 ? [] : searchCities(database, query.slice(0, commaIndex), language);
 }
 
 /** Returns the nearest city's name, country and time zone, with `coordinates` as its position. */
