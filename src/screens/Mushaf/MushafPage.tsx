@@ -25,6 +25,8 @@ function FramedPage({ page, isCurrent, size, onPressAyah }: Props & { page: Page
   const colors = useColors();
   const { fontScale } = useWindowDimensions();
   const metrics = getPageMetrics(size, page, fontScale);
+  // Changing it renders every line again, so it waits until after the turn's first frame.
+  const isEnabled = useDeferredValue(isCurrent);
   const scrollRef = useLineFollowing(page, metrics.lineHeight, size.height);
 
   return (
@@ -45,7 +47,7 @@ function FramedPage({ page, isCurrent, size, onPressAyah }: Props & { page: Page
             key={index}
             line={line}
             {...metrics}
-            isEnabled={isCurrent}
+            isEnabled={isEnabled}
             onPressAyah={onPressAyah}
           />
         ))}

@@ -1,5 +1,5 @@
 // One printed line: a surah header, a basmala, or words spread across the page.
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Basmala } from '../../components/reader/Basmala';
@@ -18,7 +18,13 @@ interface Props extends PageMetrics {
   onPressAyah: (reference: AyahReference) => void;
 }
 
-export function PageLine({ line, fontSize, lineHeight, isEnabled, onPressAyah }: Props): ReactNode {
+export const PageLine = memo(function PageLine({
+  line,
+  fontSize,
+  lineHeight,
+  isEnabled,
+  onPressAyah,
+}: Props): ReactNode {
   const colors = useColors();
 
   if (line.type !== 'text') {
@@ -52,7 +58,7 @@ export function PageLine({ line, fontSize, lineHeight, isEnabled, onPressAyah }:
       ))}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   headingLine: { justifyContent: 'center' },

@@ -1,5 +1,5 @@
 // Lays the open page between its neighbours and turns it by swipe. The next page lies to the left.
-import { type ReactNode, useCallback, useLayoutEffect, useState } from 'react';
+import { type ReactNode, useCallback, useDeferredValue, useLayoutEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
@@ -36,6 +36,11 @@ interface PageSlotProps {
   children: ReactNode;
 }
 
+function getMountedPages(currentPage: number, deferredPage: number): number[] {
+  const pages = new Set([currentPage, deferredPage - 1, deferredPage, deferredPage + 1]);
+  return [...pages].filter(isValidPage).sort((first, second) => first - second);
+}
+
 function PageSlot({ pageNumber, position, width, children }: PageSlotProps): ReactNode {
   const offsetStyle = useAnimatedStyle(() => ({
     transform: [{ translateX: (position.get() - pageNumber) * width }],
@@ -48,7 +53,8 @@ export function PageSwiper({ pageNumber, onTurnPage, onPressAyah }: Props): Reac
   const [size, setSize] = useState<Size>({ width: 0, height: 0 });
   // The page number at the centre of the screen. Fractional during a turn.
   const position = useSharedValue(pageNumber);
-  const mountedPages = [pageNumber - 1, pageNumber, pageNumber + 1].filter(isValidPage);
+  // Neighbours mount and unmount in a later, low-priority render than the turn itself.
+  const mountedPages = getMountedPages(pageNumber, useDeferredValue(pageNumber));
 
   useLayoutEffect(() => {
     const isJump = Math.abs(position.get() - pageNumber) >= 2;

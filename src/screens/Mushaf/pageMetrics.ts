@@ -6,7 +6,9 @@ const MIN_LINE_COUNT = 11;
 /** Keeps the marks of adjacent lines apart. */
 const MIN_LINE_HEIGHT_EM = 1.7;
 /** A screen too short for 15 such lines scrolls instead of shrinking the text further. */
-const MIN_LINE_HEIGHT = 28;
+const MIN_LINE_HEIGHT = 29;
+/** Pages that share a font size share the platform's glyph cache. */
+const FONT_SIZE_STEP = 0.5;
 
 export const FRAME = {
   margin: 4,
@@ -35,5 +37,6 @@ export function getPageMetrics(size: Size, page: Page, fontScale: number): PageM
   const lineCount = Math.max(page.lines.length, MIN_LINE_COUNT);
   const minLineHeight = Math.min(MIN_LINE_HEIGHT * fontScale, maxFontSize * MIN_LINE_HEIGHT_EM);
   const lineHeight = Math.max(textHeight / lineCount, minLineHeight);
-  return { lineHeight, fontSize: Math.min(maxFontSize, lineHeight / MIN_LINE_HEIGHT_EM) };
+  const fontSize = Math.min(maxFontSize, lineHeight / MIN_LINE_HEIGHT_EM);
+  return { lineHeight, fontSize: Math.floor(fontSize / FONT_SIZE_STEP) * FONT_SIZE_STEP };
 }
