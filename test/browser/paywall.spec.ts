@@ -97,3 +97,13 @@ test('a subscriber keeps premium after a restart with the store unreachable', as
 
   await expect(page.getByRole('button', { name: 'New rule', exact: true })).toBeVisible();
 });
+
+test('a build with no billing says that premium is unavailable', async ({ page, phone }) => {
+  await phone.openScenario('locked');
+  await phone.killMawqut();
+  await page.evaluate(() => delete simulatedPhone.services.billing);
+  await phone.openMawqut('/premium');
+
+  const paywall = page.getByTestId('screen-Paywall');
+  await expect(paywall.getByRole('alert')).toContainText('Premium is unavailable in this build.');
+});

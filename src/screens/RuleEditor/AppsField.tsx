@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Card } from '../../components/Card';
+import { FieldError } from '../../components/FieldError';
 import { Icon } from '../../components/Icon';
 import { useAppNavigation } from '../../components/navigation';
 import { AddAppsButton } from '../../components/setup/AddAppsButton';
@@ -14,7 +15,6 @@ import { useAppSelector } from '../../store/hooks';
 import { selectBlockedApps } from '../../store/lock';
 import { useColors } from '../../theme/ColorsContext';
 import { MIN_TOUCH_SIZE, SPACING } from '../../theme/metrics';
-import { FieldError } from './FieldError';
 import { toggleValue } from './ruleFormSchema';
 import { useRuleField } from './useRuleField';
 

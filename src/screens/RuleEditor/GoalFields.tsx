@@ -2,6 +2,7 @@
 import { type ReactNode, useState } from 'react';
 
 import { Card } from '../../components/Card';
+import { FieldError } from '../../components/FieldError';
 import { ListRow } from '../../components/ListRow';
 import { ModalCard } from '../../components/ModalCard';
 import { Star } from '../../components/Star';
@@ -13,7 +14,6 @@ import { getAyahCount } from '../../quran/ayah';
 import { useAppSelector } from '../../store/hooks';
 import { selectSurahName } from '../../store/surahs';
 import { ChipGroup } from './ChipGroup';
-import { FieldError } from './FieldError';
 import { GOAL_TYPES } from './ruleFormSchema';
 import { useRuleField } from './useRuleField';
 

@@ -5,6 +5,7 @@ import { FormProvider, useForm } from 'react-hook-form';
 
 import { Button } from '../../components/Button';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
+import { FieldError } from '../../components/FieldError';
 import { IconButton } from '../../components/IconButton';
 import { Paywall } from '../../components/paywall/Paywall';
 import { Screen } from '../../components/Screen';
@@ -17,7 +18,6 @@ import { selectIsPremium } from '../../store/entitlement';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { deleteRule, saveRule } from '../../store/ruleThunks';
 import { AppsField } from './AppsField';
-import { FieldError } from './FieldError';
 import { GoalFields } from './GoalFields';
 import { createFormValues, RULE_FORM_SCHEMA } from './ruleFormSchema';
 import { ScheduleFields } from './ScheduleFields';

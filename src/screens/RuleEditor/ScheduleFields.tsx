@@ -2,12 +2,12 @@
 import type { ReactNode } from 'react';
 
 import { Card } from '../../components/Card';
+import { FieldError } from '../../components/FieldError';
 import { SwitchRow } from '../../components/SwitchRow';
 import { useWeekdays } from '../../components/useWeekdays';
 import { useTranslator } from '../../i18n/TranslatorContext';
 import { useServices } from '../../services/ServicesContext';
 import { ChipGroup } from './ChipGroup';
-import { FieldError } from './FieldError';
 import { SCHEDULES, toggleValue } from './ruleFormSchema';
 import { useRuleField } from './useRuleField';
 

@@ -1,10 +1,10 @@
-// The error message of a field that is not a text input.
+// The error message beside a form field.
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Icon } from '../../components/Icon';
-import { Text } from '../../components/Text';
-import { SPACING } from '../../theme/metrics';
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { SPACING } from '../theme/metrics';
 
 interface Props {
   message: string;
