@@ -1,5 +1,5 @@
 // Holds: the unmet prayer locks and rule occurrences. The screens and the plan both derive from them.
-import { hasEnded, type TimeRange } from './timeRange';
+import { compareByStart, hasEnded, type TimeRange } from './timeRange';
 import type { BlockedApp, PrayerWindow, Rule, RuleOccurrence } from './types';
 import type { PrayerLock } from './windows';
 
@@ -16,7 +16,7 @@ interface HoldSources {
   occurrences: RuleOccurrence[];
 }
 
-/** The current and future holds that cover at least one app, prayers first. */
+/** The current and future holds that cover an app: prayers first, then rules in order of arming. */
 export function listHolds(sources: HoldSources, nowMs: number): Hold[] {
   const allAppIds = sources.apps.map(({ id }) => id);
   if (allAppIds.length === 0) return [];
@@ -27,7 +27,7 @@ export function listHolds(sources: HoldSources, nowMs: number): Hold[] {
     if (window.metAtMs !== null) continue;
     holds.push({ kind: 'prayer', id: window.id, startMs, endMs, appIds: allAppIds, window });
   }
-  for (const occurrence of sources.occurrences) {
+  for (const occurrence of [...sources.occurrences].sort(compareByStart)) {
     const { id, ruleId, startMs, endMs, metAtMs } = occurrence;
     const rule = rulesById.get(ruleId);
     if (!rule || metAtMs !== null) continue;

@@ -11,6 +11,7 @@ import {
 import { PREMIUM, TestPhone } from '../../test/support/TestPhone';
 import type { RuleDraft } from '../lock/types';
 import { removeApp } from './appThunks';
+import { selectHolds } from './holdSelectors';
 import { selectCurrentGoal } from './prayerSelectors';
 import { updatePreferences } from './preferences';
 import { selectRuleViews } from './ruleSelectors';
@@ -79,6 +80,16 @@ describe('a goal', () => {
     await phone.hearAyahs(2, 1, 10);
     expect(phone.shield.getBlockedTokens()).toEqual(['app-1', 'app-2']);
   });
+});
+
+test('Home and the block screen both name the rule that armed first', async () => {
+  const phone = await createPhoneWithRules(
+    createRule({ goal: { type: 'surah', surah: 36 }, startMinute: 15 * 60 }),
+    createRule(),
+  );
+  await phone.advanceTo(Date.parse(`${MONDAY}T15:00+02:00`));
+  expect(phone.selectState(selectHolds)[0].title).toBe('10 ayahs of Surah 2');
+  expect(phone.getBlockScreen()).toBe('10 ayahs of Surah 2: 10 ayahs left');
 });
 
 describe('a schedule', () => {
