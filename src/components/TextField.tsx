@@ -5,6 +5,7 @@ import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 import { useTranslator } from '../i18n/TranslatorContext';
 import { useColors } from '../theme/ColorsContext';
 import { RADII, SPACING } from '../theme/metrics';
+import { FieldError } from './FieldError';
 import { Text } from './Text';
 
 interface Props extends TextInputProps {
@@ -41,17 +42,7 @@ export function TextField({ label, hint, error, style, ...inputProps }: Props): 
           style,
         ]}
       />
-      {error ? (
-        <Text
-          role="alert"
-          aria-live="polite"
-          variant="caption"
-          color="errorText"
-          style={styles.note}
-        >
-          {error}
-        </Text>
-      ) : null}
+      {error ? <FieldError message={error} /> : null}
       {hint && !error ? (
         <Text variant="caption" color="textMuted" style={styles.note}>
           {hint}
