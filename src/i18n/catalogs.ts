@@ -1,20 +1,6 @@
 // The interface strings of each language, and the type of their keys.
 import type { Language } from './languages';
-import ar from './locales/ar.json';
-import bn from './locales/bn.json';
-import de from './locales/de.json';
 import { en } from './locales/en';
-import es from './locales/es.json';
-import fa from './locales/fa.json';
-import fr from './locales/fr.json';
-import hi from './locales/hi.json';
-import id from './locales/id.json';
-import it from './locales/it.json';
-import ms from './locales/ms.json';
-import pt from './locales/pt.json';
-import ru from './locales/ru.json';
-import tr from './locales/tr.json';
-import ur from './locales/ur.json';
 
 type Message = string | { other: string };
 
@@ -24,23 +10,23 @@ type KeyPaths<Node> = {
 
 export type MessageKey = KeyPaths<typeof en>;
 
-/** Getters, so that Metro's inline requires evaluate only the language in use. */
+/** Only the language in use is evaluated. Metro would evaluate default imports at start-up. */
 const CATALOG_GETTERS: Record<Language, () => object> = {
-  ar: () => ar,
-  bn: () => bn,
-  de: () => de,
+  ar: () => require('./locales/ar.json'),
+  bn: () => require('./locales/bn.json'),
+  de: () => require('./locales/de.json'),
   en: () => en,
-  es: () => es,
-  fa: () => fa,
-  fr: () => fr,
-  hi: () => hi,
-  id: () => id,
-  it: () => it,
-  ms: () => ms,
-  pt: () => pt,
-  ru: () => ru,
-  tr: () => tr,
-  ur: () => ur,
+  es: () => require('./locales/es.json'),
+  fa: () => require('./locales/fa.json'),
+  fr: () => require('./locales/fr.json'),
+  hi: () => require('./locales/hi.json'),
+  id: () => require('./locales/id.json'),
+  it: () => require('./locales/it.json'),
+  ms: () => require('./locales/ms.json'),
+  pt: () => require('./locales/pt.json'),
+  ru: () => require('./locales/ru.json'),
+  tr: () => require('./locales/tr.json'),
+  ur: () => require('./locales/ur.json'),
 };
 
 export function getCatalog(language: Language): object {
