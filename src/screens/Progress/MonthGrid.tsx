@@ -65,6 +65,7 @@ export function MonthGrid({ month, today, outcomesByDate }: Props): ReactNode {
               color="textMuted"
               numberOfLines={1}
               adjustsFontSizeToFit
+              style={styles.weekday}
               maxFontSizeMultiplier={1.2}
             >
               {formatWeekday(weekday, weekdayWidth)}
@@ -95,5 +96,6 @@ export function MonthGrid({ month, today, outcomesByDate }: Props): ReactNode {
 const styles = StyleSheet.create({
   week: { flexDirection: 'row' },
   cell: { flex: 1, height: 40, alignItems: 'center', justifyContent: 'center' },
+  weekday: { fontSize: 12 },
   today: { textDecorationLine: 'underline' },
 });
