@@ -4,7 +4,6 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { ScrollView } from 'react-native-gesture-handler';
 
 import { ContentFallback } from '../../components/ContentFallback';
-import { DirectionView } from '../../components/DirectionView';
 import { useContentQuery } from '../../components/useContentQuery';
 import type { AyahReference } from '../../quran/ayah';
 import { getPage, type Page } from '../../quran/pages';
@@ -37,10 +36,9 @@ function FramedPage({ page, isCurrent, size, onPressAyah }: Props & { page: Page
       alwaysBounceVertical={false}
       contentContainerStyle={styles.fill}
     >
-      <DirectionView
-        isRightToLeft
+      <View
         testID={`mushaf-page-${page.number}`}
-        style={[styles.frame, { borderColor: colors.border }]}
+        style={[styles.frame, { direction: 'rtl', borderColor: colors.border }]}
       >
         {page.lines.map((line, index) => (
           <PageLine
@@ -51,7 +49,7 @@ function FramedPage({ page, isCurrent, size, onPressAyah }: Props & { page: Page
             onPressAyah={onPressAyah}
           />
         ))}
-      </DirectionView>
+      </View>
     </ScrollView>
   );
 }
