@@ -54,7 +54,8 @@ function createTrack(player: AudioPlayer): AudioTrack {
     if (status.playing) return null;
     // A status event can predate the last command, so the player's properties confirm it.
     if (player.duration - player.currentTime < END_TOLERANCE_SECONDS) return 'ended';
-    if (!player.paused || player.isBuffering) return null;
+    // Android is `paused` while it buffers, and can become ready between these two reads.
+    if (player.isBuffering || !player.paused) return null;
     return status.didJustFinish ? 'ended' : 'interrupted';
   }
 

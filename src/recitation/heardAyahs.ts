@@ -1,7 +1,7 @@
 // Detects when enough of an ayah has been played for it to count as heard.
 import type { AyahReference } from '../quran/ayah';
 import type { AyahTiming, SurahTimeline } from '../quran/timeline';
-import { findRecitedWord } from './timelineLookup';
+import { findAyah } from './timelineLookup';
 
 const HEARD_FRACTION = 0.8;
 
@@ -33,8 +33,8 @@ export function createHeardRecorder(onHeard: (reference: AyahReference) => void)
   const playedIntervals = new WeakMap<AyahTiming, Interval[]>();
 
   return (timeline, fromMs, toMs) => {
-    const firstAyah = findRecitedWord(timeline, fromMs).ayah;
-    const lastAyah = findRecitedWord(timeline, toMs).ayah;
+    const firstAyah = findAyah(timeline, fromMs);
+    const lastAyah = findAyah(timeline, toMs);
 
     timeline.ayahs.slice(firstAyah - 1, lastAyah).forEach((timing, offset) => {
       const played = {

@@ -14,6 +14,7 @@ import {
 import { createSurahCache } from './surahCache';
 import { needsBasmala, playSurah } from './surahPlayback';
 import {
+  findAyah,
   findRecitedWord,
   getTargetAtPosition,
   getTargetPositionMs,
@@ -58,6 +59,8 @@ export function createPlayer(options: PlayerOptions): Player {
   let reciterId = options.reciterId;
   /** Where playback resumes. */
   let target: SeekTarget = options.initialAyah;
+  /** The ayah that the current request began at. */
+  let requestedAyah = target.ayah;
   /** False during silent reading, when no word is lit. */
   let isHighlightEnabled = false;
   /** Each command aborts the previous request, so the last command wins. */
@@ -82,8 +85,8 @@ export function createPlayer(options: PlayerOptions): Player {
     } else if (status !== 'playing' && needsBasmala(timeline, target)) {
       updateState({ ...location, litWord: 1, isBasmala: true });
     } else {
-      const { word, isBasmala } = findRecitedWord(timeline, positionMs);
-      updateState({ ...location, litWord: word, isBasmala });
+      const { ayah, word, isBasmala } = findRecitedWord(timeline, positionMs, requestedAyah);
+      updateState({ ...location, litAyah: ayah, litWord: word, isBasmala });
     }
   }
 
@@ -97,8 +100,7 @@ export function createPlayer(options: PlayerOptions): Player {
       signal,
       onBasmalaWord: (litWord) => updateState({ status: 'playing', litWord, isBasmala: true }),
       onProgress(fromMs, toMs) {
-        const { ayah } = findRecitedWord(timeline, toMs);
-        target = { surah: timeline.surah, ayah, positionMs: toMs };
+        target = { surah: timeline.surah, ayah: findAyah(timeline, toMs), positionMs: toMs };
         recordInterval(timeline, fromMs, toMs);
         publishTarget('playing', timeline);
       },
@@ -127,6 +129,7 @@ export function createPlayer(options: PlayerOptions): Player {
     requestController = new AbortController();
     const { signal } = requestController;
     target = nextTarget ?? target;
+    requestedAyah = target.ayah;
     if (status !== 'paused') isHighlightEnabled = status === 'loading';
     // A track that failed is released, so that a retry opens the file again.
     cache.evictSurahs(

@@ -13,7 +13,9 @@ export interface PlayerState extends AyahReference {
   status: PlaybackStatus;
   /** Null when nothing is highlighted. */
   litWord: RecitedWord['word'] | null;
-  /** True when `litWord` belongs to the basmala, not to the current ayah. */
+  /** The ayah of `litWord`. It trails `ayah` until that ayah's first word starts. */
+  litAyah: number;
+  /** True when `litWord` belongs to the basmala, not to `litAyah`. */
   isBasmala: boolean;
   /** The offset in the surah's audio file. */
   positionMs: number;
@@ -37,6 +39,7 @@ export function createPlayerStore({ surah, ayah }: AyahReference): PlayerStore {
     ayah,
     status: 'paused',
     litWord: null,
+    litAyah: ayah,
     isBasmala: false,
     positionMs: 0,
     timeline: null,
@@ -66,8 +69,8 @@ function includesWord(litWord: PlayerState['litWord'], word: number): boolean {
 }
 
 export function isWordLit(state: PlayerState, reference: AyahReference, word: number): boolean {
-  const isCurrentAyah = state.surah === reference.surah && state.ayah === reference.ayah;
-  return isCurrentAyah && !state.isBasmala && includesWord(state.litWord, word);
+  const isLitAyah = state.surah === reference.surah && state.litAyah === reference.ayah;
+  return isLitAyah && !state.isBasmala && includesWord(state.litWord, word);
 }
 
 export function isBasmalaWordLit(state: PlayerState, surah: number, word: number): boolean {

@@ -3,6 +3,7 @@ import * as fc from 'fast-check';
 
 import { createTimeline, SURAH_MS } from '../../test/support/testTimeline';
 import {
+  findAyah,
   findNextStartMs,
   findRecitedWord,
   getTargetAtPosition,
@@ -33,6 +34,27 @@ test.each([
   ['a position after the last timing', 99_000, { ayah: 2 }],
 ])('finds the word for %s', (_name, positionMs, expected) => {
   expect(findRecitedWord(REPEATING_TIMELINE, positionMs)).toMatchObject(expected);
+});
+
+describe("in the silence before ayah 2's first word", () => {
+  const timeline = createTimeline({
+    ayahs: [
+      { startMs: 0, endMs: 1000, words: [{ word: 1, startMs: 0 }] },
+      { startMs: 1000, endMs: 2000, words: [{ word: 1, startMs: 1500 }] },
+    ],
+  });
+
+  test('ayah 2 is already current', () => {
+    expect(findAyah(timeline, 1200)).toBe(2);
+  });
+
+  test('the last word that started stays lit', () => {
+    expect(findRecitedWord(timeline, 1200)).toMatchObject({ ayah: 1, word: 1 });
+  });
+
+  test('playback that began at ayah 2 lights its first word', () => {
+    expect(findRecitedWord(timeline, 1200, 2)).toMatchObject({ ayah: 2, word: 1 });
+  });
 });
 
 test('a repeated word is played from its first occurrence', () => {

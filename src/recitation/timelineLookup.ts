@@ -31,16 +31,30 @@ function countStarted(items: { startMs: number }[], positionMs: number): number 
   return lowIndex;
 }
 
-/** Returns the last word that started, or an ayah's first word during its leading silence. */
-export function findRecitedWord(timeline: SurahTimeline, positionMs: number): RecitedWord {
-  const startedAyahCount = countStarted(timeline.ayahs, positionMs);
-  if (startedAyahCount === 0 && timeline.hasBasmala) {
+/** An ayah begins with the silence before its first word. */
+export function findAyah(timeline: SurahTimeline, positionMs: number): number {
+  return Math.max(countStarted(timeline.ayahs, positionMs), 1);
+}
+
+/**
+ * Returns the last word that started. In the leading silence of `firstAyah`, the ayah that
+ * playback began at, it returns the word about to start.
+ */
+export function findRecitedWord(
+  timeline: SurahTimeline,
+  positionMs: number,
+  firstAyah = 1,
+): RecitedWord {
+  if (timeline.hasBasmala && countStarted(timeline.ayahs, positionMs) === 0) {
     return { ayah: 1, word: 'all', isBasmala: true };
   }
-  const ayah = Math.max(startedAyahCount, 1);
+  const ayah = findAyah(timeline, positionMs);
   const words = timeline.ayahs[ayah - 1]?.words ?? [];
-  const wordIndex = Math.max(countStarted(words, positionMs) - 1, 0);
-  return { ayah, word: words[wordIndex]?.word ?? 'all', isBasmala: false };
+  const word = words.length > 0 ? words[countStarted(words, positionMs) - 1]?.word : 'all';
+  if (word !== undefined || ayah <= firstAyah) return { ayah, word: word ?? 1, isBasmala: false };
+
+  const previousWord = timeline.ayahs[ayah - 2]?.words.at(-1)?.word;
+  return { ayah: ayah - 1, word: previousWord ?? 'all', isBasmala: false };
 }
 
 /** Returns the first word or ayah start after `positionMs`, or Infinity after the last one. */
@@ -66,5 +80,5 @@ export function getTargetPositionMs(timeline: SurahTimeline, target: SeekTarget)
 /** Clamps `requestedMs` to the playable range. */
 export function getTargetAtPosition(timeline: SurahTimeline, requestedMs: number): SeekTarget {
   const positionMs = Math.max(Math.min(requestedMs, timeline.durationMs - END_MARGIN_MS), 0);
-  return { surah: timeline.surah, ayah: findRecitedWord(timeline, positionMs).ayah, positionMs };
+  return { surah: timeline.surah, ayah: findAyah(timeline, positionMs), positionMs };
 }

@@ -1,6 +1,7 @@
 // Moving through the feed, and how its cards lay out.
 import type { Page } from '@playwright/test';
 
+import { createTranslator } from '../../src/i18n/translator';
 import { type FeedDriver, getBox, openFeed } from './support/FeedDriver';
 import { expect, test } from './support/fixtures';
 import type { PhoneDriver } from './support/PhoneDriver';
@@ -64,7 +65,7 @@ test('a swipe moves the audio', async ({ phone }) => {
 test('auto-advance waits for a finger to lift', async ({ phone }) => {
   const feed = await openFeed(phone, '73:19');
   await feed.playButton.click();
-  await feed.pressFinger(0.5);
+  await feed.pressFinger();
 
   await expect(feed.getWord('73:20:2')).toHaveAttribute('data-testid', /^lit-/);
   await expect(feed.getCard('73:19')).toBeInViewport({ ratio: 0.99 });
@@ -128,6 +129,16 @@ for (const language of ['en', 'ur'] as const) {
     expect(firstBox.x).toBeGreaterThan(secondBox.x);
   });
 }
+
+test('a language with no bundled translation shows English under a label', async ({ phone }) => {
+  test.skip(Boolean(process.env.MEDIA_DIR), 'MEDIA_DIR can supply the Italian translation.');
+  const feed = await openFeed(phone, '112:1', { language: 'it' });
+
+  await expect(feed.getCard('112:1')).toContainText(
+    createTranslator('it').t('reader.fallbackTranslation'),
+  );
+  await expect(feed.getCard('112:1')).toContainText('Saheeh International');
+});
 
 test('the transliteration can be hidden', async ({ phone }) => {
   const feed = await openFeed(phone, '112:1');

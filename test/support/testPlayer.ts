@@ -54,7 +54,7 @@ export function createTestPlayer(overrides: Partial<PlayerOptions> = {}) {
   function getLitWord(): string | null {
     const state = player.getState();
     if (state.litWord === null) return null;
-    return `${state.isBasmala ? 'basmala' : formatAyahKey(state)}:${state.litWord}`;
+    return `${state.isBasmala ? 'basmala' : `${state.surah}:${state.litAyah}`}:${state.litWord}`;
   }
 
   const litWords: string[] = [];

@@ -3,18 +3,13 @@ import { type ReactNode, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
-import { localizeDigits } from '../../i18n/digits';
 import { useTranslator } from '../../i18n/TranslatorContext';
 import { getAyahCount } from '../../quran/ayah';
-import { getTargetAtPosition } from '../../recitation/timelineLookup';
-import { useColors } from '../../theme/ColorsContext';
-import { MIN_TOUCH_SIZE, RADII, SPACING } from '../../theme/metrics';
-import { Text } from '../Text';
-import { formatPlaybackTime } from './formatPlaybackTime';
+import { MIN_TOUCH_SIZE, SPACING } from '../../theme/metrics';
+import { PlaybackTime } from './PlaybackTime';
 import { usePlayer, usePlayerState } from './PlayerContext';
+import { SeekTrack } from './SeekTrack';
 
-const THUMB_SIZE = 14;
-const BUBBLE_AREA_WIDTH = 160;
 const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 interface Props {
@@ -23,34 +18,16 @@ interface Props {
   onInteraction: () => void;
 }
 
-function TimeLabel({ positionMs }: { positionMs: number }): ReactNode {
-  const { language } = useTranslator();
-
-  return (
-    <Text
-      variant="caption"
-      color="textMuted"
-      isCentered
-      maxFontSizeMultiplier={1.2}
-      style={styles.time}
-    >
-      {localizeDigits(formatPlaybackTime(positionMs), language)}
-    </Text>
-  );
-}
-
 export function SeekBar({ onStep, onInteraction }: Props): ReactNode {
-  const colors = useColors();
   const { t } = useTranslator();
   const player = usePlayer();
-  const { surah, ayah, timeline, positionMs } = usePlayerState((state) => state);
+  const ayah = usePlayerState((state) => state.ayah);
+  const ayahCount = usePlayerState((state) => getAyahCount(state.surah));
+  const durationMs = usePlayerState((state) => state.timeline?.durationMs ?? 0);
   // The measured width of the bar.
   const [width, setWidth] = useState(1);
   // The finger's position along the bar, from 0 to 1. Null outside a drag.
   const [dragFraction, setDragFraction] = useState<number | null>(null);
-  const durationMs = timeline?.durationMs ?? 0;
-  const fraction = dragFraction ?? (durationMs > 0 ? Math.min(positionMs / durationMs, 1) : 0);
-  const offset = `${fraction * 100}%` as const;
 
   const dragGesture = useMemo(() => {
     const getFraction = (x: number) => Math.min(Math.max(x / width, 0), 1);
@@ -69,16 +46,16 @@ export function SeekBar({ onStep, onInteraction }: Props): ReactNode {
 
   return (
     <View style={styles.row}>
-      <TimeLabel positionMs={fraction * durationMs} />
+      <PlaybackTime positionMs={dragFraction === null ? undefined : dragFraction * durationMs} />
       <GestureDetector gesture={dragGesture}>
         <View
           accessible
           role="slider"
           aria-label={t('reader.position')}
           aria-valuemin={1}
-          aria-valuemax={getAyahCount(surah)}
+          aria-valuemax={ayahCount}
           aria-valuenow={ayah}
-          aria-valuetext={t('reader.ayahOfTotal', { ayah, total: getAyahCount(surah) })}
+          aria-valuetext={t('reader.ayahOfTotal', { ayah, total: ayahCount })}
           accessibilityActions={ACCESSIBILITY_ACTIONS}
           onAccessibilityAction={({ nativeEvent }) =>
             onStep(nativeEvent.actionName === 'increment' ? 'next' : 'previous')
@@ -87,55 +64,15 @@ export function SeekBar({ onStep, onInteraction }: Props): ReactNode {
           testID="seek-bar"
           style={styles.touchArea}
         >
-          <View style={[styles.track, { backgroundColor: colors.border }]} />
-          <View style={[styles.elapsed, { width: offset, backgroundColor: colors.accent }]} />
-          <View
-            style={[
-              styles.thumb,
-              dragFraction !== null && styles.draggedThumb,
-              { start: offset, backgroundColor: colors.accent },
-            ]}
-          />
-          {timeline && dragFraction !== null && (
-            <View style={[styles.bubbleArea, { start: offset }]}>
-              <View style={[styles.bubble, { backgroundColor: colors.paper }]}>
-                <Text variant="label" color="ink" maxFontSizeMultiplier={1.2} testID="seek-preview">
-                  {t('reader.ayah', {
-                    ayah: getTargetAtPosition(timeline, dragFraction * durationMs).ayah,
-                  })}
-                </Text>
-              </View>
-            </View>
-          )}
+          <SeekTrack width={width} dragFraction={dragFraction} />
         </View>
       </GestureDetector>
-      <TimeLabel positionMs={durationMs} />
+      <PlaybackTime positionMs={durationMs} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
-  // Wide enough for "2:00:00", so that the bar does not resize during a drag.
-  time: { minWidth: 56, fontVariant: ['tabular-nums'] },
   touchArea: { flex: 1, height: MIN_TOUCH_SIZE, justifyContent: 'center' },
-  track: { height: 4, borderRadius: 2, opacity: 0.45 },
-  elapsed: { position: 'absolute', height: 4, borderRadius: 2 },
-  thumb: {
-    position: 'absolute',
-    width: THUMB_SIZE,
-    height: THUMB_SIZE,
-    marginStart: -THUMB_SIZE / 2,
-    borderRadius: THUMB_SIZE / 2,
-  },
-  draggedThumb: { transform: [{ scale: 1.5 }] },
-  bubbleArea: {
-    position: 'absolute',
-    bottom: MIN_TOUCH_SIZE,
-    width: BUBBLE_AREA_WIDTH,
-    marginStart: -BUBBLE_AREA_WIDTH / 2,
-    alignItems: 'center',
-    pointerEvents: 'none',
-  },
-  bubble: { borderRadius: RADII.pill, paddingHorizontal: SPACING.md, paddingVertical: SPACING.xs },
 });

@@ -2,6 +2,7 @@
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { localizeDigits } from '../../i18n/digits';
 import { useTranslator } from '../../i18n/TranslatorContext';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { updatePreferences } from '../../store/preferences';
@@ -15,11 +16,12 @@ const SPEEDS = [0.5, 0.75, 1, 1.25, 1.5, 2];
 
 export function SpeedButton(): ReactNode {
   const dispatch = useAppDispatch();
-  const { t, formatNumber } = useTranslator();
+  const { t, language } = useTranslator();
   const currentSpeed = useAppSelector((state) => state.preferences.speed);
   // Whether the choice of speeds is shown.
   const [isOpen, setIsOpen] = useState(false);
-  const formatSpeed = (speed: number) => `${formatNumber(speed)}×`;
+  const formatSpeed = (speed: number) =>
+    `${localizeDigits(speed.toLocaleString(`${language}-u-nu-latn`), language)}×`;
 
   function selectSpeed(speed: number): void {
     dispatch(updatePreferences({ speed }));

@@ -1,12 +1,12 @@
 // One page of the feed. An ayah that is taller than the page scrolls inside it.
-import { memo, type ReactNode, useState } from 'react';
+import { memo, type ReactNode, useDeferredValue, useState } from 'react';
 import { Platform, ScrollView, StyleSheet, View } from 'react-native';
 
 import { ContentFallback } from '../../components/ContentFallback';
 import { usePlayerState } from '../../components/reader/PlayerContext';
 import { useContentQuery } from '../../components/useContentQuery';
 import { useTranslator } from '../../i18n/TranslatorContext';
-import { getAyahIndex } from '../../quran/ayah';
+import { formatAyahKey, getAyahAtIndex, getAyahIndex } from '../../quran/ayah';
 import { getAyahs } from '../../quran/ayahText';
 import { SPACING } from '../../theme/metrics';
 import { AyahContent } from './AyahContent';
@@ -27,8 +27,11 @@ interface Props {
 export const AyahCard = memo(function AyahCard({ index, height, onDragChange }: Props): ReactNode {
   const { language } = useTranslator();
   const query = useContentQuery(getAyahs, index, index, language);
-  const ayah = query.data?.[0];
   const isCurrent = usePlayerState((state) => getAyahIndex(state) === index);
+  const loadedAyah = query.data?.[0] ?? null;
+  // An off-screen card renders in interruptible slices, so a long ayah cannot stall a swipe.
+  const deferredAyah = useDeferredValue(loadedAyah, null);
+  const ayah = isCurrent ? loadedAyah : deferredAyah;
   const { scrollViewRef, contentRef, revealWord, recordScroll, suspendFollowing } =
     useWordFollowing(height);
   // Whether the content is taller than the card. Android nests the scrolling only then.
@@ -42,7 +45,7 @@ export const AyahCard = memo(function AyahCard({ index, height, onDragChange }: 
   return (
     <View
       aria-hidden={!isCurrent}
-      testID={ayah && `card-${ayah.key}`}
+      testID={`card-${formatAyahKey(getAyahAtIndex(index))}`}
       style={[{ height }, PAGING_STYLE]}
     >
       <ScrollView
