@@ -60,7 +60,6 @@ export function createSlicePersistence(
       void persistor.flush();
       retryStorage();
     });
-    scope.addCleanup(() => persistor.pause());
   }
 
   return { persistSlice, startPersistence };
