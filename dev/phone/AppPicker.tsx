@@ -4,7 +4,6 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Button } from '../../src/components/Button';
 import { Card } from '../../src/components/Card';
-import { DirectionView } from '../../src/components/DirectionView';
 import { Icon } from '../../src/components/Icon';
 import { ListRow, type ListRowProps } from '../../src/components/ListRow';
 import { Text } from '../../src/components/Text';
@@ -19,7 +18,7 @@ interface Props {
   onAnswer: (selection: AppSelection | null) => void;
 }
 
-export function AppPicker({ appearance: { labels, isRightToLeft }, onAnswer }: Props): ReactNode {
+export function AppPicker({ appearance: { labels }, onAnswer }: Props): ReactNode {
   // The checked app tokens and category names.
   const [checkedIds, setCheckedIds] = useState<string[]>([]);
 
@@ -45,7 +44,7 @@ export function AppPicker({ appearance: { labels, isRightToLeft }, onAnswer }: P
   }
 
   return (
-    <DirectionView testID="app-picker" isRightToLeft={isRightToLeft} style={styles.screen}>
+    <View testID="app-picker" style={styles.screen}>
       <Text role="heading" variant="label" isCentered>
         {labels.pickerTitle}
       </Text>
@@ -85,7 +84,7 @@ export function AppPicker({ appearance: { labels, isRightToLeft }, onAnswer }: P
           style={styles.action}
         />
       </View>
-    </DirectionView>
+    </View>
   );
 }
 
