@@ -1,6 +1,6 @@
 // The interface strings of each language, and the type of their keys.
 import type { Language } from './languages';
-import { en } from './locales/en';
+import en from './locales/en.json';
 
 type Message = string | { other: string };
 

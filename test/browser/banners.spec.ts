@@ -1,5 +1,5 @@
 // Home's banners: permission, travel, and storage and shield faults.
-import { en } from '../../src/i18n/locales/en';
+import en from '../../src/i18n/locales/en.json';
 import { expect, test } from './support/fixtures';
 
 test.beforeEach(async ({ phone }) => {

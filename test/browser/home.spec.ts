@@ -1,6 +1,6 @@
 // Prayer locks, as Home and the block screen show them.
 import { SCENARIO_PLACE } from '../../dev/scenarios/scenarios';
-import { en } from '../../src/i18n/locales/en';
+import en from '../../src/i18n/locales/en.json';
 import { addCalendarDays } from '../../src/prayer/calendar';
 import { prayerTimesOn } from '../../src/prayer/prayerTimes';
 import { type Prayer, PRAYERS } from '../../src/prayer/types';
