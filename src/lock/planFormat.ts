@@ -50,7 +50,7 @@ export interface PlanReason {
   tokenSetIndex: number;
   /** The name of the prayer or rule. */
   title: string;
-  /** What is left to read, such as "3 minutes left". */
+  /** What is left to read, such as "3 minutes left to read". */
   detail: string;
 }
 

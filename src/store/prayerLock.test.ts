@@ -42,7 +42,7 @@ describe('a prayer lock', () => {
   test('holds at 299 seconds and ends at 300', async () => {
     const phone = await TestPhone.createOnboarded();
     await phone.playAudio(299);
-    expect(phone.getBlockScreen()).toBe('Dhuhr: 1 minute left');
+    expect(phone.getBlockScreen()).toBe('Dhuhr: 1 minute left to read');
     await phone.playAudio(1);
     expect(phone.getBlockScreen()).toBeNull();
   });
@@ -73,7 +73,7 @@ describe('a prayer lock', () => {
   test('lasts through disabled prayers and can be met there', async () => {
     const phone = await TestPhone.createOnboarded({ preferences: { enabledPrayers: ['dhuhr'] } });
     await phone.advanceTo(getPrayerMs(MONDAY, 'isha'));
-    expect(phone.getBlockScreen()).toBe('Dhuhr: 5 minutes left');
+    expect(phone.getBlockScreen()).toBe('Dhuhr: 5 minutes left to read');
     await phone.playAudio(300);
     expect(getPrayerStates(phone)).toEqual(['skipped', 'done', 'skipped', 'skipped', 'skipped']);
   });
@@ -86,7 +86,7 @@ describe('a prayer lock', () => {
 
   test("at 02:00, yesterday's unmet Isha still holds and can be met", async () => {
     const phone = await TestPhone.createOnboarded({ nowMs: Date.parse(`${TUESDAY}T02:00+02:00`) });
-    expect(phone.getBlockScreen()).toBe('Isha: 5 minutes left');
+    expect(phone.getBlockScreen()).toBe('Isha: 5 minutes left to read');
     await phone.playAudio(300);
     expect(phone.getBlockScreen()).toBeNull();
   });
@@ -119,7 +119,7 @@ describe('onboarding', () => {
     const phone = await onboardAt(getPrayerMs(MONDAY, 'dhuhr') + HOUR_MS);
     expect(phone.selectState(selectStartablePrayer)).toBe('dhuhr');
     await phone.dispatchAction(startLockNow());
-    expect(phone.getBlockScreen()).toBe('Dhuhr: 5 minutes left');
+    expect(phone.getBlockScreen()).toBe('Dhuhr: 5 minutes left to read');
     expect(phone.selectState(selectStartablePrayer)).toBeNull();
   });
 
@@ -141,7 +141,7 @@ describe('with the app killed', () => {
     for (let dayCount = 1; dayCount <= 30; dayCount++) {
       for (const prayer of PRAYERS) {
         phone.clock.setEpochMs(getPrayerMs(addCalendarDays(MONDAY, dayCount), prayer));
-        expect(phone.getBlockScreen().toLowerCase()).toBe(`${prayer}: 5 minutes left`);
+        expect(phone.getBlockScreen().toLowerCase()).toBe(`${prayer}: 5 minutes left to read`);
       }
     }
   });
@@ -159,7 +159,7 @@ describe('with the app killed', () => {
     phone.killApp();
     await phone.advanceTo(getPrayerMs(date, 'asr'));
     await phone.launchApp();
-    expect(phone.getBlockScreen()).toBe('Asr: 5 minutes left');
+    expect(phone.getBlockScreen()).toBe('Asr: 5 minutes left to read');
     expect(phone.getPlan().expiresAtMs).toBe(getPrayerMs(addCalendarDays(date, 31), 'fajr'));
   });
 });
@@ -213,7 +213,7 @@ describe('time', () => {
     await phone.setWallClock(correctMs + days * DAY_MS);
     await phone.relaunchApp();
     await phone.setWallClock(correctMs);
-    expect(phone.getBlockScreen()).toBe('Dhuhr: 3 minutes left');
+    expect(phone.getBlockScreen()).toBe('Dhuhr: 3 minutes left to read');
   });
 
   test('stopping the store ends every timer and listener', async () => {

@@ -234,7 +234,7 @@ describe('Friday Al-Kahf', () => {
     const phone = await TestPhone.createOnboarded({ nowMs });
     await phone.hearAyahs(18, 1, 110);
     expect(getFridayRule(phone).state).toBe('met');
-    expect(phone.getBlockScreen()).toBe('Dhuhr: 5 minutes left');
+    expect(phone.getBlockScreen()).toBe('Dhuhr: 5 minutes left to read');
   });
 
   test('is not paused by a lapse', async () => {

@@ -43,7 +43,7 @@ describe('a settings change', () => {
     const phone = await TestPhone.createOnboarded();
     await phone.playAudio(120);
     await phone.dispatchAction(action);
-    expect(phone.getBlockScreen()).toBe('Dhuhr: 3 minutes left');
+    expect(phone.getBlockScreen()).toBe('Dhuhr: 3 minutes left to read');
   });
 
   test('does not lock a second time for a prayer met on that date', async () => {

@@ -76,7 +76,7 @@ describe.each([
   test('restores the lock and the streak after a successful retry', async () => {
     phone.disk.state.updateFields({ mode: 'working' });
     await phone.dispatchAction(retryAfterFault());
-    expect(phone.getBlockScreen()).toBe('Dhuhr: 5 minutes left');
+    expect(phone.getBlockScreen()).toBe('Dhuhr: 5 minutes left to read');
     expect(phone.selectState(selectStreak).current).toBe(4);
   });
 });
@@ -104,14 +104,14 @@ describe('preferences', () => {
     await phone.relaunchApp();
     expect(getFaultKinds()).toEqual(['dataUnreadable']);
     await phone.dispatchAction(retryAfterFault());
-    expect(phone.getBlockScreen()).toBe('Dhuhr: 5 minutes left');
+    expect(phone.getBlockScreen()).toBe('Dhuhr: 5 minutes left to read');
   });
 
   test('with one invalid field lose only that field', async () => {
     setStoredPreference('language', 'unknown');
     await phone.relaunchApp();
     expect(getFaultKinds()).toEqual(['settingsReset']);
-    expect(phone.getBlockScreen()).toBe('Dhuhr: 5 minutes left');
+    expect(phone.getBlockScreen()).toBe('Dhuhr: 5 minutes left to read');
   });
 
   test('that are not JSON are copied aside, and the history is kept', async () => {

@@ -28,7 +28,7 @@ describe('data stored in format version 1', () => {
 
   test('keeps the apps and the running lock', () => {
     expect(phone.shield.getBlockedTokens()).toEqual(['app-0', 'app-1']);
-    expect(phone.getBlockScreen()).toBe('Dhuhr: 3 minutes left');
+    expect(phone.getBlockScreen()).toBe('Dhuhr: 3 minutes left to read');
   });
 
   test('keeps the rules and their progress', () => {
