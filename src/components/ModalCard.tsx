@@ -15,8 +15,10 @@ interface Props {
   onClose: () => void;
   /** Replaces the Close button. */
   footer?: ReactNode;
-  /** False when `children` is a list that scrolls by itself. The card then takes the full height. */
+  /** False when `children` is a list that scrolls by itself. */
   isScrollable?: boolean;
+  /** False makes the card take the full height. Defaults to `isScrollable`. */
+  fitsContent?: boolean;
   children: ReactNode;
 }
 
@@ -25,11 +27,13 @@ export function ModalCard({
   onClose,
   footer,
   isScrollable = true,
+  fitsContent = isScrollable,
   children,
 }: Props): ReactNode {
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const { t, isRightToLeft } = useTranslator();
+  const heightStyle = fitsContent ? styles.shrink : styles.fill;
 
   return (
     <Modal
@@ -46,9 +50,7 @@ export function ModalCard({
           style={[styles.container, { marginTop: insets.top, marginBottom: insets.bottom }]}
         >
           <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
-          <View
-            style={[styles.card, !isScrollable && styles.fill, { backgroundColor: colors.card }]}
-          >
+          <View style={[styles.card, heightStyle, { backgroundColor: colors.card }]}>
             <View style={[styles.titlePill, { backgroundColor: colors.well }]}>
               <Text role="heading" variant="heading" isCentered maxFontSizeMultiplier={1.4}>
                 {title}
@@ -62,7 +64,7 @@ export function ModalCard({
                 {children}
               </ScrollView>
             ) : (
-              <View style={styles.fill}>{children}</View>
+              <View style={heightStyle}>{children}</View>
             )}
             <View style={styles.footer}>
               {footer ?? <Button variant="secondary" label={t('common.close')} onPress={onClose} />}
@@ -76,6 +78,7 @@ export function ModalCard({
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  shrink: { flexShrink: 1 },
   backdrop: { flex: 1, backgroundColor: 'rgba(0, 0, 0, 0.6)' },
   container: {
     flex: 1,
@@ -83,7 +86,7 @@ const styles = StyleSheet.create({
     padding: SPACING.lg,
     paddingTop: SPACING.lg + SPACING.xl,
   },
-  card: { flexShrink: 1, borderRadius: RADII.card },
+  card: { borderRadius: RADII.card },
   titlePill: {
     alignSelf: 'center',
     maxWidth: '88%',
