@@ -26,7 +26,7 @@ export function OtherApp({ phone, app }: Props): ReactNode {
       <BlockScreen
         plan={plan}
         reason={reason}
-        onOpenReader={() => phone.openMawqut('/reels')}
+        onOpenReader={() => phone.openMawqut('/reels?source=shield')}
         onClose={phone.showLauncher}
       />
     );

@@ -29,7 +29,8 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
 
   // The tab bar is mounted exactly while the navigator is ready, on every route.
   useEffect(
-    () => shield.subscribeToReaderRequests?.(() => navigation.navigate('Reels')),
+    () =>
+      shield.subscribeToReaderRequests?.(() => navigation.navigate('Reels', { source: 'shield' })),
     [shield, navigation],
   );
 

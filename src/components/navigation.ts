@@ -5,7 +5,8 @@ import { type LinkingOptions, useNavigation } from '@react-navigation/native';
 /** Parameters can come from a deep link, so a screen must validate them. */
 export type RouteParams = {
   Home: undefined;
-  Reels: { surah?: number; ayah?: number } | undefined;
+  /** The block screen sends `source`, to open the reading that releases the blocked apps. */
+  Reels: { surah?: number; ayah?: number; source?: 'shield' } | undefined;
   Mushaf: { page?: number } | undefined;
   Rules: undefined;
   Settings: undefined;
