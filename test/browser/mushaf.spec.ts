@@ -28,6 +28,21 @@ test.describe('playback', () => {
     await mushaf.expectPage(604);
   });
 
+  test('a swipe during an automatic turn moves one page, not two', async ({
+    page,
+    phone,
+    mushaf,
+  }) => {
+    await phone.openScenario('locked', { path: '/mushaf/602', reciter: 'test-slow' });
+    await mushaf.tapWord('108:3:2');
+
+    await mushaf.swipePage('right', () =>
+      expect(page.getByTestId('mushaf-position')).toContainText('603'),
+    );
+
+    await mushaf.expectPage(603);
+  });
+
   test('Acceptance 11: Offline audio, in the Mushaf', async ({ page, phone, mushaf }) => {
     await phone.openScenario('locked', { path: '/mushaf/50' });
     await phone.setSwitches({ audioHost: { mode: 'offline' } });

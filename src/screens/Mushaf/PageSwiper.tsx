@@ -53,6 +53,8 @@ export function PageSwiper({ pageNumber, onTurnPage, onPressAyah }: Props): Reac
   const [size, setSize] = useState<Size>({ width: 0, height: 0 });
   // The page number at the centre of the screen. Fractional during a turn.
   const position = useSharedValue(pageNumber);
+  // Playback can change `pageNumber` during a swipe, which must not add a second turn.
+  const swipeStartPage = useSharedValue(pageNumber);
   // Neighbours mount and unmount in a later, low-priority render than the turn itself.
   const mountedPages = getMountedPages(pageNumber, useDeferredValue(pageNumber));
 
@@ -63,13 +65,18 @@ export function PageSwiper({ pageNumber, onTurnPage, onPressAyah }: Props): Reac
 
   const swipe = Gesture.Pan()
     .activeOffsetX([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
+    .onStart(() => {
+      swipeStartPage.set(pageNumber);
+    })
     .onUpdate(({ translationX }) => {
-      position.set(clamp(pageNumber + translationX / size.width, 1, PAGE_COUNT));
+      position.set(clamp(swipeStartPage.get() + translationX / size.width, 1, PAGE_COUNT));
     })
     .onEnd(({ translationX, velocityX }, isCompleted) => {
       const distance = (translationX + velocityX * VELOCITY_PROJECTION_SECONDS) / size.width;
-      const pageStep = isCompleted && Math.abs(distance) > TURN_THRESHOLD ? Math.sign(distance) : 0;
-      const targetPage = clamp(pageNumber + pageStep, 1, PAGE_COUNT);
+      const isTurn = isCompleted && Math.abs(distance) > TURN_THRESHOLD;
+      const targetPage = isTurn
+        ? clamp(swipeStartPage.get() + Math.sign(distance), 1, PAGE_COUNT)
+        : pageNumber;
       position.set(withTiming(targetPage, TURN_ANIMATION));
       if (targetPage !== pageNumber) scheduleOnRN(onTurnPage, targetPage);
     });

@@ -42,7 +42,7 @@ export class MushafDriver {
   }
 
   /** Sends real touch events. */
-  async swipePage(direction: 'left' | 'right') {
+  async swipePage(direction: 'left' | 'right', beforeRelease?: () => Promise<void>) {
     const box = await this.page.getByTestId('mushaf-pages').boundingBox();
     const session = await this.page.context().newCDPSession(this.page);
     for (const [index, fraction] of SWIPE_PATH.entries()) {
@@ -52,6 +52,7 @@ export class MushafDriver {
         touchPoints: [{ x, y: box.y + box.height / 2 }],
       });
     }
+    await beforeRelease?.();
     await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
     await session.detach();
   }
