@@ -62,6 +62,8 @@ for (const width of [320, 430]) {
     // At this height, only the width limits the font size, so the lines are at their tightest.
     await page.setViewportSize({ width, height: 1100 });
     await phone.openScenario('locked', { path: '/mushaf/1' });
+    // Hidden elements keep their geometry and cost no painting.
+    await page.addStyleTag({ content: 'body { visibility: hidden }' });
 
     expect(await page.evaluate(inspectAllPages, PAGE_COUNT)).toEqual({
       lineCount: 8820,
