@@ -8,8 +8,11 @@ import type { Page } from '../../quran/pages';
 import type { PlayerState } from '../../recitation/playerState';
 
 /** Returns the line of the lit word, else of the ayah's first word, or -1 on another page. */
-function findPlayerLineIndex(page: Page, { surah, ayah, litWord, isBasmala }: PlayerState): number {
-  const word = typeof litWord === 'number' && !isBasmala ? litWord : 1;
+function findPlayerLineIndex(
+  page: Page,
+  { surah, ayah, litAyah, litWord, isBasmala }: PlayerState,
+): number {
+  const word = typeof litWord === 'number' && litAyah === ayah && !isBasmala ? litWord : 1;
   return page.lines.findIndex(
     (line) =>
       line.type === 'text' &&
