@@ -84,7 +84,9 @@ export class TestPhone {
   private interceptWrites<Service>(service: Service, methodNames: string[]): Service {
     const intercepted = { ...service };
     for (const methodName of methodNames) {
-      intercepted[methodName] = (...parameters) => {
+      intercepted[methodName] = async (...parameters) => {
+        // redux-persist's flush writes from inside a reducer, where the store cannot be stopped.
+        await Promise.resolve();
         if (--this.writesUntilKill < 0) this.killApp();
         return this.isAppRunning() ? service[methodName](...parameters) : new Promise(() => {});
       };
