@@ -16,19 +16,20 @@ export function selectStatusLine(state: RootState): StatusLine | null {
   const { t } = selectTranslator(state);
   const goal = selectCurrentGoal(state);
   const isGoalOpen = goal !== null && !goal.isMet;
-  const ruleTitles = selectHolds(state)
-    .filter(({ kind }) => kind === 'rule')
-    .map(({ title }) => title);
+  const ruleHolds = selectHolds(state).filter(({ kind }) => kind === 'rule');
 
-  if (selectReadingStatus(state) === 'idle' && (isGoalOpen || ruleTitles.length > 0)) {
+  if (selectReadingStatus(state) === 'idle' && (isGoalOpen || ruleHolds.length > 0)) {
     return { icon: 'pause-circle-outline', color: 'accent', text: t('reader.status.idle') };
   }
   if (isGoalOpen) {
     const text = t('reader.status.minutesLeft', { count: Math.ceil(goal.secondsLeft / 60) });
     return { icon: 'hourglass-outline', color: 'textMuted', text };
   }
-  if (ruleTitles.length > 0) {
-    const text = t('reader.status.heldBy', { rules: ruleTitles.join(' · ') });
+  if (ruleHolds.length > 0) {
+    const labels = ruleHolds.flatMap(({ title, detail }) =>
+      ruleHolds.length === 1 ? [title, detail] : title,
+    );
+    const text = t('reader.status.heldBy', { rules: labels.join(' · ') });
     return { icon: 'lock-closed-outline', color: 'textMuted', text };
   }
   return goal && { icon: 'lock-open-outline', color: 'accent', text: t('reader.status.unlocked') };

@@ -75,7 +75,12 @@ export const ReelsHeader = memo(function ReelsHeader({ onInteraction }: Props): 
         </ModalCard>
       )}
       {picker?.kind === 'ayah' && (
-        <ModalCard title={t('reader.chooseAyah')} isScrollable={false} onClose={closePicker}>
+        <ModalCard
+          title={t('reader.chooseAyah')}
+          isScrollable={false}
+          fitsContent
+          onClose={closePicker}
+        >
           <AyahGrid currentAyah={picker} onSelect={openAyah} />
         </ModalCard>
       )}

@@ -10,6 +10,8 @@ import { useTranslator } from '../../i18n/TranslatorContext';
 import { type AyahReference, getAyahIndex, isValidAyah } from '../../quran/ayah';
 import { isPlaybackActive } from '../../recitation/playerState';
 import type { RootState } from '../../store/createAppStore';
+import { selectHolds } from '../../store/holdSelectors';
+import { useAppSelector } from '../../store/hooks';
 import { saveReelsAyah } from '../../store/readingPosition';
 
 function isSameAyah(first: AyahReference, second: AyahReference): boolean {
@@ -22,7 +24,13 @@ export function useFeedPosition(): void {
   const navigation = useAppNavigation();
   const player = usePlayer();
   const store = useStore<RootState>();
-  const { surah, ayah = 1 } = useRoute<RouteProp<RouteParams, 'Reels'>>().params ?? {};
+  const { params } = useRoute<RouteProp<RouteParams, 'Reels'>>();
+  const isFromShield = params?.source === 'shield';
+  // The block screen links to the reading that releases the blocked apps.
+  const heldAyah = useAppSelector((state) =>
+    isFromShield ? selectHolds(state)[0]?.firstUnreadAyah : null,
+  );
+  const { surah, ayah = 1 } = heldAyah ?? params ?? {};
 
   // A recitation that is carried over from the Mushaf takes the feed with it.
   useLayoutEffect(() => {
@@ -39,10 +47,10 @@ export function useFeedPosition(): void {
 
   // Parameters that stayed set would reopen the linked ayah on the next visit.
   useEffect(() => {
-    if (surah === undefined) return;
-    if (!isValidAyah(surah, ayah)) showToast(t('reader.ayahNotFound'));
-    navigation.setParams({ surah: undefined, ayah: undefined });
-  }, [ayah, navigation, surah, t]);
+    if (surah === undefined && !isFromShield) return;
+    if (surah !== undefined && !isValidAyah(surah, ayah)) showToast(t('reader.ayahNotFound'));
+    navigation.setParams({ surah: undefined, ayah: undefined, source: undefined });
+  }, [ayah, isFromShield, navigation, surah, t]);
 
   useEffect(() => {
     function savePosition(): void {
