@@ -85,7 +85,8 @@ test('Home says why apps are locked, what is left and what is next', async ({ pa
   await phone.openScenario('locked');
 
   await expect(page.getByTestId('lock-status')).toContainText('Your apps are locked');
-  await expect(page.getByTestId('lock-status')).toContainText('Dhuhr: 5 minutes left');
+  await expect(page.getByTestId('lock-status')).toContainText('Dhuhr');
+  await expect(page.getByTestId('lock-status')).toContainText('5 minutes left to read');
   await expect(page.getByTestId('next-prayer')).toContainText('Next: Asr');
 });
 
@@ -105,7 +106,8 @@ test("after Isha, the next prayer is tomorrow's Fajr", async ({ page, phone }) =
 test("at 02:00, yesterday's unmet Isha still locks and can be met", async ({ page, phone }) => {
   await phone.openScenario('locked');
   await phone.setClock('2027-01-14T02:00:00Z');
-  await expect(page.getByTestId('lock-status')).toContainText('Isha: 5 minutes left');
+  await expect(page.getByTestId('lock-status')).toContainText('Isha');
+  await expect(page.getByTestId('lock-status')).toContainText('5 minutes left to read');
 
   await readUntilUnlocked(phone);
   await phone.openApp();
@@ -116,4 +118,13 @@ test('an active rule opens the reader at its surah', async ({ page, phone }) => 
   await phone.openScenario('friday');
   await page.getByTestId('active-rules').getByText('Friday Al-Kahf').click();
   await expect(page.getByTestId('word-18:1:1')).toBeInViewport();
+});
+
+test("prayer times follow a change of the device's time zone", async ({ page, phone }) => {
+  await phone.openScenario('locked');
+  await expect(page.getByTestId('prayer-dhuhr')).toContainText('12:10');
+
+  await phone.setTimeZone('America/New_York');
+
+  await expect(page.getByTestId('prayer-dhuhr')).toContainText('07:10');
 });

@@ -39,9 +39,12 @@ export function StatusCard(): ReactNode {
             {t(`home.status.${status}`)}
           </Text>
           {firstHold && (
-            <Text variant="label" color="accent">
-              {t('home.hold', { title: firstHold.title, detail: firstHold.detail })}
-            </Text>
+            <View>
+              <Text variant="label" color="accent">
+                {firstHold.title}
+              </Text>
+              <Text color="textMuted">{firstHold.detail}</Text>
+            </View>
           )}
           {status === 'unlocked' && nextLock && (
             <Text color="textMuted">
