@@ -26,13 +26,14 @@ import { useColors } from './theme/ColorsContext';
 
 const Tab = createBottomTabNavigator<RouteParams>();
 
-/** Every other screen unmounts on blur, which resets its form and stops its subscriptions. */
+/** Every other screen unmounts on blur, which resets its state and stops its subscriptions. */
 const ROUTES_KEPT_MOUNTED: (keyof RouteParams)[] = [
   'Home',
   'Reels',
   'Mushaf',
   'Rules',
   'Settings',
+  'RuleEditor',
   'Intention',
 ];
 

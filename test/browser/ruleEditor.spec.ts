@@ -71,6 +71,22 @@ test.describe('a new rule', () => {
     await expect(page.getByLabel('Number of ayahs')).toHaveValue('7');
   });
 
+  test('a changed form survives external navigation', async ({ page }) => {
+    await fillAyahRule(page, '7');
+    await page.goBack();
+    await page.getByTestId('new-rule').click();
+
+    await expect(page.getByLabel('Number of ayahs')).toHaveValue('7');
+  });
+
+  test('a saved form is empty when it opens again', async ({ page }) => {
+    await fillAyahRule(page, '7');
+    await submitRuleForm(page);
+    await page.getByTestId('new-rule').click();
+
+    await expect(page.getByRole('checkbox', { name: 'Glimpse' })).not.toBeChecked();
+  });
+
   test('a discarded form is empty when it opens again', async ({ page }) => {
     await page.getByRole('checkbox', { name: 'Glimpse' }).click();
     await page.getByRole('button', { name: 'Back', exact: true }).click();

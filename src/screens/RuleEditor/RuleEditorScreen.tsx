@@ -1,6 +1,6 @@
 // The Rule Editor route: finds the rule that its parameter names.
 import { type RouteProp, useRoute } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 
 import { EmptyState } from '../../components/EmptyState';
 import { type RouteParams, useGoBack } from '../../components/navigation';
@@ -18,6 +18,13 @@ export function RuleEditorScreen(): ReactNode {
     (state) =>
       selectRuleViews(state).find((view) => view.rule.id === ruleId && !view.rule.isSystem)?.rule,
   );
+  // Part of the form's key. The route stays mounted, so only closing it resets the form.
+  const [closeCount, setCloseCount] = useState(0);
+
+  function closeForm(): void {
+    setCloseCount(closeCount + 1);
+    goBack();
+  }
 
   if (ruleId !== undefined && !rule) {
     return (
@@ -26,5 +33,5 @@ export function RuleEditorScreen(): ReactNode {
       </Screen>
     );
   }
-  return <RuleForm key={ruleId} rule={rule} onClose={goBack} />;
+  return <RuleForm key={`${ruleId}:${closeCount}`} rule={rule} onClose={closeForm} />;
 }

@@ -1,5 +1,6 @@
-// The form that creates, edits or deletes a custom rule.
+// The form that creates, edits or deletes a custom rule. Its values survive a deep link.
 import { valibotResolver } from '@hookform/resolvers/valibot';
+import { useIsFocused } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 
@@ -30,10 +31,12 @@ interface Props {
 
 export function RuleForm({ rule, onClose }: Props): ReactNode {
   const dispatch = useAppDispatch();
+  const isFocused = useIsFocused();
   const { t } = useTranslator();
   const isPremium = useAppSelector(selectIsPremium);
   const form = useForm({
-    defaultValues: createFormValues(rule),
+    values: createFormValues(rule),
+    resetOptions: { keepDirtyValues: true },
     resolver: valibotResolver(RULE_FORM_SCHEMA),
   });
   const { isDirty, errors } = form.formState;
@@ -45,7 +48,7 @@ export function RuleForm({ rule, onClose }: Props): ReactNode {
     if (isDirty && isPremium) setDialog('discard');
     else onClose();
   }
-  useAndroidBackButton(requestClose);
+  useAndroidBackButton(isFocused ? requestClose : undefined);
 
   function submitDraft(draft: RuleDraft): void {
     if (dispatch(saveRule(draft, rule?.id)) !== 'saved') {
@@ -61,6 +64,7 @@ export function RuleForm({ rule, onClose }: Props): ReactNode {
     onClose();
   }
 
+  if (!isFocused) return null;
   // Reached by a deep link or a lapse while editing. The form's values outlive the Paywall.
   if (!isPremium) return <Paywall onClose={onClose} />;
 
