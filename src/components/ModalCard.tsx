@@ -1,5 +1,6 @@
 // A modal card with a title pill across its top edge. Render it only while it is open.
-import type { ReactNode } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import { type ReactNode, useContext, useEffect } from 'react';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -34,6 +35,11 @@ export function ModalCard({
   const insets = useSafeAreaInsets();
   const { t, isRightToLeft } = useTranslator();
   const heightStyle = fitsContent ? styles.shrink : styles.fill;
+  // Undefined during onboarding, which has no navigator.
+  const navigation = useContext(NavigationContext);
+
+  // A tab stays mounted, so its modal would cover the screen that a deep link opens.
+  useEffect(() => navigation?.addListener('blur', onClose), [navigation, onClose]);
 
   return (
     <Modal

@@ -174,3 +174,14 @@ test.describe('the Settings tab', () => {
     await expect(page.getByTestId('saved-audio')).not.toContainText('MB');
   });
 });
+
+test('external navigation closes an open picker', async ({ page, phone }) => {
+  await phone.openScenario('locked');
+  await phone.openTab('Settings');
+  await phone.app.getByRole('button', { name: 'Language' }).click();
+  await expect(page.getByRole('dialog')).toBeVisible();
+
+  await page.goBack();
+
+  await expect(page.getByRole('dialog')).toBeHidden();
+});
