@@ -10,6 +10,7 @@ import { Star } from './Star';
 const STATE_ICONS: Partial<Record<TodayPrayer['state'], IconName>> = {
   locked: 'lock-closed',
   done: 'checkmark',
+  missed: 'ellipse-outline',
   skipped: 'remove',
   ineffective: 'lock-open-outline',
 };

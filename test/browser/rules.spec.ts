@@ -106,3 +106,19 @@ test.describe('with a rule of 10 ayahs of surah 2', () => {
     await expect(page.getByTestId('custom-rule')).toHaveCount(0);
   });
 });
+
+test('a revoked permission is reported above the rules', async ({ page, phone }) => {
+  await phone.openScenario('friday', { path: '/rules' });
+
+  await phone.setSwitches({ shield: { permission: 'denied' } });
+
+  await expect(page.getByTestId('screen-Rules').getByTestId('banner-permission')).toBeVisible();
+});
+
+test('an unmet Isha is still marked as locked after midnight', async ({ page, phone }) => {
+  await phone.openScenario('locked', { path: '/rules' });
+
+  await phone.setClock('2027-01-14T01:00:00Z');
+
+  await expect(page.getByRole('img', { name: 'Isha: Locked' })).toBeVisible();
+});

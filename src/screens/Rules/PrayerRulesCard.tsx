@@ -30,7 +30,10 @@ export function PrayerRulesCard(): ReactNode {
         onPress={() => navigation.navigate(hasLocation ? 'Prayers' : 'Location')}
       />
       <View style={styles.prayers}>
-        {prayers.map(({ prayer, state }) => {
+        {prayers.map(({ prayer, state: todayState }) => {
+          // After midnight, the unmet goal is the previous day's Isha.
+          const isCarriedOver = todayState === 'upcoming' && goal?.prayer === prayer && !goal.isMet;
+          const state = isCarriedOver ? 'locked' : todayState;
           const name = t(`common.prayers.${prayer}`);
           return (
             <View

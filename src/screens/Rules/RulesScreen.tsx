@@ -8,6 +8,7 @@ import { FaultBanners } from '../../components/FaultBanners';
 import { useAppNavigation } from '../../components/navigation';
 import { Screen } from '../../components/Screen';
 import { SectionTitle } from '../../components/SectionTitle';
+import { ShieldBanner } from '../../components/setup/ShieldBanner';
 import { useTranslator } from '../../i18n/TranslatorContext';
 import { selectIsPremium } from '../../store/entitlement';
 import { useAppSelector } from '../../store/hooks';
@@ -32,6 +33,7 @@ export function RulesScreen(): ReactNode {
   return (
     <Screen title={t('common.tabs.rules')} testID="screen-Rules">
       <FaultBanners />
+      <ShieldBanner />
       <PrayerRulesCard />
       {fridayView && <FridayRuleCard view={fridayView} />}
       <SectionTitle>{t('rules.customTitle')}</SectionTitle>
