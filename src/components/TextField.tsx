@@ -26,7 +26,7 @@ export function TextField({ label, hint, error, style, ...inputProps }: Props): 
       </Text>
       <TextInput
         aria-label={label}
-        placeholderTextColor={colors.textMuted}
+        placeholderTextColor={colors.placeholder}
         cursorColor={colors.accent}
         keyboardAppearance="dark"
         {...inputProps}

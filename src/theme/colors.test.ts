@@ -11,6 +11,7 @@ const COLOR_PAIRS = [
   ...LIGHT_FOREGROUNDS.flatMap((foreground) =>
     DARK_BACKGROUNDS.map((background) => [foreground, background]),
   ),
+  ['placeholder', 'well'],
   ['onAccent', 'accent'],
   ['text', 'danger'],
   ['ink', 'paper'],
@@ -30,3 +31,8 @@ test.each(Object.keys(SEED_COLORS))(
     expect(failingPairs).toEqual([]);
   },
 );
+
+test.each(Object.keys(SEED_COLORS))('outlines of %s have a contrast of 3:1', (seedName) => {
+  const { border, card } = createColors(seedName);
+  expect(colord(border).contrast(card)).toBeGreaterThanOrEqual(3);
+});

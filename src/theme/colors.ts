@@ -23,6 +23,8 @@ export interface Colors {
   gradientBottom: string;
   text: string;
   textMuted: string;
+  /** The placeholder of an empty field on `well`. */
+  placeholder: string;
   accent: string;
   onAccent: string;
   danger: string;
@@ -44,11 +46,12 @@ export function createColors(seedName: SeedColorName): Colors {
     card: seed,
     sheet: createShade(0.74),
     well: createShade(0.54),
-    border: createTint(58),
+    border: createTint(Math.min(l + 40, 76)),
     gradientTop: createShade(0.74),
     gradientBottom: createShade(0.28),
     text: '#ffffff',
     textMuted: createTint(89),
+    placeholder: createTint(70),
     accent: '#ffd98a',
     onAccent: createShade(0.36),
     danger: '#a8262b',
