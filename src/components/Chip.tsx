@@ -1,4 +1,4 @@
-// A small selectable pill.
+// A small selectable pill. The chips of a row share its spare width.
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -34,5 +34,5 @@ export function Chip({ label, role, isSelected, onPress, testID }: Props): React
 }
 
 const styles = StyleSheet.create({
-  chip: { maxWidth: '100%', borderRadius: RADII.pill, paddingHorizontal: SPACING.lg },
+  chip: { flexGrow: 1, maxWidth: '100%', borderRadius: RADII.pill, paddingHorizontal: SPACING.md },
 });

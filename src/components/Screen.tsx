@@ -62,13 +62,15 @@ export function Screen({
       </View>
       {headerContent}
       <View style={[styles.sheet, { backgroundColor: colors.sheet }]}>
-        {isScrollable ? (
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-            {children}
-          </ScrollView>
-        ) : (
-          <View style={styles.fill}>{children}</View>
-        )}
+        <View style={styles.viewport}>
+          {isScrollable ? (
+            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+              {children}
+            </ScrollView>
+          ) : (
+            children
+          )}
+        </View>
         {footer && <View style={styles.footer}>{footer}</View>}
       </View>
     </KeyboardAvoidingView>
@@ -86,10 +88,23 @@ const styles = StyleSheet.create({
   titleButton: { minWidth: MIN_TOUCH_SIZE },
   sheet: {
     flex: 1,
-    overflow: 'hidden',
+    // Separates scrolled cards from the header, which has the same colour.
+    paddingTop: SPACING.md,
     borderTopStartRadius: RADII.sheet,
     borderTopEndRadius: RADII.sheet,
   },
-  content: { flexGrow: 1, gap: SPACING.md, padding: SPACING.lg, paddingBottom: SPACING.xl },
+  viewport: {
+    flex: 1,
+    overflow: 'hidden',
+    borderTopStartRadius: RADII.sheet + SPACING.md,
+    borderTopEndRadius: RADII.sheet + SPACING.md,
+  },
+  content: {
+    flexGrow: 1,
+    gap: SPACING.md,
+    padding: SPACING.lg,
+    paddingTop: SPACING.xs,
+    paddingBottom: SPACING.xl,
+  },
   footer: { gap: SPACING.xs, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
 });

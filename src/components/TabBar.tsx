@@ -40,7 +40,10 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
   return (
     <View
       role="tablist"
-      style={[styles.bar, { backgroundColor: colors.header, paddingBottom: insets.bottom }]}
+      style={[
+        styles.bar,
+        { backgroundColor: colors.header, borderColor: colors.well, paddingBottom: insets.bottom },
+      ]}
     >
       {TABS.filter((tab) => state.routeNames.includes(tab.routeName)).map(
         ({ routeName, labelKey, icon }) => {
@@ -74,7 +77,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
 }
 
 const styles = StyleSheet.create({
-  bar: { flexDirection: 'row', paddingHorizontal: SPACING.xs },
+  bar: { flexDirection: 'row', borderTopWidth: 1, paddingHorizontal: SPACING.xs },
   // Tabs share the spare width, so a long label borrows from its neighbours on a narrow screen.
   tab: { flexGrow: 1, flexShrink: 1, height: TAB_BAR_HEIGHT, alignItems: 'center' },
 });

@@ -70,6 +70,6 @@ export function AzkarScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  list: { gap: SPACING.md, padding: SPACING.lg },
+  list: { gap: SPACING.md, padding: SPACING.lg, paddingTop: SPACING.xs },
   summary: { gap: SPACING.sm, paddingHorizontal: SPACING.xl, paddingBottom: SPACING.xs },
 });

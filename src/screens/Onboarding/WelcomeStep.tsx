@@ -29,5 +29,5 @@ export function WelcomeStep({ flow }: StepProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  hero: { flexGrow: 1, justifyContent: 'center', gap: SPACING.sm, padding: SPACING.sm },
+  hero: { flexGrow: 1, justifyContent: 'center', gap: SPACING.md, padding: SPACING.sm },
 });

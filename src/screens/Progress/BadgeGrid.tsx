@@ -63,7 +63,7 @@ export function BadgeGrid(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACING.lg },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACING.lg, columnGap: SPACING.xs },
   badge: { flexBasis: '30%', flexGrow: 1, alignItems: 'center' },
   name: { marginTop: SPACING.xs },
 });

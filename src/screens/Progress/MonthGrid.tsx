@@ -29,7 +29,7 @@ function DayCell({ date, outcome, isToday }: DayCellProps): ReactNode {
 
   return (
     <View accessible role="img" aria-label={label} testID={`day-${date}`} style={styles.cell}>
-      <DayMarker outcome={outcome} size={36}>
+      <DayMarker outcome={outcome} size={34}>
         <Text
           variant={isToday ? 'label' : 'caption'}
           color={outcome === 'done' ? 'onAccent' : textColor}

@@ -1,5 +1,6 @@
 // When a rule arms: its schedule, its days and its optional start time.
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { Card } from '../../components/Card';
 import { FieldError } from '../../components/FieldError';
@@ -7,6 +8,8 @@ import { SwitchRow } from '../../components/SwitchRow';
 import { useWeekdays } from '../../components/useWeekdays';
 import { useTranslator } from '../../i18n/TranslatorContext';
 import { useServices } from '../../services/ServicesContext';
+import { useColors } from '../../theme/ColorsContext';
+import { SPACING } from '../../theme/metrics';
 import { ChipGroup } from './ChipGroup';
 import { SCHEDULES, toggleValue } from './ruleFormSchema';
 import { useRuleField } from './useRuleField';
@@ -14,12 +17,13 @@ import { useRuleField } from './useRuleField';
 const DEFAULT_START_MINUTE = 9 * 60;
 
 function DaysField(): ReactNode {
+  const colors = useColors();
   const { t } = useTranslator();
   const { weekdays, formatWeekday } = useWeekdays();
   const { field, fieldState } = useRuleField('days');
 
   return (
-    <>
+    <View style={[styles.days, { borderColor: colors.sheet }]}>
       <ChipGroup
         label={t('rules.schedules.weekdays')}
         chipRole="checkbox"
@@ -29,7 +33,7 @@ function DaysField(): ReactNode {
         onPress={(weekday) => field.onChange(toggleValue(field.value, weekday))}
       />
       {fieldState.invalid && <FieldError message={t('rules.errors.days')} />}
-    </>
+    </View>
   );
 }
 
@@ -69,3 +73,7 @@ export function ScheduleFields(): ReactNode {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  days: { borderTopWidth: 1, paddingTop: SPACING.md },
+});
