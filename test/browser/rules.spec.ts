@@ -122,3 +122,35 @@ test('an unmet Isha is still marked as locked after midnight', async ({ page, ph
 
   await expect(page.getByRole('img', { name: 'Isha: Locked' })).toBeVisible();
 });
+
+test.describe('"Open reader" on the block screen', () => {
+  test('launches a killed app at the surah of the rule', async ({ page, phone }) => {
+    await phone.openScenario('beforeDhuhr', { now: '2027-01-15T10:00:00Z' });
+    await phone.openApp();
+    await expect(phone.blockScreen).toContainText('Al-Kahf');
+    await phone.killMawqut();
+
+    await phone.openApp();
+    await page.getByTestId('open-reader').click();
+
+    await expect(page.getByTestId('word-18:1:1')).toBeInViewport();
+  });
+
+  test('prefers a surah rule to an earlier minutes rule', async ({ page, phone }) => {
+    await phone.openScenario('beforeDhuhr', { path: '/rules', now: '2027-01-13T10:00:00Z' });
+    await phone.setSwitches({ billing: { status: 'active' } });
+    await page.getByTestId('new-rule').click();
+    await page.getByRole('radio', { name: 'Minutes' }).click();
+    await page.getByLabel('Number of minutes').fill('8');
+    await page.getByRole('checkbox', { name: 'Glimpse' }).click();
+    await submitRuleForm(page);
+    await page.getByTestId('new-rule').click();
+    await fillAyahRule(page, '10');
+    await submitRuleForm(page);
+
+    await phone.openApp();
+    await page.getByTestId('open-reader').click();
+
+    await expect(page.getByTestId('word-2:1:1')).toBeInViewport();
+  });
+});

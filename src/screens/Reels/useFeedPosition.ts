@@ -18,6 +18,14 @@ function isSameAyah(first: AyahReference, second: AyahReference): boolean {
   return getAyahIndex(first) === getAyahIndex(second);
 }
 
+/** The next ayah of the first rule that names a surah. Null during a prayer lock. */
+function selectHeldAyah(state: RootState): AyahReference | null {
+  const hold = selectHolds(state).find(
+    ({ kind, firstUnreadAyah }) => kind === 'prayer' || firstUnreadAyah !== null,
+  );
+  return hold?.firstUnreadAyah ?? null;
+}
+
 /** Call it in a component that is mounted only while the feed is focused. */
 export function useFeedPosition(): void {
   const { t } = useTranslator();
@@ -27,9 +35,7 @@ export function useFeedPosition(): void {
   const { params } = useRoute<RouteProp<RouteParams, 'Reels'>>();
   const isFromShield = params?.source === 'shield';
   // The block screen links to the reading that releases the blocked apps.
-  const heldAyah = useAppSelector((state) =>
-    isFromShield ? selectHolds(state)[0]?.firstUnreadAyah : null,
-  );
+  const heldAyah = useAppSelector((state) => (isFromShield ? selectHeldAyah(state) : null));
   const { surah, ayah = 1 } = heldAyah ?? params ?? {};
 
   // A recitation that is carried over from the Mushaf takes the feed with it.
