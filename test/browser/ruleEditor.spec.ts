@@ -75,8 +75,9 @@ test.describe('a new rule', () => {
     await fillAyahRule(page, '7');
     await page.goBack();
     await page.getByTestId('new-rule').click();
+    await submitRuleForm(page);
 
-    await expect(page.getByLabel('Number of ayahs')).toHaveValue('7');
+    await expect(page.getByTestId('custom-rule')).toContainText('0 of 7 ayahs');
   });
 
   test('a saved form is empty when it opens again', async ({ page }) => {
