@@ -153,7 +153,7 @@ test.describe('switching to Urdu', () => {
     await expect(feed.readingStatus).toHaveText('4 minutes left');
 
     await switchToUrdu(phone);
-    await expect(feed.readingStatus).toHaveText(t('lock.minutesLeft', { count: 4 }));
+    await expect(feed.readingStatus).toHaveText(t('reader.status.minutesLeft', { count: 4 }));
   });
 
   test('keeps the reading position', async ({ page, phone }) => {
