@@ -2,7 +2,6 @@
 import { millisecondsInMinute } from 'date-fns/constants';
 
 import { addCalendarDays, createWallTimeConverter, getCalendarDate } from '../prayer/calendar';
-import type { CalendarDate } from '../prayer/types';
 import type { LockContext } from './types';
 
 /** The next instant at which the device's clock shows `minuteOfDay`, the current minute included. */

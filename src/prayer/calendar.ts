@@ -36,7 +36,10 @@ export function isKnownTimeZone(timeZone: string): boolean {
   return !Number.isNaN(tzOffset(timeZone, new Date(0)));
 }
 
-/** The offset of `timeZone` east of UTC at `epochMs`. */
+/**
+ * The offset of `timeZone` east of UTC at `epochMs`. `tzOffset` needs no Intl polyfill here: Hermes
+ * in React Native 0.86 implements the `longOffset` time zone name on both platforms.
+ */
 export function getZoneOffsetMinutes(epochMs: number, timeZone: string): number {
   const offsetMinutes = tzOffset(timeZone, new Date(epochMs));
   if (Number.isNaN(offsetMinutes)) {
