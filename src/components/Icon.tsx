@@ -1,6 +1,6 @@
 // A decorative icon from the app's one icon font.
 import Ionicons from '@expo/vector-icons/Ionicons';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useTranslator } from '../i18n/TranslatorContext';
@@ -16,7 +16,7 @@ interface Props {
   color?: keyof Colors;
 }
 
-export function Icon({ name, size = 22, color = 'text' }: Props): ReactNode {
+export const Icon = memo(function Icon({ name, size = 22, color = 'text' }: Props): ReactNode {
   const colors = useColors();
   const { isRightToLeft } = useTranslator();
   const isMirrored = isRightToLeft && /^(chevron|arrow)/.test(name);
@@ -30,7 +30,7 @@ export function Icon({ name, size = 22, color = 'text' }: Props): ReactNode {
       style={isMirrored && styles.mirrored}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({
   mirrored: { transform: [{ scaleX: -1 }] },

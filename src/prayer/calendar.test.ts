@@ -1,3 +1,4 @@
+import { tzOffset } from '@date-fns/tz/tzOffset';
 import * as fc from 'fast-check';
 
 import {
@@ -54,3 +55,17 @@ test('convertWallTimeToEpochMs moves a skipped midnight forward', () => {
   const epochMs = convertWallTimeToEpochMs('2027-04-30', 0, 'Africa/Cairo');
   expect(epochMs).toBe(Date.parse('2027-04-30T01:00+03:00'));
 });
+
+test.each(['Europe/London', 'Africa/Cairo', 'America/Nuuk', 'Australia/Lord_Howe'])(
+  'the cached offset of %s equals the uncached one at every half hour of 2027',
+  (timeZone) => {
+    const instantsMs = Array.from({ length: 365 * 48 }, (_, index) =>
+      Date.UTC(2027, 0, 1, 0, index * 30),
+    );
+    const mismatchesMs = instantsMs.filter(
+      (epochMs) =>
+        getZoneOffsetMinutes(epochMs, timeZone) !== tzOffset(timeZone, new Date(epochMs)),
+    );
+    expect(mismatchesMs).toEqual([]);
+  },
+);

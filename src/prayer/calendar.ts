@@ -5,7 +5,11 @@ import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { formatISO } from 'date-fns/formatISO';
 
+import { createBoundedCache } from './boundedCache';
 import type { CalendarDate } from './types';
+
+/** Each Intl query is a call into the platform, and every tick needs several offsets. */
+const getCachedOffset = createBoundedCache<number>();
 
 /** Noon on `date` in the device's time zone, for libraries that read a Date's local fields. */
 export function toLocalNoon(date: CalendarDate): Date {
@@ -37,15 +41,29 @@ export function isKnownTimeZone(timeZone: string): boolean {
 }
 
 /**
- * The offset of `timeZone` east of UTC at `epochMs`. `tzOffset` needs no Intl polyfill here: Hermes
- * in React Native 0.86 implements the `longOffset` time zone name on both platforms.
+ * `tzOffset` needs no Intl polyfill here: Hermes in React Native 0.86 implements the `longOffset`
+ * time zone name on both platforms.
  */
-export function getZoneOffsetMinutes(epochMs: number, timeZone: string): number {
+function queryOffsetMinutes(epochMs: number, timeZone: string): number {
   const offsetMinutes = tzOffset(timeZone, new Date(epochMs));
   if (Number.isNaN(offsetMinutes)) {
     throw new RangeError(`No UTC offset for timeZone "${timeZone}" at epochMs ${epochMs}`);
   }
   return offsetMinutes;
+}
+
+/** The offset at the start of UTC day `dayIndex`, counted from the epoch. */
+function getDayOffsetMinutes(dayIndex: number, timeZone: string): number {
+  const key = `${dayIndex} ${timeZone}`;
+  return getCachedOffset(key, () => queryOffsetMinutes(dayIndex * millisecondsInDay, timeZone));
+}
+
+/** The offset of `timeZone` east of UTC at `epochMs`. */
+export function getZoneOffsetMinutes(epochMs: number, timeZone: string): number {
+  const dayIndex = Math.floor(epochMs / millisecondsInDay);
+  const offsetMinutes = getDayOffsetMinutes(dayIndex, timeZone);
+  const hasTransition = offsetMinutes !== getDayOffsetMinutes(dayIndex + 1, timeZone);
+  return hasTransition ? queryOffsetMinutes(epochMs, timeZone) : offsetMinutes;
 }
 
 /** The date that a calendar in `timeZone` shows at `epochMs`. */

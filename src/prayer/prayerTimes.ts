@@ -2,6 +2,7 @@
 import { millisecondsInMinute } from 'date-fns/constants';
 
 import { applyAdjustments } from './adjustments';
+import { createBoundedCache } from './boundedCache';
 import { addCalendarDays, countDaysBetween, getCalendarDate, isCalendarDate } from './calendar';
 import { calculateCompleteDay, separateTimes } from './highLatitude';
 import { isRamadan } from './ramadan';
@@ -9,10 +10,9 @@ import type { CalendarDate, Place, PrayerDay, PrayerTimes } from './types';
 
 /** Umm al-Qura's Isha is 120 minutes after Maghrib in Ramadan, instead of 90. */
 const RAMADAN_ISHA_DELAY_MS = 30 * millisecondsInMinute;
-const MAX_CACHED_DAYS = 512;
 
 /** Each day is also read as a neighbour of the days around it. */
-const dayCache = new Map<string, PrayerDay>();
+const getCachedDay = createBoundedCache<PrayerDay>();
 
 function validateInput(date: CalendarDate, { lat, lng }: Place): void {
   if (!isCalendarDate(date)) throw new RangeError(`date "${date}" is not a valid YYYY-MM-DD date`);
@@ -35,13 +35,7 @@ function calculateIsolatedDay(date: CalendarDate, place: Place): PrayerDay {
 
 function getIsolatedDay(date: CalendarDate, place: Place): PrayerDay {
   const key = [date, place.lat, place.lng, place.timeZone, place.method, place.asrSchool].join();
-  const cachedDay = dayCache.get(key);
-  if (cachedDay) return cachedDay;
-
-  const day = calculateIsolatedDay(date, place);
-  if (dayCache.size >= MAX_CACHED_DAYS) dayCache.clear();
-  dayCache.set(key, day);
-  return day;
+  return getCachedDay(key, () => calculateIsolatedDay(date, place));
 }
 
 function getUnadjustedDay(date: CalendarDate, place: Place): PrayerDay {
