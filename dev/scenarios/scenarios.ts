@@ -17,7 +17,7 @@ export const SCENARIO_CALCULATION: Calculation = {
 
 export const SCENARIO_PLACE: Place = { ...SCENARIO_LOCATION, ...SCENARIO_CALCULATION };
 
-export const SCENARIO_INTENTION = 'I, Maryam, want to meet the Quran before I meet my feed.';
+export const SCENARIO_INTENTION = 'I want to meet the Quran before I meet my feed.';
 
 interface Scenario {
   date: CalendarDate;

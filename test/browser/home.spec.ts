@@ -27,7 +27,7 @@ test('Acceptance 2: Lock at prayer start', async ({ phone }) => {
   await phone.advanceTime(2 * 60_000);
   await phone.openApp();
   await expect(phone.blockScreen).toContainText('Dhuhr');
-  await expect(phone.blockScreen).toContainText('I, Maryam, want to meet the Quran');
+  await expect(phone.blockScreen).toContainText('I want to meet the Quran');
 });
 
 test('Acceptance 4: Relock at next prayer', async ({ page, phone }) => {

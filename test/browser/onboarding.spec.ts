@@ -42,7 +42,7 @@ test('onboarding with a typed city leads to a first lock at the next prayer', as
   await page.getByTestId('city-result').first().click();
   await blockApps(phone, [0]);
   await advanceToStep(phone, 'Your intention');
-  await page.getByTestId('intention-input').fill('I, Yusuf, put the Quran first.');
+  await page.getByTestId('intention-input').fill('I put the Quran first.');
   await finishOnboarding(phone);
 
   await expect(page.getByTestId('lock-status')).toContainText('Next lock: Dhuhr at 12:10');
@@ -50,7 +50,7 @@ test('onboarding with a typed city leads to a first lock at the next prayer', as
   await expect(phone.openedApp).toBeVisible();
 
   await phone.jumpToPrayer('dhuhr');
-  await expect(phone.blockScreen).toContainText('I, Yusuf, put the Quran first.');
+  await expect(phone.blockScreen).toContainText('I put the Quran first.');
 });
 
 test('"Start now" locks for the prayer under way', async ({ page, phone }) => {
