@@ -1,4 +1,7 @@
 // Wall-clock time, monotonic time and timers.
+import { getCalendars } from 'expo-localization';
+
+import { getZoneOffsetMinutes } from '../prayer/calendar';
 
 export interface Clock {
   /** Wall-clock time, which the user can move either way. */
@@ -11,10 +14,15 @@ export interface Clock {
   startTimer(callback: () => void, delayMs: number): () => void;
 }
 
+export function getDeviceTimeZone(): string {
+  return getCalendars()[0].timeZone ?? 'UTC';
+}
+
 export const systemClock: Clock = {
   getEpochMs: () => Date.now(),
   getMonotonicMs: () => performance.now(),
-  getUtcOffsetMinutes: (epochMs) => -new Date(epochMs).getTimezoneOffset(),
+  // Hermes caches Date's offset, so getTimezoneOffset() is stale after the device changes zone.
+  getUtcOffsetMinutes: (epochMs) => getZoneOffsetMinutes(epochMs, getDeviceTimeZone()),
   startTimer(callback, delayMs) {
     const timerId = setTimeout(callback, delayMs);
     return () => clearTimeout(timerId);

@@ -1,11 +1,11 @@
 // Sets the location from the device's position or from a city search.
-import { getCalendars } from 'expo-localization';
 import { type ReactNode, useRef, useState } from 'react';
 
 import { useTranslator } from '../../i18n/TranslatorContext';
 import { findNearestCity } from '../../places/cities';
 import { isKnownTimeZone } from '../../prayer/calendar';
 import type { Location } from '../../prayer/types';
+import { getDeviceTimeZone } from '../../services/clock';
 import { useServices } from '../../services/ServicesContext';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { updatePreferences } from '../../store/preferences';
@@ -21,7 +21,7 @@ type LocateFailure = 'denied' | 'unavailable';
 
 /** An older device may not know a renamed zone, such as Europe/Kyiv. */
 function resolveTimeZone(timeZone: string): string {
-  return isKnownTimeZone(timeZone) ? timeZone : (getCalendars()[0].timeZone ?? 'UTC');
+  return isKnownTimeZone(timeZone) ? timeZone : getDeviceTimeZone();
 }
 
 export function PlaceChooser(): ReactNode {
