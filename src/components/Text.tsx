@@ -18,6 +18,7 @@ export function Text({
   variant = 'body',
   color = 'text',
   isCentered,
+  'aria-live': ariaLive,
   style,
   ...props
 }: Props): ReactNode {
@@ -28,6 +29,8 @@ export function Text({
   return (
     <NativeText
       {...props}
+      // React Native's Text, unlike its View, ignores aria-live.
+      accessibilityLiveRegion={ariaLive === 'off' ? 'none' : ariaLive}
       style={[
         variantStyles[variant],
         { color: colors[color], writingDirection: isRightToLeft ? 'rtl' : 'ltr' },

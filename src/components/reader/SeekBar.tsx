@@ -50,7 +50,8 @@ export function SeekBar({ onStep, onInteraction }: Props): ReactNode {
       <GestureDetector gesture={dragGesture}>
         <View
           accessible
-          role="slider"
+          // role="slider" sets no trait on iOS, so VoiceOver would send no increment or decrement.
+          accessibilityRole="adjustable"
           aria-label={t('reader.position')}
           aria-valuemin={1}
           aria-valuemax={ayahCount}

@@ -29,28 +29,30 @@ function FramedPage({ page, isCurrent, size, onPressAyah }: Props & { page: Page
   const scrollRef = useLineFollowing(page, metrics.lineHeight, size.height);
 
   return (
-    <ScrollView
-      ref={scrollRef}
-      aria-hidden={!isCurrent}
-      scrollEnabled={isCurrent}
-      alwaysBounceVertical={false}
-      contentContainerStyle={styles.fill}
-    >
-      <View
-        testID={`mushaf-page-${page.number}`}
-        style={[styles.frame, { direction: 'rtl', borderColor: colors.border }]}
+    // React Native's ScrollView, unlike its View, ignores aria-hidden.
+    <View aria-hidden={!isCurrent} collapsable={false} style={styles.viewport}>
+      <ScrollView
+        ref={scrollRef}
+        scrollEnabled={isCurrent}
+        alwaysBounceVertical={false}
+        contentContainerStyle={styles.fill}
       >
-        {page.lines.map((line, index) => (
-          <PageLine
-            key={index}
-            line={line}
-            {...metrics}
-            isEnabled={isEnabled}
-            onPressAyah={onPressAyah}
-          />
-        ))}
-      </View>
-    </ScrollView>
+        <View
+          testID={`mushaf-page-${page.number}`}
+          style={[styles.frame, { direction: 'rtl', borderColor: colors.border }]}
+        >
+          {page.lines.map((line, index) => (
+            <PageLine
+              key={index}
+              line={line}
+              {...metrics}
+              isEnabled={isEnabled}
+              onPressAyah={onPressAyah}
+            />
+          ))}
+        </View>
+      </ScrollView>
+    </View>
   );
 }
 
@@ -71,6 +73,7 @@ export const MushafPage = memo(function MushafPage(props: Props): ReactNode {
 });
 
 const styles = StyleSheet.create({
+  viewport: { flex: 1 },
   fill: { flexGrow: 1 },
   frame: { ...FRAME, flexGrow: 1, justifyContent: 'center', borderRadius: 14 },
 });
