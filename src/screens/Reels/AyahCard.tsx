@@ -45,6 +45,8 @@ export const AyahCard = memo(function AyahCard({ index, height, onDragChange }: 
   return (
     <View
       aria-hidden={!isCurrent}
+      // Otherwise Fabric reparents the ScrollView when aria-hidden changes, which cancels a drag.
+      collapsable={false}
       testID={`card-${formatAyahKey(getAyahAtIndex(index))}`}
       style={[{ height }, PAGING_STYLE]}
     >
