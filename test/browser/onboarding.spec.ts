@@ -80,6 +80,14 @@ test('namesake cities show their country', async ({ page, phone }) => {
   await expect(page.getByTestId('city-result')).toContainText(['India', 'Pakistan']);
 });
 
+test('typing a country after a namesake replaces the first result', async ({ page, phone }) => {
+  await searchCity(phone, 'Hyderabad');
+  await expect(page.getByTestId('city-result').first()).toContainText('India');
+
+  await page.keyboard.type(', Pak');
+  await expect(page.getByTestId('city-result').first()).toContainText('Pakistan');
+});
+
 test('a search with no match says what to try', async ({ page, phone }) => {
   await searchCity(phone, 'qqqzzz');
   await expect(page.getByText('try a larger town nearby')).toBeVisible();

@@ -1,6 +1,7 @@
 // The cities that match a search text, or a message about why there are none.
 import { memo, type ReactNode, useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
+import { shallowEqual } from 'react-redux';
 
 import { useTranslator } from '../../i18n/TranslatorContext';
 import { type City, searchCities } from '../../places/cities';
@@ -15,24 +16,27 @@ interface Props {
   onSelect: (city: City) => void;
 }
 
-interface CityRowsProps extends Pick<Props, 'onSelect'> {
-  cities: City[];
+interface CityRowProps extends Pick<Props, 'onSelect'> {
+  city: City;
 }
 
-const CityRows = memo(function CityRows({ cities, onSelect }: CityRowsProps): ReactNode {
-  return cities.map((city, index) => (
-    // Keyed by index, so that a keystroke updates the rows instead of remounting them.
+/** Each query returns new objects, also for the cities that it shares with the previous one. */
+function areRowPropsEqual(previous: CityRowProps, next: CityRowProps): boolean {
+  return previous.onSelect === next.onSelect && shallowEqual(previous.city, next.city);
+}
+
+const CityRow = memo(function CityRow({ city, onSelect }: CityRowProps): ReactNode {
+  return (
     <ListRow
-      key={index}
       title={city.city}
       description={city.region ? `${city.region} · ${city.countryName}` : city.countryName}
       onPress={() => onSelect(city)}
       testID="city-result"
     />
-  ));
-});
+  );
+}, areRowPropsEqual);
 
-export const CityResults = memo(function CityResults({ query, onSelect }: Props): ReactNode {
+export function CityResults({ query, onSelect }: Props): ReactNode {
   const { t, language } = useTranslator();
   const { data, isLoading, hasFailed, retryQuery } = useContentQuery(searchCities, query, language);
   // The latest result. It stays while the next query runs, so that the list does not flicker.
@@ -52,7 +56,10 @@ export const CityResults = memo(function CityResults({ query, onSelect }: Props)
         />
       );
     }
-    if (cities.length > 0) return <CityRows cities={cities} onSelect={onSelect} />;
+    if (cities.length > 0) {
+      // Keyed by index, so that a keystroke updates the rows instead of remounting them.
+      return cities.map((city, index) => <CityRow key={index} city={city} onSelect={onSelect} />);
+    }
     if (isLoading) return <LoadingState />;
     return <EmptyState icon="map-outline" message={t('setup.place.noMatch')} />;
   }
@@ -66,7 +73,7 @@ export const CityResults = memo(function CityResults({ query, onSelect }: Props)
       {renderContent()}
     </ScrollView>
   );
-});
+}
 
 const styles = StyleSheet.create({
   results: { flexGrow: 1, paddingHorizontal: SPACING.lg },

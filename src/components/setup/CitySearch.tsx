@@ -1,5 +1,5 @@
 // A modal card that searches the bundled cities as the user types.
-import { type ReactNode, useDeferredValue, useState } from 'react';
+import { memo, type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useTranslator } from '../../i18n/TranslatorContext';
@@ -14,28 +14,38 @@ interface Props {
   onClose: () => void;
 }
 
-/** Holds the text below the modal, so that a keystroke renders only the field at once. */
-function SearchForm({ onSelect }: Pick<Props, 'onSelect'>): ReactNode {
+interface CityFieldProps {
+  onChangeText: (text: string) => void;
+}
+
+/** Uncontrolled, so that a keystroke does not render it. */
+const CityField = memo(function CityField({ onChangeText }: CityFieldProps): ReactNode {
   const { t } = useTranslator();
+
+  return (
+    <View style={styles.field}>
+      <TextField
+        label={t('setup.place.cityName')}
+        onChangeText={onChangeText}
+        autoFocus
+        autoCorrect={false}
+        autoCapitalize="words"
+        enterKeyHint="search"
+        testID="city-search"
+      />
+    </View>
+  );
+});
+
+/** Holds the text below the modal, so that a keystroke does not render the modal. */
+function SearchForm({ onSelect }: Pick<Props, 'onSelect'>): ReactNode {
   // The text in the field.
   const [query, setQuery] = useState('');
-  const deferredQuery = useDeferredValue(query);
 
   return (
     <>
-      <View style={styles.field}>
-        <TextField
-          label={t('setup.place.cityName')}
-          value={query}
-          onChangeText={setQuery}
-          autoFocus
-          autoCorrect={false}
-          autoCapitalize="words"
-          enterKeyHint="search"
-          testID="city-search"
-        />
-      </View>
-      <CityResults query={deferredQuery} onSelect={onSelect} />
+      <CityField onChangeText={setQuery} />
+      <CityResults query={query} onSelect={onSelect} />
     </>
   );
 }
