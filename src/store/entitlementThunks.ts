@@ -3,7 +3,7 @@ import type { ThunkAction, UnknownAction } from '@reduxjs/toolkit';
 
 import type { Billing, Entitlement, Product, PurchaseOutcome } from '../services/billing';
 import type { Services } from '../services/services';
-import { receiveEntitlement } from './entitlement';
+import { receiveEntitlement, selectIsPremium } from './entitlement';
 import { callWithTimeout } from './timeout';
 
 export const QUERY_TIMEOUT_MS = 20_000;
@@ -77,7 +77,7 @@ export function purchasePremium(productId: string): BillingThunk<Promise<Purchas
     const outcome = await callBilling(services, PURCHASE_TIMEOUT_MS, (billing) =>
       billing.purchaseProduct(productId),
     );
-    if (outcome === 'purchased' && !getState().entitlement.premium) {
+    if (outcome === 'purchased' && !selectIsPremium(getState())) {
       // The user has paid, so premium does not wait for a second request, which can fail.
       dispatch(receiveEntitlement({ premium: true, expiresAt: null, status: 'active' }));
     }

@@ -1,4 +1,6 @@
 // The real store on real SQLite, with stand-ins for the platform. The app can be killed and relaunched.
+import { setImmediate as flushPromises } from 'node:timers/promises';
+
 import { FLUSH } from 'redux-persist';
 
 import { seedStoredState, type StoredStateSeed } from '../../dev/seedStoredState';
@@ -22,10 +24,6 @@ type PhoneOptions = Omit<StoredStateSeed, 'preferences'> & {
   nowMs?: number;
   preferences?: Partial<StoredStateSeed['preferences']>;
 };
-
-function flushPromises(): Promise<void> {
-  return new Promise((resolve) => setImmediate(resolve));
-}
 
 export class TestPhone {
   clock = createSimulatedClock({ epochMs: 0, speed: 0, timeZone: CAIRO.timeZone });
