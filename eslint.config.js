@@ -3,11 +3,13 @@ const { defineConfig } = require('eslint/config');
 const expoConfig = require('eslint-config-expo/flat');
 
 const TEST_FILES = ['**/*.test.{ts,tsx}', 'test/**'];
+const VIEW_LAYERS = ['screens', 'navigation', 'components'];
 const DOMAIN_LAYERS = [
   'prayer',
   'lock',
   'quran',
   'recitation',
+  'sqlite',
   'storage',
   'services',
   'places',
@@ -27,6 +29,12 @@ module.exports = defineConfig([
   expoConfig,
   {
     files: ['**/*.{ts,tsx}'],
+    rules: {
+      'import/order': ['error', { alphabetize: { order: 'asc', caseInsensitive: true } }],
+    },
+  },
+  {
+    files: ['**/*.{ts,tsx}'],
     ignores: TEST_FILES,
     rules: {
       '@typescript-eslint/no-explicit-any': 'error',
@@ -44,9 +52,10 @@ module.exports = defineConfig([
           zones: [
             { target: ['./src', './index.ts'], from: ['./dev', './test'] },
             { target: './src', from: './content' },
-            forbidImports(['components'], ['screens']),
-            forbidImports(['store'], ['screens', 'components']),
-            forbidImports(DOMAIN_LAYERS, ['screens', 'components', 'store']),
+            forbidImports(['components', 'navigation'], ['screens']),
+            forbidImports(['store'], VIEW_LAYERS),
+            forbidImports(DOMAIN_LAYERS, [...VIEW_LAYERS, 'store']),
+            forbidImports(['quran', 'places', 'sqlite'], ['storage', 'services', 'lock']),
             forbidImports(['prayer', 'lock'], ['storage', 'services', 'recitation']),
           ],
         },

@@ -8,7 +8,7 @@ import { createElement } from 'react';
 import { CONTENT_ASSET } from './content/asset';
 import { AppLabel, nativeShield } from './modules/shield';
 import { App } from './src/App';
-import { SystemTimeInput } from './src/components/SystemTimeInput';
+import { SystemTimeInput } from './src/components/time/SystemTimeInput';
 import { createContentOpener } from './src/quran/contentOpener';
 import { systemClock } from './src/services/clock';
 import { deviceLocator } from './src/services/deviceLocator';

@@ -7,7 +7,7 @@ import { createTickAudio } from '../dev/content/tickAudio';
 import { getAyahs } from '../src/quran/ayahText';
 import { getReciters } from '../src/quran/reciters';
 import { getSurahTimeline } from '../src/quran/timeline';
-import type { Database } from '../src/storage/database';
+import type { Database } from '../src/sqlite/database';
 import { createSegmentEntries, createTanzilLines } from '../test/support/mediaSamples';
 import { describeWithSharedData, getSharedPath } from '../test/support/sharedData';
 import { openSqlJsDatabase } from '../test/support/sqlJsDatabase';

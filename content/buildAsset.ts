@@ -4,7 +4,7 @@ import { existsSync, mkdirSync, readFileSync, rmSync, writeFileSync } from 'node
 import path from 'node:path';
 
 import { computeInputHash } from './inputHash';
-import { MediaError } from './media/mediaFiles';
+import { MediaError } from './mediaFiles';
 import { type Content, readContent } from './readContent';
 import { serializeContent } from './serializeContent';
 
@@ -56,7 +56,7 @@ async function writeAsset({ scriptDirectory, transformContent }: BuildOptions): 
   console.log(`Built ${path.relative('.', databasePath)} (${(bytes.length / 1e6).toFixed(1)} MB).`);
 }
 
-/** Prints a fault in the publisher's media and sets the exit code to 1. */
+/** Prints an error in the publisher's media and sets the exit code to 1. */
 export async function buildAsset(options: BuildOptions): Promise<void> {
   try {
     await writeAsset(options);

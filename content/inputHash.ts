@@ -3,7 +3,7 @@ import { createHash } from 'node:crypto';
 import { readFileSync, statSync } from 'node:fs';
 import path from 'node:path';
 
-import { listEntries } from './media/mediaFiles';
+import { listEntries } from './mediaFiles';
 
 const PROJECT_DIRECTORY = path.dirname(__dirname);
 const SOURCE_PATHS = [

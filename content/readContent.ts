@@ -2,14 +2,14 @@
 import { createHafs, type Juz } from 'quran-meta';
 
 import type { Surah } from '../src/quran/surahs';
-import { type BundledCity, readCities } from './cities';
-import { type Edition, readPackagedEditions } from './editions';
-import { type Layout, readLayout } from './layout';
-import { type BundledReciter, readMediaReciters } from './media/recitations';
-import { readMediaEditions } from './media/translations';
-import { readSurahs } from './surahs';
-import { createWidthMeasurer } from './textWidth';
-import { readAyahWords } from './words';
+import { type BundledCity, readCities } from './cities/cities';
+import { type Layout, readLayout } from './quran/layout';
+import { readSurahs } from './quran/surahs';
+import { createWidthMeasurer } from './quran/textWidth';
+import { readAyahWords } from './quran/words';
+import { type BundledReciter, readMediaReciters } from './recitations/recitations';
+import { type Edition, readPackagedEditions } from './translations/editions';
+import { readMediaEditions } from './translations/mediaEditions';
 
 const JUZ_COUNT = 30;
 
@@ -34,7 +34,7 @@ function readJuzAyahIndices(): number[] {
 }
 
 export async function readContent(mediaDirectory: string | null): Promise<Content> {
-  // The publisher's files are read first, so that a fault in them is reported at once.
+  // The publisher's files are read first, so that an error in them is reported at once.
   const ayahWords = readAyahWords();
   const mediaEditions = mediaDirectory ? readMediaEditions(mediaDirectory) : [];
   const reciters = mediaDirectory ? await readMediaReciters(mediaDirectory, ayahWords) : [];

@@ -3,10 +3,10 @@ import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 import { createPersistoid } from 'redux-persist';
 
 import { advanceLockData } from '../src/lock/advance';
-import { upsertRule } from '../src/lock/ruleEdits';
-import { SCHEDULED_DAY_COUNT, updateSchedule } from '../src/lock/schedule';
+import { upsertRule } from '../src/lock/rules/ruleEdits';
+import { SCHEDULED_DAY_COUNT, updateSchedule } from '../src/lock/schedule/schedule';
+import { getPrayerLocks, GOAL_MS } from '../src/lock/schedule/windows';
 import type { LockContext, LockData, ReadingSession, RuleDraft } from '../src/lock/types';
-import { getPrayerLocks, GOAL_MS } from '../src/lock/windows';
 import { addCalendarDays, getCalendarDate } from '../src/prayer/calendar';
 import { prayerTimesOn } from '../src/prayer/prayerTimes';
 import { type Location, mapPrayers, type Place } from '../src/prayer/types';
@@ -17,7 +17,10 @@ import { SLICE_FORMAT_VERSION } from '../src/storage/guardedStorage';
 import { loadLockData } from '../src/storage/loadLockData';
 import { migrateDatabase } from '../src/storage/migrations';
 import { saveLockData } from '../src/storage/saveLockData';
-import { createDefaultPreferences, type Preferences } from '../src/store/preferences';
+import {
+  createDefaultPreferences,
+  type Preferences,
+} from '../src/store/preferences/preferencesSlice';
 
 export interface StoredStateSeed {
   preferences: Partial<Preferences> & { location: Location };

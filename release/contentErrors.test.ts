@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { TRANSLATION_LANGUAGES } from '../content/media/translations';
+import { TRANSLATION_LANGUAGES } from '../content/translations/mediaEditions';
 import { SURAH_COUNT } from '../src/quran/ayah';
 import { openSqlJsDatabase } from '../test/support/sqlJsDatabase';
 import { findContentErrors } from './contentErrors';
@@ -16,7 +16,10 @@ async function createContentBytes({
   missingSurahsByReciter = { alafasy: [] },
 }: ContentOptions): Promise<Uint8Array> {
   const database = await openSqlJsDatabase();
-  await database.execAsync(readFileSync(path.join(__dirname, '../content/schema.sql'), 'utf8'));
+  for (const subject of ['translations', 'recitations']) {
+    const schemaPath = path.join(__dirname, '../content', subject, 'schema.sql');
+    await database.execAsync(readFileSync(schemaPath, 'utf8'));
+  }
   for (const language of languages) {
     await database.runAsync("INSERT INTO editions VALUES (?, 'Translator', 0)", [language]);
   }

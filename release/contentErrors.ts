@@ -1,7 +1,7 @@
 // Checks that a built content database has the reciters and translations that a release requires.
 import initSqlJs, { type Database, type SqlValue } from 'sql.js';
 
-import { TRANSLATION_LANGUAGES } from '../content/media/translations';
+import { TRANSLATION_LANGUAGES } from '../content/translations/mediaEditions';
 import { SURAH_COUNT } from '../src/quran/ayah';
 import { getAudioPath } from '../src/services/audioHost';
 

@@ -4,10 +4,10 @@ import { DarkTheme, NavigationContainer, useIsFocused } from '@react-navigation/
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { CrashBoundary } from './components/CrashBoundary';
-import { LINKING, type RouteParams, useAppNavigation } from './components/navigation';
-import { TabBar } from './components/TabBar';
+import { CrashBoundary } from './components/errors/CrashBoundary';
 import { useTranslator } from './i18n/TranslatorContext';
+import { LINKING, type RouteParams, useAppNavigation } from './navigation/routes';
+import { TabBar } from './navigation/TabBar';
 import { AboutScreen } from './screens/About/AboutScreen';
 import { AzkarScreen } from './screens/Azkar/AzkarScreen';
 import { BlockedAppsScreen } from './screens/BlockedApps/BlockedAppsScreen';

@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 
-import { findTimelineFaults } from '../../test/support/timelineFaults';
+import { findTimelineErrors } from '../../test/support/timelineErrors';
 import { repairSurahTimings } from './repairSurah';
 import type { SourceTiming } from './segment';
 
@@ -119,7 +119,7 @@ test('arbitrary timings become a valid timeline', () => {
   fc.assert(
     fc.property(fc.array(timing, { minLength: 1, maxLength: 4 }), (timings) => {
       const wordCounts = timings.map(() => WORDS.length);
-      expect(findTimelineFaults(repairTimings(...timings).ayahs, wordCounts)).toEqual([]);
+      expect(findTimelineErrors(repairTimings(...timings).ayahs, wordCounts)).toEqual([]);
     }),
     { seed: 1, numRuns: 1000 },
   );

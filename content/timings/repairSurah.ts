@@ -2,7 +2,7 @@
 import { type AyahKey, formatAyahKey } from '../../src/quran/ayah';
 import type { AyahTiming } from '../../src/quran/timeline';
 import { getItem } from '../packageData';
-import { JOINED_WORDS } from '../words';
+import { JOINED_WORDS } from '../quran/words';
 import {
   type RepairKind,
   type RepairReporter,

@@ -4,9 +4,9 @@ import { gunzipSync } from 'node:zlib';
 import { getAyahAtIndex, getAyahIndex } from '../../src/quran/ayah';
 import type { SurahTimeline } from '../../src/quran/timeline';
 import { describeWithSharedData, getSharedPath } from '../../test/support/sharedData';
-import { findTimelineFaults } from '../../test/support/timelineFaults';
-import { parseSegmentsText } from '../media/segmentsFile';
-import { readAyahWords } from '../words';
+import { findTimelineErrors } from '../../test/support/timelineErrors';
+import { readAyahWords } from '../quran/words';
+import { parseSegmentsText } from '../recitations/segmentsFile';
 import { createTimelines, describeRepairs } from './timelines';
 
 const RECITER_IDS = ['alafasy', 'shatri', 'shuraym', 'husary'];
@@ -54,13 +54,13 @@ describeWithSharedData('timelines of real reciters', () => {
   test.each(RECITER_IDS)('%s only moves forward, names existing words and skips none', (id) => {
     const wordCounts = ayahWords.map((words) => words.length);
 
-    const faults = timelines[id].flatMap(({ surah, ayahs }) =>
-      findTimelineFaults(ayahs, wordCounts.slice(getAyahIndex({ surah, ayah: 1 }))).map(
-        (fault) => `surah ${surah}, ${fault}`,
+    const errors = timelines[id].flatMap(({ surah, ayahs }) =>
+      findTimelineErrors(ayahs, wordCounts.slice(getAyahIndex({ surah, ayah: 1 }))).map(
+        (error) => `surah ${surah}, ${error}`,
       ),
     );
 
-    expect(faults).toEqual([]);
+    expect(errors).toEqual([]);
   });
 
   test.each(RECITER_IDS)('%s keeps word timings in all 6,236 ayahs', (id) => {

@@ -1,5 +1,5 @@
 // Repairs the word numbers in one ayah's segments.
-import { countLetters } from '../words';
+import { countLetters } from '../quran/words';
 import type { RepairReporter, Segment } from './segment';
 
 /** A recitation ends on the ayah's last word, so later segments are part of that word. */

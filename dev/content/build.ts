@@ -1,6 +1,6 @@
 // Builds the dev content asset, which adds test reciters and test audio: `npm run content:dev`.
 import { buildAsset } from '../../content/buildAsset';
-import type { BundledReciter } from '../../content/media/recitations';
+import type { BundledReciter } from '../../content/recitations/recitations';
 import { createTestReciters } from './testReciters';
 import { getTickAudioByteCount } from './tickAudio';
 

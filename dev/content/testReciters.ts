@@ -1,8 +1,8 @@
 // Generates two test reciters whose word durations follow the words' letter counts.
-import type { BundledReciter } from '../../content/media/recitations';
+import { countLetters } from '../../content/quran/words';
+import type { BundledReciter } from '../../content/recitations/recitations';
 import type { SourceTiming } from '../../content/timings/segment';
 import { createTimelines } from '../../content/timings/timelines';
-import { countLetters } from '../../content/words';
 import { getAyahAtIndex } from '../../src/quran/ayah';
 
 const TEST_RECITERS = [

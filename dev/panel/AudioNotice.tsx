@@ -1,7 +1,7 @@
 // Says whether the audio is a recording or generated test audio.
 import type { ReactNode } from 'react';
 
-import { Text } from '../../src/components/Text';
+import { Text } from '../../src/components/ui/Text';
 import { getAudioPath } from '../../src/services/audioHost';
 import { useObservableState } from '../phone/hooks';
 import type { HttpAudioSource } from '../standIns/httpAudioSource';

@@ -2,9 +2,9 @@
 import { millisecondsInDay, millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
 import { type ReactNode, useState } from 'react';
 
-import { Button } from '../../src/components/Button';
-import { Text } from '../../src/components/Text';
-import { TextField } from '../../src/components/TextField';
+import { Button } from '../../src/components/ui/Button';
+import { Text } from '../../src/components/ui/Text';
+import { TextField } from '../../src/components/ui/TextField';
 import { useTranslator } from '../../src/i18n/TranslatorContext';
 import { convertWallTimeToEpochMs, getCalendarDate } from '../../src/prayer/calendar';
 import type { Phone } from '../phone/createPhone';

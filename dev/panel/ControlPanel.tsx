@@ -2,9 +2,9 @@
 import { type ReactNode, useState } from 'react';
 import { Dimensions, StyleSheet, View } from 'react-native';
 
-import { Button } from '../../src/components/Button';
-import { Text } from '../../src/components/Text';
-import { Touchable } from '../../src/components/Touchable';
+import { Button } from '../../src/components/ui/Button';
+import { Text } from '../../src/components/ui/Text';
+import { Touchable } from '../../src/components/ui/Touchable';
 import { SPACING } from '../../src/theme/metrics';
 import type { Phone } from '../phone/createPhone';
 import { SCENARIO_NAMES } from '../scenarios/scenarios';

@@ -3,7 +3,7 @@ import { type ReactNode, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
-import { IconButton } from '../../src/components/IconButton';
+import { IconButton } from '../../src/components/ui/IconButton';
 import { RADII } from '../../src/theme/metrics';
 import type { Phone } from '../phone/createPhone';
 import { SYSTEM_COLORS } from '../phone/SystemTheme';

@@ -1,7 +1,7 @@
 // A single choice among a switch's values.
 import type { ReactNode } from 'react';
 
-import { Chip } from '../../src/components/Chip';
+import { Chip } from '../../src/components/ui/Chip';
 import { ControlGroup } from './ControlGroup';
 
 interface Props<Value> {

@@ -2,12 +2,12 @@
 import { type ReactNode, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { Button } from '../../src/components/Button';
-import { Card } from '../../src/components/Card';
-import { Icon } from '../../src/components/Icon';
-import { ListRow, type ListRowProps } from '../../src/components/ListRow';
-import { Text } from '../../src/components/Text';
-import type { ShieldAppearance } from '../../src/lock/planFormat';
+import { Button } from '../../src/components/ui/Button';
+import { Card } from '../../src/components/ui/Card';
+import { Icon } from '../../src/components/ui/Icon';
+import { ListRow, type ListRowProps } from '../../src/components/ui/ListRow';
+import { Text } from '../../src/components/ui/Text';
+import type { ShieldAppearance } from '../../src/lock/plan/planFormat';
 import type { AppSelection } from '../../src/services/shield';
 import { SPACING } from '../../src/theme/metrics';
 import { AppIcon } from '../standIns/AppIcon';

@@ -3,12 +3,12 @@ import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { Button } from '../../src/components/Button';
-import { Card } from '../../src/components/Card';
-import { DirectionView } from '../../src/components/DirectionView';
-import { Logo } from '../../src/components/Logo';
-import { Text } from '../../src/components/Text';
-import type { LockPlan, PlanReason } from '../../src/lock/planFormat';
+import { Button } from '../../src/components/ui/Button';
+import { Card } from '../../src/components/ui/Card';
+import { DirectionView } from '../../src/components/ui/DirectionView';
+import { Logo } from '../../src/components/ui/Logo';
+import { Text } from '../../src/components/ui/Text';
+import type { LockPlan, PlanReason } from '../../src/lock/plan/planFormat';
 import { RADII, SPACING } from '../../src/theme/metrics';
 import { SystemTheme } from './SystemTheme';
 

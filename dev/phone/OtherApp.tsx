@@ -1,9 +1,9 @@
 // A fictional app, or the block screen while the shield covers it.
 import type { ReactNode } from 'react';
 
-import { Button } from '../../src/components/Button';
-import { getBlockReason } from '../../src/lock/planLookup';
+import { Button } from '../../src/components/ui/Button';
 import { AppIcon } from '../standIns/AppIcon';
+import { getBlockReason } from '../standIns/blockReason';
 import type { InstalledApp } from '../standIns/installedApps';
 import { BlockScreen } from './BlockScreen';
 import type { Phone } from './createPhone';

@@ -1,7 +1,7 @@
 // Whatever covers Mawqut: a system dialog, the launcher or another app.
 import type { ReactNode } from 'react';
 
-import { Button } from '../../src/components/Button';
+import { Button } from '../../src/components/ui/Button';
 import { AppPicker } from './AppPicker';
 import type { Phone } from './createPhone';
 import { useObservableState } from './hooks';

@@ -2,7 +2,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Text } from '../../src/components/Text';
+import { Text } from '../../src/components/ui/Text';
 import { SPACING } from '../../src/theme/metrics';
 
 interface Props {

@@ -3,7 +3,7 @@ import { type ReactNode, useMemo } from 'react';
 
 import { createTranslator } from '../../src/i18n/translator';
 import { TranslatorContext } from '../../src/i18n/TranslatorContext';
-import type { ShieldAppearance } from '../../src/lock/planFormat';
+import type { ShieldAppearance } from '../../src/lock/plan/planFormat';
 import { type Colors, createColors } from '../../src/theme/colors';
 import { ColorsContext } from '../../src/theme/ColorsContext';
 

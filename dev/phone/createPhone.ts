@@ -57,7 +57,7 @@ export function createPhone(): Phone {
   const storedStateLoaded = persistStandIns(standIns);
   let isHostForeground = true;
 
-  /** Never settles, so that Mawqut does not mistake the phone's failure for a storage fault. */
+  /** Never settles, so that Mawqut does not mistake the phone's failure for a storage error. */
   function haltStartup(error: unknown): Promise<never> {
     state.updateFields({ isMawqutRunning: false, startupError: String(error) });
     return new Promise(() => {});

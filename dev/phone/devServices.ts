@@ -2,10 +2,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Platform } from 'react-native';
 
-import { SystemTimeInput } from '../../src/components/SystemTimeInput';
+import { SystemTimeInput } from '../../src/components/time/SystemTimeInput';
 import { createContentOpener } from '../../src/quran/contentOpener';
 import type { Services } from '../../src/services/services';
-import type { Database } from '../../src/storage/database';
+import type { Database } from '../../src/sqlite/database';
 import { DEV_CONTENT_ASSET } from '../content/asset';
 import { AppLabel } from '../standIns/AppLabel';
 import { BrowserTimeInput } from '../standIns/BrowserTimeInput';

@@ -5,7 +5,10 @@ import { getStoredState } from 'redux-persist';
 import { addCalendarDays, getCalendarDate } from '../../src/prayer/calendar';
 import { prayerTimesOn } from '../../src/prayer/prayerTimes';
 import { type Prayer, PRAYERS } from '../../src/prayer/types';
-import { createDefaultPreferences, type Preferences } from '../../src/store/preferences';
+import {
+  createDefaultPreferences,
+  type Preferences,
+} from '../../src/store/preferences/preferencesSlice';
 import { SCENARIO_PLACE } from '../scenarios/scenarios';
 
 async function readPreferences(): Promise<Preferences> {

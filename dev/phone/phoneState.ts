@@ -1,5 +1,5 @@
 // What the simulated phone's screen shows.
-import type { ShieldAppearance } from '../../src/lock/planFormat';
+import type { ShieldAppearance } from '../../src/lock/plan/planFormat';
 import type { AppSelection } from '../../src/services/shield';
 import type { InstalledApp } from '../standIns/installedApps';
 import type { ObservableState } from '../standIns/observableState';

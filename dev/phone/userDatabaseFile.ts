@@ -1,7 +1,7 @@
 // The simulated phone's SQLite file. One connection outlives every kill and relaunch of the app.
 import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
 
-import type { Database } from '../../src/storage/database';
+import type { Database } from '../../src/sqlite/database';
 
 const DATABASE_NAME = 'simulated-phone.db';
 

@@ -5,7 +5,10 @@ import { KEY_PREFIX } from 'redux-persist';
 
 import { prayerTimesOn } from '../../src/prayer/prayerTimes';
 import type { Services } from '../../src/services/services';
-import { createDefaultPreferences, type Preferences } from '../../src/store/preferences';
+import {
+  createDefaultPreferences,
+  type Preferences,
+} from '../../src/store/preferences/preferencesSlice';
 import { applySwitches, INITIAL_SWITCHES } from '../phone/switches';
 import { seedStoredState, writeSlice } from '../seedStoredState';
 import type { ClockOptions, SimulatedClock } from '../standIns/clock';

@@ -2,7 +2,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Icon } from '../../src/components/Icon';
+import { Icon } from '../../src/components/ui/Icon';
 import type { InstalledApp } from './installedApps';
 
 interface Props {

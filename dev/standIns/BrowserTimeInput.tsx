@@ -2,7 +2,7 @@
 import { millisecondsInMinute } from 'date-fns/constants';
 import type { ChangeEvent, CSSProperties, ReactNode } from 'react';
 
-import { ListRow } from '../../src/components/ListRow';
+import { ListRow } from '../../src/components/ui/ListRow';
 import type { TimeInputProps } from '../../src/services/services';
 import { useColors } from '../../src/theme/ColorsContext';
 import { MIN_TOUCH_SIZE, RADII, SPACING } from '../../src/theme/metrics';

@@ -1,4 +1,4 @@
-// An audio host with network faults. It records which files are saved and plays them from `source`.
+// An audio host with network errors. It records which files are saved and plays them from `source`.
 import type { AudioFile, AudioHost, DownloadOptions } from '../../src/services/audioHost';
 import type { Clock } from '../../src/services/clock';
 import { waitForDelay } from './clock';

@@ -1,5 +1,5 @@
-// Injects storage faults into a real database, with SQLite's own error messages.
-import type { Database, SqlValue } from '../../src/storage/database';
+// Injects storage errors into a real database, with SQLite's own error messages.
+import type { Database, SqlValue } from '../../src/sqlite/database';
 import { createObservableState, type ObservableState } from './observableState';
 
 interface DiskState {
@@ -21,8 +21,8 @@ const NEWER_VERSION_QUERY = 'SELECT 9999 AS user_version';
 export function createSimulatedDisk(): SimulatedDisk {
   const state = createObservableState(INITIAL_DISK_STATE);
 
-  /** Throws the current fault's error, or returns the statement to run in place of `sql`. */
-  function applyFault(sql: string): string {
+  /** Throws the current mode's error, or returns the statement to run in place of `sql`. */
+  function applyError(sql: string): string {
     const { mode } = state.getSnapshot();
     if (mode === 'working') return sql;
     if (mode === 'unreadable') throw new Error('Error code 26: file is not a database');
@@ -36,12 +36,12 @@ export function createSimulatedDisk(): SimulatedDisk {
   return {
     state,
     wrapDatabase: (database) => ({
-      execAsync: async (sql) => database.execAsync(applyFault(sql)),
-      runAsync: async (sql, parameters) => database.runAsync(applyFault(sql), parameters),
+      execAsync: async (sql) => database.execAsync(applyError(sql)),
+      runAsync: async (sql, parameters) => database.runAsync(applyError(sql), parameters),
       getAllAsync: async <Row>(sql: string, parameters: SqlValue[]) =>
-        database.getAllAsync<Row>(applyFault(sql), parameters),
+        database.getAllAsync<Row>(applyError(sql), parameters),
       getFirstAsync: async <Row>(sql: string, parameters: SqlValue[]) =>
-        database.getFirstAsync<Row>(applyFault(sql), parameters),
+        database.getFirstAsync<Row>(applyError(sql), parameters),
       closeAsync: () => database.closeAsync(),
     }),
   };

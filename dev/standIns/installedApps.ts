@@ -1,5 +1,5 @@
 // The fictional apps on the simulated phone.
-import type { IconName } from '../../src/components/Icon';
+import type { IconName } from '../../src/components/ui/Icon';
 import type { PickedApp } from '../../src/services/shield';
 
 export const APP_CATEGORIES = ['Social', 'Entertainment'] as const;

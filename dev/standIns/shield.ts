@@ -1,6 +1,6 @@
 // An app blocker that records its calls and blocks by the stored plan alone.
-import type { LockPlan, ShieldAppearance } from '../../src/lock/planFormat';
-import { getBlockedTokens } from '../../src/lock/planLookup';
+import type { LockPlan, ShieldAppearance } from '../../src/lock/plan/planFormat';
+import { getBlockedTokens } from '../../src/lock/plan/planLookup';
 import type { Clock } from '../../src/services/clock';
 import type { AppSelection, Shield, ShieldStatus } from '../../src/services/shield';
 import { createObservableState, type ObservableState } from './observableState';

@@ -2,7 +2,7 @@
 import type { Language } from '../i18n/languages';
 import { getAyahCount, getAyahIndex } from '../quran/ayah';
 import { type Ayah, getAyahs } from '../quran/ayahText';
-import type { Database } from '../storage/database';
+import type { Database } from '../sqlite/database';
 
 interface Passage {
   /** Present before a whole surah. */

@@ -1,13 +1,13 @@
 // Brings the lock data up to an instant. One second and 400 days take the same path.
 import { millisecondsInDay } from 'date-fns/constants';
 
-import { awardBadges } from './badges';
-import { armRules, scheduleOccurrences } from './occurrences';
-import { creditReading, type ReadingSample } from './readingCredit';
-import { updateSchedule } from './schedule';
+import { awardBadges } from './progress/badges';
+import { creditReading, type ReadingSample } from './reading/readingCredit';
+import { armRules, scheduleOccurrences } from './rules/occurrences';
+import { updateSchedule } from './schedule/schedule';
+import { listWindows } from './schedule/windows';
+import { updateAcceptedOffset } from './schedule/zoneChange';
 import type { LockContext, LockData } from './types';
-import { listWindows } from './windows';
-import { updateAcceptedOffset } from './zoneChange';
 
 interface AdvanceResult {
   data: LockData;

@@ -1,5 +1,5 @@
 // Immutable updates of lock data. Storage detects a changed record by its new reference.
-import { NO_STREAK } from './streak';
+import { NO_STREAK } from './progress/streak';
 import type { LockData, LockSummary } from './types';
 
 export const INITIAL_SUMMARY: LockSummary = {

@@ -2,7 +2,7 @@ import * as fc from 'fast-check';
 
 import { openContentDatabase } from '../../test/support/contentDatabase';
 import type { Coordinates } from '../prayer/types';
-import type { Database } from '../storage/database';
+import type { Database } from '../sqlite/database';
 import { findNearestCity, searchCities } from './cities';
 
 let database: Database;

@@ -1,7 +1,7 @@
 // Offline city search and reverse lookup in the bundled GeoNames list.
 import type { Language } from '../i18n/languages';
 import type { Coordinates, Location } from '../prayer/types';
-import type { Database } from '../storage/database';
+import type { Database } from '../sqlite/database';
 import { createSearchKey } from './searchKey';
 
 export interface City extends Location {

@@ -1,7 +1,7 @@
 // Queries the text of ayahs: Arabic words, transliteration and translation.
 import { localizeDigits } from '../i18n/digits';
 import type { Language } from '../i18n/languages';
-import type { Database } from '../storage/database';
+import type { Database } from '../sqlite/database';
 import { type AyahKey, type AyahReference, formatAyahKey, getAyahAtIndex } from './ayah';
 
 /** Separates the words in a stored ayah. A word can itself contain a space. */

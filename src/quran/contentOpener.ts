@@ -2,7 +2,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { deleteDatabaseAsync, importDatabaseFromAssetAsync, openDatabaseAsync } from 'expo-sqlite';
 
-import type { Database } from '../storage/database';
+import type { Database } from '../sqlite/database';
 
 const IMPORT_RECORD_KEY = 'contentImport';
 

@@ -1,6 +1,6 @@
 // The attribution of the bundled content.
 import type { Language } from '../i18n/languages';
-import type { Database } from '../storage/database';
+import type { Database } from '../sqlite/database';
 import { getReciters, type Reciter } from './reciters';
 
 interface SourceCredit {

@@ -1,5 +1,5 @@
 // The division of the Quran into pages and into juz.
-import type { Database } from '../storage/database';
+import type { Database } from '../sqlite/database';
 import { type AyahReference, getAyahAtIndex } from './ayah';
 
 /** The index of the first ayah of each page, or of each juz, in order. */

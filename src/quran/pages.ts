@@ -1,5 +1,5 @@
 // Queries the pages of the Madinah Mushaf.
-import type { Database } from '../storage/database';
+import type { Database } from '../sqlite/database';
 import { type AyahKey, type AyahReference, formatAyahKey, getAyahAtIndex } from './ayah';
 import { formatAyahMedallion, WORD_SEPARATOR } from './ayahText';
 

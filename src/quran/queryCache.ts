@@ -1,5 +1,5 @@
 // A bounded cache of content query results. The content is read-only, so no result goes stale.
-import type { Database } from '../storage/database';
+import type { Database } from '../sqlite/database';
 
 const MAX_ENTRIES_PER_QUERY = 24;
 

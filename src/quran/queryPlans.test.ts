@@ -1,6 +1,6 @@
 import { openContentDatabase } from '../../test/support/contentDatabase';
 import { findNearestCity, searchCities } from '../places/cities';
-import type { Database } from '../storage/database';
+import type { Database } from '../sqlite/database';
 import { getAyahs } from './ayahText';
 import { getPage } from './pages';
 import { getSurahTimeline } from './timeline';

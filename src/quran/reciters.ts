@@ -1,6 +1,6 @@
 // Queries the bundled reciters.
 import { type Language, LANGUAGES } from '../i18n/languages';
-import type { Database } from '../storage/database';
+import type { Database } from '../sqlite/database';
 
 export interface Reciter {
   /** The reciter's directory name on the audio host. */

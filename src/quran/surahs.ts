@@ -1,6 +1,6 @@
 // Queries the surahs' names and metadata.
 import { type Language, LANGUAGES } from '../i18n/languages';
-import type { Database } from '../storage/database';
+import type { Database } from '../sqlite/database';
 
 export interface Surah {
   number: number;

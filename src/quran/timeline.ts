@@ -1,5 +1,5 @@
 // Queries a reciter's timings for one surah, and defines their stored encoding.
-import type { Database } from '../storage/database';
+import type { Database } from '../sqlite/database';
 
 export interface WordStart {
   /** Counts from 1 within the ayah. */

@@ -8,7 +8,7 @@ import {
   SETTLE_MS,
 } from '../../test/support/testPlayer';
 import { AYAH_MS, createTimeline, SURAH_MS, WORD_MS } from '../../test/support/testTimeline';
-import { isWordLit } from './playerState';
+import { isWordHighlighted } from './playerState';
 
 jest.mock('expo-audio', () => jest.requireActual('../../test/support/fakeExpoAudio').fakeExpoAudio);
 
@@ -22,17 +22,17 @@ async function createPlayingPlayer() {
 
 describe('the highlight', () => {
   test.each([0.5, 1, 2])('lights every word in order at speed %s', async (speed) => {
-    const { player, litWords } = createTestPlayer({ speed });
+    const { player, highlightedWords } = createTestPlayer({ speed });
     player.startPlayback();
     await advanceTime(AYAH_MS / speed + SETTLE_MS);
-    expect(litWords).toEqual(['103:2:1', '103:2:2', '103:2:3', '103:2:4', '103:3:1']);
+    expect(highlightedWords).toEqual(['103:2:1', '103:2:2', '103:2:3', '103:2:4', '103:3:1']);
   });
 
   test('starts at a tapped word without lighting the word before it', async () => {
-    const { player, litWords } = createTestPlayer();
+    const { player, highlightedWords } = createTestPlayer();
     player.playFrom({ surah: 103, ayah: 2 }, 3);
     await advanceTime(SETTLE_MS);
-    expect(litWords).toEqual(['103:2:3']);
+    expect(highlightedWords).toEqual(['103:2:3']);
   });
 
   test('covers the whole of an ayah with no word timings', async () => {
@@ -40,15 +40,16 @@ describe('the highlight', () => {
     const { player } = createTestPlayer({ queryTimeline: async () => createTimeline({ ayahs }) });
     player.startPlayback();
     await advanceTime(SETTLE_MS);
-    const isLit = (word: number) => isWordLit(player.getState(), { surah: 103, ayah: 2 }, word);
-    expect([1, 2, 3, 4].every(isLit)).toBe(true);
+    const isHighlighted = (word: number) =>
+      isWordHighlighted(player.getState(), { surah: 103, ayah: 2 }, word);
+    expect([1, 2, 3, 4].every(isHighlighted)).toBe(true);
   });
 
   test('stays off during silent reading', async () => {
-    const { player, litWords } = createTestPlayer();
+    const { player, highlightedWords } = createTestPlayer();
     player.seekToAyah({ surah: 103, ayah: 3 });
     await advanceTime(SETTLE_MS);
-    expect(litWords).toEqual([]);
+    expect(highlightedWords).toEqual([]);
   });
 });
 
@@ -61,16 +62,16 @@ describe('pausing', () => {
   });
 
   test('resumes at the same word', async () => {
-    const { player, litWords } = await createPlayingPlayer();
+    const { player, highlightedWords } = await createPlayingPlayer();
     await advanceTime(WORD_MS);
     player.pausePlayback();
     await advanceTime(SURAH_MS);
     player.startPlayback();
     await advanceTime(SETTLE_MS);
-    expect(litWords).toEqual(['103:2:1', '103:2:2']);
+    expect(highlightedWords).toEqual(['103:2:1', '103:2:2']);
   });
 
-  test('a seek while paused moves the position, the ayah and the lit word at once', async () => {
+  test('a seek while paused moves the position, the ayah and the highlighted word at once', async () => {
     const { player } = createTestPlayer();
     await advanceTime(0);
     player.seekToPosition(9500);
@@ -78,27 +79,33 @@ describe('pausing', () => {
       status: 'paused',
       positionMs: 9500,
       ayah: 3,
-      litWord: 2,
+      highlightedWord: 2,
     });
   });
 });
 
 describe('the basmala', () => {
   test("is the reciter's 1:1, played before ayah 1", async () => {
-    const { player, litWords } = createTestPlayer();
+    const { player, highlightedWords } = createTestPlayer();
     player.playFrom({ surah: 103, ayah: 1 });
     await advanceTime(SETTLE_MS);
     expect(getAudibleUris()).toEqual(['first/1']);
     await advanceTime(AYAH_MS);
     expect(getAudibleUris()).toEqual(['first/103']);
-    expect(litWords).toEqual(['basmala:1', 'basmala:2', 'basmala:3', 'basmala:4', '103:1:1']);
+    expect(highlightedWords).toEqual([
+      'basmala:1',
+      'basmala:2',
+      'basmala:3',
+      'basmala:4',
+      '103:1:1',
+    ]);
   });
 
   test.each([1, 9])('does not precede surah %s', async (surah) => {
-    const { player, litWords } = createTestPlayer();
+    const { player, highlightedWords } = createTestPlayer();
     player.playFrom({ surah, ayah: 1 });
     await advanceTime(SETTLE_MS);
-    expect(litWords).toEqual([`${surah}:1:1`]);
+    expect(highlightedWords).toEqual([`${surah}:1:1`]);
   });
 
   test('is not added to a file that contains one', async () => {
@@ -141,13 +148,13 @@ describe('the end of a surah', () => {
   });
 
   test('stops after An-Nas, then begins again at Al-Fatihah', async () => {
-    const { player, getLitWord } = createTestPlayer();
+    const { player, getHighlightedWord } = createTestPlayer();
     player.playFrom({ surah: 114, ayah: 3 });
     await advanceTime(SURAH_MS);
     expect(player.getState()).toMatchObject({ surah: 114, status: 'finished' });
     player.startPlayback();
     await advanceTime(SETTLE_MS);
-    expect(getLitWord()).toBe('1:1:1');
+    expect(getHighlightedWord()).toBe('1:1:1');
   });
 });
 
@@ -164,12 +171,12 @@ describe('settings', () => {
   });
 
   test('a reciter change restarts the same ayah', async () => {
-    const { player, getLitWord } = await createPlayingPlayer();
+    const { player, getHighlightedWord } = await createPlayingPlayer();
     await advanceTime(2 * WORD_MS);
     player.setReciter('second');
     await advanceTime(SETTLE_MS);
     expect(getAudibleUris()).toEqual(['second/103']);
-    expect(getLitWord()).toBe('103:2:1');
+    expect(getHighlightedWord()).toBe('103:2:1');
   });
 
   test('audio plays with the ring switch on silent', async () => {

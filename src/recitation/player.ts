@@ -61,7 +61,7 @@ export function createPlayer(options: PlayerOptions): Player {
   let target: SeekTarget = options.initialAyah;
   /** The ayah that the current request began at. */
   let requestedAyah = target.ayah;
-  /** False during silent reading, when no word is lit. */
+  /** False during silent reading, when no word is highlighted. */
   let isHighlightEnabled = false;
   /** Each command aborts the previous request, so the last command wins. */
   let requestController = new AbortController();
@@ -81,12 +81,12 @@ export function createPlayer(options: PlayerOptions): Player {
     const positionMs = timeline ? getTargetPositionMs(timeline, target) : 0;
     const location = { status, timeline, positionMs, surah: target.surah, ayah: target.ayah };
     if (!timeline || !isHighlightEnabled) {
-      updateState({ ...location, litWord: null, isBasmala: false });
+      updateState({ ...location, highlightedWord: null, isBasmala: false });
     } else if (status !== 'playing' && needsBasmala(timeline, target)) {
-      updateState({ ...location, litWord: 1, isBasmala: true });
+      updateState({ ...location, highlightedWord: 1, isBasmala: true });
     } else {
       const { ayah, word, isBasmala } = findRecitedWord(timeline, positionMs, requestedAyah);
-      updateState({ ...location, litAyah: ayah, litWord: word, isBasmala });
+      updateState({ ...location, highlightedAyah: ayah, highlightedWord: word, isBasmala });
     }
   }
 
@@ -98,7 +98,8 @@ export function createPlayer(options: PlayerOptions): Player {
       timeline,
       target,
       signal,
-      onBasmalaWord: (litWord) => updateState({ status: 'playing', litWord, isBasmala: true }),
+      onBasmalaWord: (highlightedWord) =>
+        updateState({ status: 'playing', highlightedWord, isBasmala: true }),
       onProgress(fromMs, toMs) {
         target = { surah: timeline.surah, ayah: findAyah(timeline, toMs), positionMs: toMs };
         recordInterval(timeline, fromMs, toMs);

@@ -110,7 +110,7 @@ test('a download that finishes after a pause does not start the audio', async ()
 });
 
 test('the last of three taps wins while audio loads', async () => {
-  const { player, audioHost, getLitWord } = createTestPlayer();
+  const { player, audioHost, getHighlightedWord } = createTestPlayer();
   audioHost.state.updateFields({ mode: 'slow' });
   for (const surah of [103, 110, 108]) {
     player.playFrom({ surah, ayah: 2 });
@@ -118,7 +118,7 @@ test('the last of three taps wins while audio loads', async () => {
   }
   await advanceTime(SLOW_DOWNLOAD_MS);
   expect(getAudibleUris()).toEqual(['first/108']);
-  expect(getLitWord()).toBe('108:2:1');
+  expect(getHighlightedWord()).toBe('108:2:1');
 });
 
 test('the next surah is downloaded before this one ends', async () => {

@@ -1,4 +1,4 @@
-// Invariants of the player under random sequences of commands and faults.
+// Invariants of the player under random sequences of commands and errors.
 import * as fc from 'fast-check';
 
 import { audioSystem } from '../../test/support/fakeExpoAudio';
@@ -78,12 +78,12 @@ test('at most one file is audible, and none unless playback is active', () =>
     }),
   ));
 
-test('the lit word is within 10 ms of the audio', () =>
+test('the highlighted word is within 10 ms of the audio', () =>
   assertProperty((steps) =>
     runSteps(steps, ({ player }) => {
       if (getAudibleUris().length === 0) return;
-      const { ayah, litWord } = player.getState();
-      const wordStartMs = (ayah - 1) * AYAH_MS + (Number(litWord) - 1) * WORD_MS;
+      const { ayah, highlightedWord } = player.getState();
+      const wordStartMs = (ayah - 1) * AYAH_MS + (Number(highlightedWord) - 1) * WORD_MS;
       const offsetMs = getAudiblePlayer().currentTime * 1000 - wordStartMs;
       expect(offsetMs).toBeGreaterThan(-10);
       expect(offsetMs).toBeLessThan(WORD_MS + 10);
@@ -92,12 +92,12 @@ test('the lit word is within 10 ms of the audio', () =>
 
 test('the last tap wins after any history', () =>
   assertProperty(async (steps) => {
-    const { player, audioHost, getLitWord } = await runSteps(steps);
+    const { player, audioHost, getHighlightedWord } = await runSteps(steps);
     audioHost.state.updateFields({ mode: 'working' });
     player.playFrom({ surah: 108, ayah: 2 }, 3);
     await advanceTime(SETTLE_MS);
     expect(getAudibleUris()).toEqual([expect.stringMatching(/\/108$/)]);
-    expect(getLitWord()).toBe('108:2:3');
+    expect(getHighlightedWord()).toBe('108:2:3');
   }));
 
 test('stopping releases every audio player and timer', () =>

@@ -12,10 +12,10 @@ export interface PlayerState extends AyahReference {
   /** What the play button shows. */
   status: PlaybackStatus;
   /** Null when nothing is highlighted. */
-  litWord: RecitedWord['word'] | null;
-  /** The ayah of `litWord`. It trails `ayah` until that ayah's first word starts. */
-  litAyah: number;
-  /** True when `litWord` belongs to the basmala, not to `litAyah`. */
+  highlightedWord: RecitedWord['word'] | null;
+  /** The ayah of `highlightedWord`. It trails `ayah` until that ayah's first word starts. */
+  highlightedAyah: number;
+  /** True when `highlightedWord` belongs to the basmala, not to `highlightedAyah`. */
   isBasmala: boolean;
   /** The offset in the surah's audio file. */
   positionMs: number;
@@ -38,8 +38,8 @@ export function createPlayerStore({ surah, ayah }: AyahReference): PlayerStore {
     surah,
     ayah,
     status: 'paused',
-    litWord: null,
-    litAyah: ayah,
+    highlightedWord: null,
+    highlightedAyah: ayah,
     isBasmala: false,
     positionMs: 0,
     timeline: null,
@@ -64,15 +64,20 @@ export function isPlaybackActive({ status }: PlayerState): boolean {
   return status === 'loading' || status === 'downloading' || status === 'playing';
 }
 
-function includesWord(litWord: PlayerState['litWord'], word: number): boolean {
-  return litWord === word || litWord === 'all';
+function includesWord(highlightedWord: PlayerState['highlightedWord'], word: number): boolean {
+  return highlightedWord === word || highlightedWord === 'all';
 }
 
-export function isWordLit(state: PlayerState, reference: AyahReference, word: number): boolean {
-  const isLitAyah = state.surah === reference.surah && state.litAyah === reference.ayah;
-  return isLitAyah && !state.isBasmala && includesWord(state.litWord, word);
+export function isWordHighlighted(
+  state: PlayerState,
+  reference: AyahReference,
+  word: number,
+): boolean {
+  const isHighlightedAyah =
+    state.surah === reference.surah && state.highlightedAyah === reference.ayah;
+  return isHighlightedAyah && !state.isBasmala && includesWord(state.highlightedWord, word);
 }
 
-export function isBasmalaWordLit(state: PlayerState, surah: number, word: number): boolean {
-  return state.surah === surah && state.isBasmala && includesWord(state.litWord, word);
+export function isBasmalaWordHighlighted(state: PlayerState, surah: number, word: number): boolean {
+  return state.surah === surah && state.isBasmala && includesWord(state.highlightedWord, word);
 }

@@ -1,7 +1,7 @@
 // Resolves the stored reciter preference against the bundled reciters.
 import { getReciters, type Reciter } from '../quran/reciters';
 import { getSurahTimeline, type SurahTimeline } from '../quran/timeline';
-import type { Database } from '../storage/database';
+import type { Database } from '../sqlite/database';
 
 /** Falls back to the first reciter when `reciterId` is null or no longer bundled. */
 export function resolveReciter(reciters: Reciter[], reciterId: string | null): Reciter | undefined {

@@ -48,7 +48,7 @@ describe("in the silence before ayah 2's first word", () => {
     expect(findAyah(timeline, 1200)).toBe(2);
   });
 
-  test('the last word that started stays lit', () => {
+  test('the last word that started stays highlighted', () => {
     expect(findRecitedWord(timeline, 1200)).toMatchObject({ ayah: 1, word: 1 });
   });
 

@@ -101,7 +101,7 @@ test.each<[string, RequestListener, RegExp]>([
     (_request, response) => response.write(FIRST_HALF, () => response.destroy()),
     /aborted/,
   ],
-])('%s leaves no file', async (_faultName, requestListener, expectedMessage) => {
+])('%s leaves no file', async (_errorName, requestListener, expectedMessage) => {
   handleRequest = requestListener;
 
   await expect(downloadFile()).rejects.toThrow(expectedMessage);

@@ -2,7 +2,7 @@
 import type { ComponentType } from 'react';
 import type { Storage } from 'redux-persist';
 
-import type { Database } from '../storage/database';
+import type { Database } from '../sqlite/database';
 import type { AudioHost } from './audioHost';
 import type { Billing } from './billing';
 import type { Clock } from './clock';

@@ -1,5 +1,5 @@
 // The interface to the platform's app blocker.
-import type { LockPlan, ShieldAppearance } from '../lock/planFormat';
+import type { LockPlan, ShieldAppearance } from '../lock/plan/planFormat';
 
 export type ShieldPermission = 'granted' | 'denied' | 'undetermined';
 

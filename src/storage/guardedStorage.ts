@@ -5,17 +5,17 @@ import {
   classifyReadError,
   classifyWriteError,
   NewerFormatError,
-  type ReadFault,
-  type WriteFault,
-} from './storageFaults';
+  type ReadErrorKind,
+  type WriteErrorKind,
+} from './storageErrors';
 
 /** The format version of every persisted slice. */
 export const SLICE_FORMAT_VERSION = 1;
 
 interface GuardOptions {
   isFieldValid: (key: string, field: string, value: unknown) => boolean;
-  /** Receives null when no key has a fault. */
-  onFaultChange: (fault: ReadFault | WriteFault | null) => void;
+  /** Receives null when no key has an error. */
+  onErrorChange: (error: ReadErrorKind | WriteErrorKind | null) => void;
   /** Called when corrupt fields were dropped. The original is kept under `<key>.corrupt`. */
   onReset: () => void;
   /** Writes are discarded while this returns false. */
@@ -41,13 +41,13 @@ function parseJsonObject(text: unknown): Record<string, unknown> | null {
 }
 
 export function createGuardedStorage(storage: Storage, options: GuardOptions): GuardedStorage {
-  const readFaults = new Map<string, ReadFault>();
-  const failedWrites = new Map<string, { value: string; fault: WriteFault }>();
+  const readErrors = new Map<string, ReadErrorKind>();
+  const failedWrites = new Map<string, { value: string; error: WriteErrorKind }>();
 
-  function reportFault(): void {
-    const [readFault] = readFaults.values();
+  function recordError(): void {
+    const [readError] = readErrors.values();
     const [failedWrite] = failedWrites.values();
-    options.onFaultChange(readFault ?? failedWrite?.fault ?? null);
+    options.onErrorChange(readError ?? failedWrite?.error ?? null);
   }
 
   /** redux-persist stores a JSON object whose values are themselves JSON text. */
@@ -73,26 +73,26 @@ export function createGuardedStorage(storage: Storage, options: GuardOptions): G
   async function getItem(key: string): Promise<string | null> {
     try {
       const text = await readValidFields(key);
-      readFaults.delete(key);
+      readErrors.delete(key);
       return text;
     } catch (error) {
-      readFaults.set(key, classifyReadError(error));
-      reportFault();
+      readErrors.set(key, classifyReadError(error));
+      recordError();
       return null;
     }
   }
 
   async function setItem(key: string, value: string): Promise<void> {
-    if (!options.isWritable() || readFaults.has(key)) return;
+    if (!options.isWritable() || readErrors.has(key)) return;
     // A newer value supersedes a failed one, which a retry must not write after it.
     failedWrites.delete(key);
     try {
       await storage.setItem(key, value);
       failedWrites.delete(key);
     } catch (error) {
-      failedWrites.set(key, { value, fault: classifyWriteError(error) });
+      failedWrites.set(key, { value, error: classifyWriteError(error) });
     }
-    reportFault();
+    recordError();
   }
 
   return {
@@ -101,9 +101,9 @@ export function createGuardedStorage(storage: Storage, options: GuardOptions): G
     removeItem: (key) => storage.removeItem(key),
     async retryFailures(reloadKey) {
       await Promise.all([...failedWrites].map(([key, { value }]) => setItem(key, value)));
-      await Promise.all([...readFaults.keys()].map(reloadKey));
+      await Promise.all([...readErrors.keys()].map(reloadKey));
       // Only now, so that the lock never runs on the defaults that stood in for an unread key.
-      reportFault();
+      recordError();
     },
   };
 }

@@ -1,7 +1,8 @@
 // Reads the lock data. Every query is bounded by a date index, so history adds no cost.
-import { getArchiveBoundary } from '../lock/archive';
+import { extendStreak, getDayResults } from '../lock/progress/streak';
 import { INITIAL_SUMMARY } from '../lock/records';
-import { extendStreak, getDayResults } from '../lock/streak';
+import { getArchiveBoundary } from '../lock/schedule/archive';
+import { formatWindowId } from '../lock/schedule/windows';
 import type {
   BlockedApp,
   EarnedBadge,
@@ -12,9 +13,8 @@ import type {
   Rule,
   RuleOccurrence,
 } from '../lock/types';
-import { formatWindowId } from '../lock/windows';
 import { type CalendarDate, mapPrayers } from '../prayer/types';
-import type { Database } from './database';
+import type { Database } from '../sqlite/database';
 
 const MAX_DATE = '9999-12-31';
 

@@ -1,7 +1,7 @@
 // The user database's schema, as numbered migrations.
-import type { Database } from './database';
-import { NewerFormatError } from './storageFaults';
-import { runTransaction } from './transaction';
+import type { Database } from '../sqlite/database';
+import { runTransaction } from '../sqlite/transaction';
+import { NewerFormatError } from './storageErrors';
 
 /** A released migration is never edited. `PRAGMA user_version` holds the last one applied. */
 const MIGRATIONS = [

@@ -1,8 +1,8 @@
 // Writes the difference between two versions of the lock data in one transaction.
+import { listWindows } from '../lock/schedule/windows';
 import type { LockData, LockDay, LockSummary } from '../lock/types';
-import { listWindows } from '../lock/windows';
-import type { Database, SqlValue } from './database';
-import { runTransaction } from './transaction';
+import type { Database, SqlValue } from '../sqlite/database';
+import { runTransaction } from '../sqlite/transaction';
 
 type SqlRow = Record<string, SqlValue>;
 

@@ -9,20 +9,20 @@ import {
 } from '@reduxjs/toolkit';
 
 import type { Services } from '../services/services';
-import { azkarSlice } from './azkar';
-import { startDatabaseListener } from './databaseListener';
-import { entitlementSlice } from './entitlement';
-import { startEntitlementSync } from './entitlementThunks';
-import { faultsSlice, selectHasReadFault } from './faults';
-import { lockSlice } from './lock';
-import { selectIsRehydrated } from './lockSelectors';
-import { preferencesSlice } from './preferences';
-import { readingPositionSlice } from './readingPosition';
-import { startShieldListener } from './shieldListener';
-import { createSlicePersistence, type PersistSlice } from './slicePersistence';
+import { azkarSlice } from './azkar/azkarSlice';
+import { entitlementSlice } from './entitlement/entitlementSlice';
+import { startEntitlementSync } from './entitlement/entitlementThunks';
+import { errorsSlice, selectHasReadError } from './errors/errorsSlice';
+import { selectIsRehydrated } from './lock/lockSelectors';
+import { lockSlice } from './lock/lockSlice';
+import { startTickListener } from './lock/tickListener';
+import { startDatabaseListener } from './persistence/databaseListener';
+import { createSlicePersistence, type PersistSlice } from './persistence/slicePersistence';
+import { preferencesSlice } from './preferences/preferencesSlice';
+import { readingPositionSlice } from './reading/readingPositionSlice';
+import { startShieldListener } from './shield/shieldListener';
 import { createStoreScope, type StoreScope, watchState } from './storeScope';
-import { loadSurahs, surahsSlice } from './surahs';
-import { startTickListener } from './tickListener';
+import { loadSurahs, surahsSlice } from './surahs/surahsSlice';
 
 function createRootReducer(persistSlice: PersistSlice) {
   return combineReducers({
@@ -32,7 +32,7 @@ function createRootReducer(persistSlice: PersistSlice) {
     readingPosition: persistSlice(readingPositionSlice),
     surahs: surahsSlice.reducer,
     lock: lockSlice.reducer,
-    faults: faultsSlice.reducer,
+    errors: errorsSlice.reducer,
   });
 }
 
@@ -49,7 +49,7 @@ interface StoreHandle {
 
 /** True once the first screen can be drawn. */
 export function selectIsLoaded(state: RootState): boolean {
-  return selectIsRehydrated(state) && (state.lock.data !== null || selectHasReadFault(state));
+  return selectIsRehydrated(state) && (state.lock.data !== null || selectHasReadError(state));
 }
 
 /** Starts the work that must not delay the first screen or precede rehydration. */

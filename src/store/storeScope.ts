@@ -1,6 +1,6 @@
 // Ties the store's timers and listeners to its lifetime, so that stopping the store ends them all.
 import type { Services } from '../services/services';
-import type { Database } from '../storage/database';
+import type { Database } from '../sqlite/database';
 import type { AppStore, RootState } from './createAppStore';
 
 type Cleanup = () => void;

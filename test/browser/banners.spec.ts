@@ -1,4 +1,4 @@
-// Home's banners: permission, travel, and storage and shield faults.
+// Home's banners: permission, travel, and storage and shield errors.
 import en from '../../src/i18n/locales/en.json';
 import { expect, test } from './support/fixtures';
 
@@ -73,16 +73,16 @@ test('keeping the location dismisses the time zone banner', async ({ page, phone
   await expect(page.getByTestId('banner-zoneChanged')).toBeHidden();
 });
 
-for (const [mode, fault] of [
+for (const [mode, error] of [
   ['writeFailing', 'writeFailed'],
   ['full', 'diskFull'],
 ] as const) {
-  test(`the ${fault} fault is shown until a retry succeeds`, async ({ page, phone }) => {
-    const banner = page.getByTestId(`banner-${fault}`);
+  test(`the ${error} error is shown until a retry succeeds`, async ({ page, phone }) => {
+    const banner = page.getByTestId(`banner-${error}`);
     await phone.setClockSpeed(0);
     await phone.setSwitches({ disk: { mode } });
     await phone.setClock('2027-01-14T09:00:00Z');
-    await expect(banner).toContainText(en.lock.faults[fault]);
+    await expect(banner).toContainText(en.lock.errors[error]);
 
     await phone.setSwitches({ disk: { mode: 'working' } });
     await banner.getByRole('button').click();
@@ -90,16 +90,16 @@ for (const [mode, fault] of [
   });
 }
 
-for (const [mode, fault] of [
+for (const [mode, error] of [
   ['unreadable', 'dataUnreadable'],
   ['newerVersion', 'dataTooNew'],
 ] as const) {
-  test(`the ${fault} fault is shown and frees the apps`, async ({ page, phone }) => {
+  test(`the ${error} error is shown and frees the apps`, async ({ page, phone }) => {
     await phone.killMawqut();
     await phone.setSwitches({ disk: { mode } });
     await phone.openMawqut();
 
-    await expect(page.getByTestId(`banner-${fault}`)).toContainText(en.lock.faults[fault]);
+    await expect(page.getByTestId(`banner-${error}`)).toContainText(en.lock.errors[error]);
     await phone.openApp();
     await expect(phone.openedApp).toBeVisible();
   });

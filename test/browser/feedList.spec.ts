@@ -59,7 +59,7 @@ test('a swipe moves the audio', async ({ phone }) => {
   await feed.playButton.click();
   await feed.swipeList('previous');
 
-  await expect(feed.getLitWord('73:19')).toBeInViewport();
+  await expect(feed.getHighlightedWord('73:19')).toBeInViewport();
 });
 
 test('auto-advance waits for a finger to lift', async ({ phone }) => {
@@ -164,7 +164,7 @@ test.describe('2:282 at 320x568 and the largest text size', () => {
     expect(await findClippedWords(page)).toEqual([]);
   });
 
-  test('the card scrolls to keep the lit word in view', async ({ phone, page }) => {
+  test('the card scrolls to keep the highlighted word in view', async ({ phone, page }) => {
     const feed = await openLongestAyah(phone);
     await expect(feed.getWord('2:282:10')).not.toBeInViewport();
     await feed.playButton.click();

@@ -9,20 +9,20 @@ test('the next surah follows, after its basmala', async ({ phone, page }) => {
   await feed.getWord('112:4:5').click();
 
   await expect(page.getByTestId(/^lit-basmala-113:/)).toBeInViewport();
-  await expect(feed.getLitWord('113:1')).toBeInViewport();
+  await expect(feed.getHighlightedWord('113:1')).toBeInViewport();
 });
 
 test('a word lights with its transliteration and does not move', async ({ phone }) => {
   const feed = await openFeed(phone, '112:4');
   await phone.setSwitches({ audioHost: { mode: 'stalled' } });
   const word = feed.getWord('112:4:3');
-  const unlitBox = await getBox(word);
+  const initialBox = await getBox(word);
 
   await word.click();
 
   await expect(word).toHaveCSS('color', ACCENT_COLOR);
   await expect(word.locator('+ *')).toHaveCSS('color', ACCENT_COLOR);
-  expect(await getBox(word)).toEqual(unlitBox);
+  expect(await getBox(word)).toEqual(initialBox);
 });
 
 test('Al-Kahf starts at 18:1', async ({ phone, page }) => {
@@ -31,7 +31,7 @@ test('Al-Kahf starts at 18:1', async ({ phone, page }) => {
   await page.getByTestId('surah-18').click();
   await feed.playButton.click();
 
-  await expect(feed.getLitWord('18:1')).toBeInViewport();
+  await expect(feed.getHighlightedWord('18:1')).toBeInViewport();
 });
 
 test('the last of three taps wins while audio loads', async ({ phone, page }) => {
@@ -47,7 +47,7 @@ test('the last of three taps wins while audio loads', async ({ phone, page }) =>
   await phone.advanceTime(10_000);
 
   await expect.poll(() => feed.getAudibleAudio()).toMatchObject([{ file: 'test-slow/098.mp3' }]);
-  await expect(feed.getLitWord('98:4')).toBeInViewport();
+  await expect(feed.getHighlightedWord('98:4')).toBeInViewport();
 });
 
 test('a download shows its progress and can be cancelled', async ({ phone }) => {
@@ -77,7 +77,7 @@ test('offline, saved surah 87 plays to its end, and 88 can be retried', async ({
   await page.unrouteAll();
   await phone.setSwitches({ audioHost: { mode: 'working' } });
   await feed.playButton.click();
-  await expect(feed.getLitWord('88:1')).toBeVisible();
+  await expect(feed.getHighlightedWord('88:1')).toBeVisible();
 });
 
 test('a seek while paused names the ayah, then moves the bar, the card and the word', async ({
@@ -94,7 +94,7 @@ test('a seek while paused names the ayah, then moves the bar, the card and the w
   await page.mouse.up();
 
   await expect(feed.seekBar).toHaveAttribute('aria-valuenow', '40');
-  await expect(feed.getLitWord('78:40')).toBeInViewport();
+  await expect(feed.getHighlightedWord('78:40')).toBeInViewport();
   await expect(feed.playButton).toHaveAccessibleName('Play');
 });
 
@@ -102,7 +102,7 @@ test('a tap on the seek bar seeks', async ({ phone }) => {
   const feed = await openFeed(phone, '108:1');
   await feed.seekBar.click();
 
-  await expect(feed.getLitWord('108:2')).toBeInViewport();
+  await expect(feed.getHighlightedWord('108:2')).toBeInViewport();
 });
 
 test('a speed change keeps the pitch', async ({ phone, page }) => {
@@ -123,7 +123,7 @@ test('a reciter change continues at the same ayah', async ({ phone, page }) => {
   await page.getByTestId('reciter-test-fast').click();
 
   await expect.poll(() => feed.getAudibleAudio()).toMatchObject([{ file: 'test-fast/073.mp3' }]);
-  await expect(feed.getLitWord('73:20')).toBeInViewport();
+  await expect(feed.getHighlightedWord('73:20')).toBeInViewport();
 });
 
 test('playback stops after An-Nas and offers to begin again', async ({ phone }) => {
@@ -132,7 +132,7 @@ test('playback stops after An-Nas and offers to begin again', async ({ phone }) 
   await expect(feed.playButton).toHaveText('Begin again');
 
   await feed.playButton.click();
-  await expect(feed.getLitWord('1:1')).toBeInViewport();
+  await expect(feed.getHighlightedWord('1:1')).toBeInViewport();
 });
 
 test.describe('while playing', () => {
@@ -159,7 +159,7 @@ test.describe('while playing', () => {
     const feed = await startPlayback(phone);
     await phone.openTab('Mushaf');
     await expect(feed.list).toHaveCount(0);
-    await expect(feed.getLitWord('73:20')).toBeInViewport();
+    await expect(feed.getHighlightedWord('73:20')).toBeInViewport();
     expect(await feed.getAudibleAudio()).toHaveLength(1);
   });
 });

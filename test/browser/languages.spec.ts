@@ -1,10 +1,10 @@
 // Every screen in every language on a 320 px phone, and the choice of language.
 import type { Locator } from '@playwright/test';
 
-import type { RouteParams } from '../../src/components/navigation';
 import type { MessageKey } from '../../src/i18n/catalogs';
 import { type Language, LANGUAGE_CODES } from '../../src/i18n/languages';
 import { createTranslator } from '../../src/i18n/translator';
+import type { RouteParams } from '../../src/navigation/routes';
 import { openFeed } from './support/FeedDriver';
 import { expect, test } from './support/fixtures';
 import type { PhoneDriver } from './support/PhoneDriver';
@@ -27,10 +27,10 @@ const DIALOG_OPENERS: Partial<Record<keyof RouteParams, string[]>> = {
 async function checkText(root: Locator, viewName: string, language: Language): Promise<void> {
   await expect(root).toBeVisible();
   await root.evaluate(() => document.fonts.ready.then(() => undefined));
-  const { texts, layoutFaults } = await root.evaluate(inspectScreenText);
+  const { texts, layoutErrors } = await root.evaluate(inspectScreenText);
 
   expect(texts, `texts of ${viewName}`).not.toEqual([]);
-  expect.soft(layoutFaults, `layout of ${viewName}`).toEqual([]);
+  expect.soft(layoutErrors, `layout of ${viewName}`).toEqual([]);
   if (language === 'it' && ROUTES_WITH_TRANSLATION.includes(viewName)) return;
   expect.soft(findUntranslatedTexts(texts, language), `English in ${viewName}`).toEqual([]);
 }
@@ -174,8 +174,8 @@ test('the layout check reports clipped, broken and overflowing text', async ({ p
     <div style="height: 5px"><p>Overflowing</p></div>
     <p style="width: min-content">Wrapped between words</p>`);
 
-  const { layoutFaults } = await page.locator('body').evaluate(inspectScreenText);
-  expect(layoutFaults).toEqual([
+  const { layoutErrors } = await page.locator('body').evaluate(inspectScreenText);
+  expect(layoutErrors).toEqual([
     '"Clipped" is wider than its container',
     '"Broken" breaks inside a word',
     '"Overflowing" is taller than its container',

@@ -15,8 +15,8 @@ test.describe('playback', () => {
 
     await mushaf.tapWord('112:4:2');
 
-    await expect(mushaf.getLitWord('112:4')).toBeInViewport();
-    await expect(mushaf.getLitWord('113:1')).toBeInViewport();
+    await expect(mushaf.getHighlightedWord('112:4')).toBeInViewport();
+    await expect(mushaf.getHighlightedWord('113:1')).toBeInViewport();
     await expect(page.getByTestId('jump-button')).toContainText('Al-Falaq');
   });
 
@@ -61,7 +61,7 @@ test.describe('playback', () => {
 
     await mushaf.playButton.click();
 
-    await expect(mushaf.getLitWord('18:1')).toBeInViewport();
+    await expect(mushaf.getHighlightedWord('18:1')).toBeInViewport();
   });
 
   test('the last of three taps wins while audio loads', async ({ page, phone, mushaf }) => {
@@ -73,9 +73,9 @@ test.describe('playback', () => {
     for (const wordKey of ['114:3:1', '112:2:1', '113:3:1']) await mushaf.tapWord(wordKey);
     releaseAudio();
 
-    const firstLitWord = await page.getByTestId(/^lit-word-/).getAttribute('data-testid');
-    expect(firstLitWord).toContain('113:3:');
-    await expect(mushaf.getLitWord('113:4')).toBeInViewport();
+    const firstHighlightedWord = await page.getByTestId(/^lit-word-/).getAttribute('data-testid');
+    expect(firstHighlightedWord).toContain('113:3:');
+    await expect(mushaf.getHighlightedWord('113:4')).toBeInViewport();
   });
 
   test('a short screen scrolls to the recited line', async ({ page, phone, mushaf }) => {
@@ -86,7 +86,7 @@ test.describe('playback', () => {
     await phone.openTab('Mushaf');
 
     await expect(
-      page.getByTestId('mushaf-page-3').locator(mushaf.getLitWord('2:16')),
+      page.getByTestId('mushaf-page-3').locator(mushaf.getHighlightedWord('2:16')),
     ).toBeInViewport();
   });
 });

@@ -5,7 +5,7 @@ import { expect, test } from './support/fixtures';
 async function inspectAllPages(pageCount: number) {
   /** Covers the ink of a leading ٱ or آ, which overhangs its word. */
   const EDGE_CLEARANCE = 6;
-  const faults: string[] = [];
+  const errors: string[] = [];
   let lineCount = 0;
 
   const findElement = (testId: string) =>
@@ -19,7 +19,7 @@ async function inspectAllPages(pageCount: number) {
     return range.getBoundingClientRect();
   }
 
-  function findLineFaults(line: Element, frameBox: DOMRect): string[] {
+  function findLineErrors(line: Element, frameBox: DOMRect): string[] {
     const lineBox = line.getBoundingClientRect();
     const boxes = [...line.querySelectorAll('[dir=auto]')].map(getWordBox);
     const checks = {
@@ -41,14 +41,14 @@ async function inspectAllPages(pageCount: number) {
     const frame = findElement(testId);
     frame.querySelectorAll('[data-testid="mushaf-line"]').forEach((line, index) => {
       lineCount += 1;
-      for (const fault of findLineFaults(line, frame.getBoundingClientRect())) {
-        faults.push(`page ${pageNumber}, text line ${index + 1} ${fault}`);
+      for (const error of findLineErrors(line, frame.getBoundingClientRect())) {
+        errors.push(`page ${pageNumber}, text line ${index + 1} ${error}`);
       }
     });
     findElement('next-page').click();
     await Promise.resolve();
   }
-  return { lineCount, faults };
+  return { lineCount, errors };
 }
 
 test.use({ contextOptions: { reducedMotion: 'reduce' } });
@@ -67,7 +67,7 @@ for (const width of [320, 430]) {
 
     expect(await page.evaluate(inspectAllPages, PAGE_COUNT)).toEqual({
       lineCount: 8820,
-      faults: [],
+      errors: [],
     });
   });
 }

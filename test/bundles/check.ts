@@ -73,4 +73,4 @@ async function checkAssets(): Promise<void> {
 
 exportBundles();
 PLATFORMS.forEach(checkBundle);
-void checkAssets().then(() => console.log('The bundles hold no development code or content.'));
+void checkAssets().then(() => console.log('The bundles block no development code or content.'));

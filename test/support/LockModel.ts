@@ -1,13 +1,13 @@
 // Drives a TestPhone for the lock's property test, and checks the lock's invariants.
-import { extendStreak, getDayResults, NO_STREAK } from '../../src/lock/streak';
+import { extendStreak, getDayResults, NO_STREAK } from '../../src/lock/progress/streak';
+import { listWindows } from '../../src/lock/schedule/windows';
 import type { LockDay, PrayerWindow } from '../../src/lock/types';
-import { listWindows } from '../../src/lock/windows';
 import { loadDays } from '../../src/storage/loadLockData';
-import { selectFaults } from '../../src/store/faults';
-import { selectHolds } from '../../src/store/holdSelectors';
-import { selectBlockedApps } from '../../src/store/lock';
-import { selectCurrentGoal, selectNextLock } from '../../src/store/prayerSelectors';
-import { selectStreak } from '../../src/store/progress';
+import { selectErrors } from '../../src/store/errors/errorsSlice';
+import { selectBlocks } from '../../src/store/lock/blockSelectors';
+import { selectBlockedApps } from '../../src/store/lock/lockSlice';
+import { selectCurrentGoal, selectNextLock } from '../../src/store/lock/prayerSelectors';
+import { selectStreak } from '../../src/store/progress/progress';
 import type { LockCommand } from './lockCommands';
 import type { TestPhone } from './TestPhone';
 
@@ -33,7 +33,7 @@ export class LockModel {
     await this.phone.waitUntilSettled();
     if (!this.phone.isAppRunning()) await this.recoverFromKill();
     expect(this.getBlockScreens()).toEqual(this.getShownLocks());
-    expect(this.phone.selectState(selectFaults)).toEqual([]);
+    expect(this.phone.selectState(selectErrors)).toEqual([]);
     this.checkMetWindows();
     this.checkLapse();
     await this.checkStreak();
@@ -93,12 +93,12 @@ export class LockModel {
     );
   }
 
-  /** By token, the name of the first hold that the app shows for it. */
+  /** By token, the name of the first block that the app shows for it. */
   private getShownLocks(): Record<string, string> {
-    const holds = this.phone.selectState(selectHolds);
+    const blocks = this.phone.selectState(selectBlocks);
     const entries = this.phone
       .selectState(selectBlockedApps)
-      .map(({ id, token }) => [token, holds.find(({ appIds }) => appIds.includes(id))?.title]);
+      .map(({ id, token }) => [token, blocks.find(({ appIds }) => appIds.includes(id))?.title]);
     return Object.fromEntries(entries.filter(([, title]) => title !== undefined));
   }
 
@@ -120,14 +120,14 @@ export class LockModel {
       expect(this.realSeconds.get(id)).toBeGreaterThanOrEqual(300);
       this.metWindowIds.add(id);
     }
-    const holds = this.phone.selectState(selectHolds);
-    expect(holds.filter(({ id }) => this.metWindowIds.has(id))).toEqual([]);
+    const blocks = this.phone.selectState(selectBlocks);
+    expect(blocks.filter(({ id }) => this.metWindowIds.has(id))).toEqual([]);
   }
 
   private checkLapse(): void {
     if (this.phone.billing.state.getSnapshot().status === 'active') return;
-    const holds = this.phone.selectState(selectHolds);
-    expect(holds.filter(({ id }) => id.startsWith('rule-'))).toEqual([]);
+    const blocks = this.phone.selectState(selectBlocks);
+    expect(blocks.filter(({ id }) => id.startsWith('rule-'))).toEqual([]);
   }
 
   /** The archived streak must not drift from the stored windows. */

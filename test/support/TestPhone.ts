@@ -5,16 +5,16 @@ import { FLUSH } from 'redux-persist';
 
 import { seedStoredState, type StoredStateSeed } from '../../dev/seedStoredState';
 import { createSimulatedBilling } from '../../dev/standIns/billing';
+import { getBlockReason } from '../../dev/standIns/blockReason';
 import { createSimulatedClock } from '../../dev/standIns/clock';
 import { createSimulatedDisk } from '../../dev/standIns/disk';
 import { createSimulatedLifecycle } from '../../dev/standIns/lifecycle';
 import { createSimulatedShield } from '../../dev/standIns/shield';
 import { createSimulatedTelemetry } from '../../dev/standIns/telemetry';
-import { getBlockReason } from '../../src/lock/planLookup';
 import type { AppSelection } from '../../src/services/shield';
 import { loadDays } from '../../src/storage/loadLockData';
 import { type AppStore, createAppStore, type RootState } from '../../src/store/createAppStore';
-import { startReading } from '../../src/store/reading';
+import { startReading } from '../../src/store/reading/readingThunks';
 import { CAIRO, createApps, getPrayerMs, MONDAY } from './lockFixtures';
 import { openSqlJsDatabase, type TestDatabase } from './sqlJsDatabase';
 

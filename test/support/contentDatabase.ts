@@ -2,7 +2,7 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
-import type { Database } from '../../src/storage/database';
+import type { Database } from '../../src/sqlite/database';
 import { openSqlJsDatabase } from './sqlJsDatabase';
 
 const DATABASE_PATH = path.join(__dirname, '../../dev/content/generated/content.db');

@@ -14,11 +14,11 @@ import {
 
 import { METHOD_IDS } from '../../src/prayer/methods';
 import { PRAYERS } from '../../src/prayer/types';
-import { pickAndAddApps, removeApp } from '../../src/store/appThunks';
-import { selectBlockedApps } from '../../src/store/lock';
-import { startLockNow } from '../../src/store/lockThunks';
-import { setPrayerEnabled, updatePreferences } from '../../src/store/preferences';
-import { deleteRule, saveRule } from '../../src/store/ruleThunks';
+import { pickAndAddApps, removeApp } from '../../src/store/blockedApps/blockedAppThunks';
+import { selectBlockedApps } from '../../src/store/lock/lockSlice';
+import { startLockNow } from '../../src/store/lock/lockThunks';
+import { setPrayerEnabled, updatePreferences } from '../../src/store/preferences/preferencesSlice';
+import { deleteRule, saveRule } from '../../src/store/rules/ruleThunks';
 import {
   AUCKLAND,
   CAIRO,

@@ -1,6 +1,7 @@
 // Plans written by the real planner, with the answers that every plan lookup must give.
-import type { LockPlan } from '../../src/lock/planFormat';
-import { getBlockedTokens, getBlockReason } from '../../src/lock/planLookup';
+import { getBlockReason } from '../../dev/standIns/blockReason';
+import type { LockPlan } from '../../src/lock/plan/planFormat';
+import { getBlockedTokens } from '../../src/lock/plan/planLookup';
 import {
   createApps,
   createLargeRuleSet,

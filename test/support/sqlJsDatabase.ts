@@ -1,7 +1,7 @@
 // Real SQLite (sql.js) behind the app's Database interface.
 import initSqlJs from 'sql.js';
 
-import type { Database } from '../../src/storage/database';
+import type { Database } from '../../src/sqlite/database';
 
 export type TestDatabase = Database & { exportBytes(): Uint8Array };
 

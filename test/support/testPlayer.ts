@@ -50,20 +50,21 @@ export function createTestPlayer(overrides: Partial<PlayerOptions> = {}) {
     ...overrides,
   });
 
-  /** Returns `103:2:1`, `basmala:1`, or null when no word is lit. */
-  function getLitWord(): string | null {
+  /** Returns `103:2:1`, `basmala:1`, or null when no word is highlighted. */
+  function getHighlightedWord(): string | null {
     const state = player.getState();
-    if (state.litWord === null) return null;
-    return `${state.isBasmala ? 'basmala' : `${state.surah}:${state.litAyah}`}:${state.litWord}`;
+    if (state.highlightedWord === null) return null;
+    return `${state.isBasmala ? 'basmala' : `${state.surah}:${state.highlightedAyah}`}:${state.highlightedWord}`;
   }
 
-  const litWords: string[] = [];
+  const highlightedWords: string[] = [];
   player.addStateListener(() => {
-    const litWord = getLitWord();
-    if (litWord && litWord !== litWords.at(-1)) litWords.push(litWord);
+    const highlightedWord = getHighlightedWord();
+    if (highlightedWord && highlightedWord !== highlightedWords.at(-1))
+      highlightedWords.push(highlightedWord);
   });
   const heardAyahs: string[] = [];
   player.addHeardListener((reference) => heardAyahs.push(formatAyahKey(reference)));
 
-  return { player, audioHost, getLitWord, litWords, heardAyahs };
+  return { player, audioHost, getHighlightedWord, highlightedWords, heardAyahs };
 }

@@ -4,9 +4,9 @@ import { Linking, StyleSheet, View } from 'react-native';
 
 import { useTranslator } from '../../i18n/TranslatorContext';
 import { SPACING } from '../../theme/metrics';
-import { Text } from '../Text';
-import { showToast } from '../ToastHost';
-import { Touchable } from '../Touchable';
+import { Text } from '../ui/Text';
+import { showToast } from '../ui/ToastHost';
+import { Touchable } from '../ui/Touchable';
 
 interface Props {
   label: string;

@@ -3,12 +3,12 @@ import { type ReactNode, useEffect, useState } from 'react';
 
 import { useTranslator } from '../../i18n/TranslatorContext';
 import type { Product } from '../../services/billing';
-import { loadProducts } from '../../store/entitlementThunks';
+import { loadProducts } from '../../store/entitlement/entitlementThunks';
 import { useAppDispatch } from '../../store/hooks';
-import { Banner } from '../Banner';
-import { Card } from '../Card';
-import { LoadingState } from '../LoadingState';
-import { Text } from '../Text';
+import { Banner } from '../ui/Banner';
+import { Card } from '../ui/Card';
+import { LoadingState } from '../ui/LoadingState';
+import { Text } from '../ui/Text';
 import { PurchaseForm } from './PurchaseForm';
 
 export function PlanList(): ReactNode {

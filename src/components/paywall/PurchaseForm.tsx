@@ -3,13 +3,13 @@ import { type ReactNode, useState } from 'react';
 
 import { useTranslator } from '../../i18n/TranslatorContext';
 import type { Product } from '../../services/billing';
-import { purchasePremium, type PurchaseResult } from '../../store/entitlementThunks';
+import { purchasePremium, type PurchaseResult } from '../../store/entitlement/entitlementThunks';
 import { useAppDispatch } from '../../store/hooks';
-import { Banner } from '../Banner';
-import { Button } from '../Button';
-import { Card } from '../Card';
-import { ChoiceRow } from '../ChoiceRow';
-import { Text } from '../Text';
+import { Banner } from '../ui/Banner';
+import { Button } from '../ui/Button';
+import { Card } from '../ui/Card';
+import { ChoiceRow } from '../ui/ChoiceRow';
+import { Text } from '../ui/Text';
 
 interface Props {
   products: Product[];

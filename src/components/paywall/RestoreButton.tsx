@@ -4,10 +4,10 @@ import { type ReactNode, useState } from 'react';
 import type { MessageKey } from '../../i18n/catalogs';
 import { useTranslator } from '../../i18n/TranslatorContext';
 import { useServices } from '../../services/ServicesContext';
-import { restorePremium, type RestoreResult } from '../../store/entitlementThunks';
+import { restorePremium, type RestoreResult } from '../../store/entitlement/entitlementThunks';
 import { useAppDispatch } from '../../store/hooks';
-import { Button } from '../Button';
-import { showToast } from '../ToastHost';
+import { Button } from '../ui/Button';
+import { showToast } from '../ui/ToastHost';
 
 const RESULT_MESSAGE_KEYS: Record<RestoreResult, MessageKey> = {
   restored: 'paywall.active',

@@ -5,8 +5,8 @@ import { shallowEqual } from 'react-redux';
 
 import { useAppSelector } from '../../store/hooks';
 import { SPACING } from '../../theme/metrics';
-import { Icon } from '../Icon';
-import { Text } from '../Text';
+import { Icon } from '../ui/Icon';
+import { Text } from '../ui/Text';
 import { selectStatusLine } from './statusLine';
 
 /** Draws nothing when no lock is running and none was just met. */

@@ -5,15 +5,15 @@ import { useEffect, useId, useMemo, useRef } from 'react';
 import { AccessibilityInfo, type ViewProps } from 'react-native';
 import { useStore } from 'react-redux';
 
+import { useAppNavigation } from '../../navigation/routes';
 import { type AyahKey, formatAyahKey } from '../../quran/ayah';
 import type { RootState } from '../../store/createAppStore';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { selectReadingStatus } from '../../store/lock';
-import { selectCurrentGoal } from '../../store/prayerSelectors';
-import { type ReadingHandle, startReading } from '../../store/reading';
-import { selectRuleViews } from '../../store/ruleSelectors';
-import { useAppNavigation } from '../navigation';
-import { usePlayer } from './PlayerContext';
+import { selectReadingStatus } from '../../store/lock/lockSlice';
+import { selectCurrentGoal } from '../../store/lock/prayerSelectors';
+import { type ReadingHandle, startReading } from '../../store/reading/readingThunks';
+import { selectRuleViews } from '../../store/rules/ruleSelectors';
+import { usePlayer } from '../player/PlayerContext';
 import { selectStatusLine } from './statusLine';
 
 const OTHER_READER_ROUTE = { reels: 'Mushaf', mushaf: 'Reels' } as const;

@@ -3,12 +3,12 @@ import Constants from 'expo-constants';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Logo } from '../../components/Logo';
-import { useGoBack } from '../../components/navigation';
 import { LegalLinks } from '../../components/paywall/LegalLinks';
-import { Screen } from '../../components/Screen';
-import { Text } from '../../components/Text';
+import { Logo } from '../../components/ui/Logo';
+import { Screen } from '../../components/ui/Screen';
+import { Text } from '../../components/ui/Text';
 import { useTranslator } from '../../i18n/TranslatorContext';
+import { useGoBack } from '../../navigation/routes';
 import { SPACING } from '../../theme/metrics';
 import { CreditSections } from './CreditSections';
 import { PrivacyStatement } from './PrivacyStatement';

@@ -1,11 +1,11 @@
 // Credits for the bundled content, its translators and reciters, and the app's other sources.
 import type { ReactNode } from 'react';
 
-import { Card } from '../../components/Card';
-import { ContentFallback } from '../../components/ContentFallback';
-import { ListRow } from '../../components/ListRow';
-import { SectionTitle } from '../../components/SectionTitle';
-import { useContentQuery } from '../../components/useContentQuery';
+import { ContentFallback } from '../../components/content/ContentFallback';
+import { useContentQuery } from '../../components/content/useContentQuery';
+import { Card } from '../../components/ui/Card';
+import { ListRow } from '../../components/ui/ListRow';
+import { SectionTitle } from '../../components/ui/SectionTitle';
 import { LANGUAGES } from '../../i18n/languages';
 import { useTranslator } from '../../i18n/TranslatorContext';
 import { getCredits } from '../../quran/credits';

@@ -2,10 +2,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Card } from '../../components/Card';
-import { Icon } from '../../components/Icon';
-import { SectionTitle } from '../../components/SectionTitle';
-import { Text } from '../../components/Text';
+import { Card } from '../../components/ui/Card';
+import { Icon } from '../../components/ui/Icon';
+import { SectionTitle } from '../../components/ui/SectionTitle';
+import { Text } from '../../components/ui/Text';
 import { useTranslator } from '../../i18n/TranslatorContext';
 import { SPACING } from '../../theme/metrics';
 

@@ -4,8 +4,8 @@ import { StyleSheet } from 'react-native';
 
 import { type AzkarItem, type AzkarPeriod, getTallyId } from '../../azkar/items';
 import { SUPPLICATIONS } from '../../azkar/supplications';
-import { Card } from '../../components/Card';
-import { Text } from '../../components/Text';
+import { Card } from '../../components/ui/Card';
+import { Text } from '../../components/ui/Text';
 import { localizeDigits } from '../../i18n/digits';
 import { useTranslator } from '../../i18n/TranslatorContext';
 import { FONT_FAMILIES } from '../../theme/fonts';

@@ -2,7 +2,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Text } from '../../components/Text';
+import { Text } from '../../components/ui/Text';
 import { SPACING } from '../../theme/metrics';
 
 interface Props {

@@ -4,14 +4,14 @@ import { useWindowDimensions } from 'react-native';
 
 import type { QuranItem } from '../../azkar/items';
 import { getPassage } from '../../azkar/passage';
-import { ContentFallback } from '../../components/ContentFallback';
-import { QuranText } from '../../components/reader/QuranText';
-import { Text } from '../../components/Text';
-import { useContentQuery } from '../../components/useContentQuery';
+import { ContentFallback } from '../../components/content/ContentFallback';
+import { useContentQuery } from '../../components/content/useContentQuery';
+import { QuranText } from '../../components/quran/QuranText';
+import { Text } from '../../components/ui/Text';
 import { useTranslator } from '../../i18n/TranslatorContext';
 import { type Ayah, formatAyahMedallion } from '../../quran/ayahText';
 import { useAppSelector } from '../../store/hooks';
-import { selectSurahName } from '../../store/surahs';
+import { selectSurahName } from '../../store/surahs/surahsSlice';
 import { useColors } from '../../theme/ColorsContext';
 import { Meaning } from './Meaning';
 

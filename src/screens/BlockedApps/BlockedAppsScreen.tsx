@@ -1,13 +1,13 @@
 // Settings: the apps that a lock blocks.
 import type { ReactNode } from 'react';
 
-import { FaultBanners } from '../../components/FaultBanners';
-import { useAppNavigation, useGoBack } from '../../components/navigation';
-import { Screen } from '../../components/Screen';
-import { AddAppsButton } from '../../components/setup/AddAppsButton';
-import { BlockedAppList } from '../../components/setup/BlockedAppList';
-import { ShieldBanner } from '../../components/setup/ShieldBanner';
+import { AddAppsButton } from '../../components/blockedApps/AddAppsButton';
+import { BlockedAppList } from '../../components/blockedApps/BlockedAppList';
+import { ShieldBanner } from '../../components/blockedApps/ShieldBanner';
+import { ErrorBanners } from '../../components/errors/ErrorBanners';
+import { Screen } from '../../components/ui/Screen';
 import { useTranslator } from '../../i18n/TranslatorContext';
+import { useAppNavigation, useGoBack } from '../../navigation/routes';
 
 export function BlockedAppsScreen(): ReactNode {
   const navigation = useAppNavigation();
@@ -21,7 +21,7 @@ export function BlockedAppsScreen(): ReactNode {
       footer={<AddAppsButton onLimitReached={() => navigation.navigate('Paywall')} />}
       testID="screen-BlockedApps"
     >
-      <FaultBanners />
+      <ErrorBanners />
       <ShieldBanner />
       <BlockedAppList />
     </Screen>

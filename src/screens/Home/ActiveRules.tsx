@@ -1,13 +1,13 @@
 // The rules that block apps now. Each opens the reader at its first unread ayah.
 import type { ReactNode } from 'react';
 
-import { Card } from '../../components/Card';
-import { ListRow } from '../../components/ListRow';
-import { useAppNavigation } from '../../components/navigation';
-import { SectionTitle } from '../../components/SectionTitle';
+import { Card } from '../../components/ui/Card';
+import { ListRow } from '../../components/ui/ListRow';
+import { SectionTitle } from '../../components/ui/SectionTitle';
 import { useTranslator } from '../../i18n/TranslatorContext';
+import { useAppNavigation } from '../../navigation/routes';
 import { useAppSelector } from '../../store/hooks';
-import { selectRuleViews } from '../../store/ruleSelectors';
+import { selectRuleViews } from '../../store/rules/ruleSelectors';
 
 export function ActiveRules(): ReactNode {
   const navigation = useAppNavigation();

@@ -1,15 +1,15 @@
 // Everything that keeps locks from working, each with the action that resolves it.
 import type { ReactNode } from 'react';
 
-import { Banner } from '../../components/Banner';
-import { FaultBanners } from '../../components/FaultBanners';
-import { useAppNavigation } from '../../components/navigation';
-import { ShieldBanner } from '../../components/setup/ShieldBanner';
+import { ShieldBanner } from '../../components/blockedApps/ShieldBanner';
+import { ErrorBanners } from '../../components/errors/ErrorBanners';
+import { Banner } from '../../components/ui/Banner';
 import { useTranslator } from '../../i18n/TranslatorContext';
+import { useAppNavigation } from '../../navigation/routes';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { selectLockData } from '../../store/lockSelectors';
-import { dismissTimeZoneChange } from '../../store/lockThunks';
-import { selectHasTimeZoneChanged } from '../../store/prayerSelectors';
+import { selectLockData } from '../../store/lock/lockSelectors';
+import { dismissTimeZoneChange } from '../../store/lock/lockThunks';
+import { selectHasTimeZoneChanged } from '../../store/lock/prayerSelectors';
 
 export function HomeBanners(): ReactNode {
   const dispatch = useAppDispatch();
@@ -23,7 +23,7 @@ export function HomeBanners(): ReactNode {
 
   return (
     <>
-      <FaultBanners />
+      <ErrorBanners />
       <ShieldBanner />
       {!location && (
         <Banner

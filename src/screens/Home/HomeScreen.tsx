@@ -2,10 +2,10 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { type ReactNode, useCallback } from 'react';
 
-import { Screen } from '../../components/Screen';
+import { Screen } from '../../components/ui/Screen';
 import { useTranslator } from '../../i18n/TranslatorContext';
 import { useAppDispatch } from '../../store/hooks';
-import { startMinuteTicks } from '../../store/tick';
+import { startMinuteTicks } from '../../store/lock/tick';
 import { ActiveRules } from './ActiveRules';
 import { HomeBanners } from './HomeBanners';
 import { PlaceAndDate } from './PlaceAndDate';

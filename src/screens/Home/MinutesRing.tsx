@@ -3,11 +3,11 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { CircularProgress } from 'react-native-circular-progress';
 
-import { Text } from '../../components/Text';
+import { Text } from '../../components/ui/Text';
 import { useTranslator } from '../../i18n/TranslatorContext';
-import { GOAL_SECONDS } from '../../lock/windows';
+import { GOAL_SECONDS } from '../../lock/schedule/windows';
 import { useAppSelector } from '../../store/hooks';
-import { selectCurrentGoal } from '../../store/prayerSelectors';
+import { selectCurrentGoal } from '../../store/lock/prayerSelectors';
 import { useColors } from '../../theme/ColorsContext';
 import { SPACING } from '../../theme/metrics';
 

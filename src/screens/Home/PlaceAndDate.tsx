@@ -2,10 +2,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Text } from '../../components/Text';
+import { Text } from '../../components/ui/Text';
 import { useTranslator } from '../../i18n/TranslatorContext';
 import { useAppSelector } from '../../store/hooks';
-import { selectToday } from '../../store/prayerSelectors';
+import { selectToday } from '../../store/lock/prayerSelectors';
 import { SPACING } from '../../theme/metrics';
 
 export function PlaceAndDate(): ReactNode {

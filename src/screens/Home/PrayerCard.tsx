@@ -2,11 +2,11 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { PrayerStar } from '../../components/PrayerStar';
-import { PrayerTime } from '../../components/setup/PrayerTime';
-import { Text } from '../../components/Text';
+import { PrayerStar } from '../../components/prayers/PrayerStar';
+import { PrayerTime } from '../../components/prayers/PrayerTime';
+import { Text } from '../../components/ui/Text';
 import { useTranslator } from '../../i18n/TranslatorContext';
-import type { TodayPrayer } from '../../store/prayerSelectors';
+import type { TodayPrayer } from '../../store/lock/prayerSelectors';
 import { useColors } from '../../theme/ColorsContext';
 import { RADII, SPACING } from '../../theme/metrics';
 

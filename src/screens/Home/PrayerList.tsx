@@ -3,12 +3,16 @@ import { millisecondsInMinute } from 'date-fns/constants';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Text } from '../../components/Text';
-import { useTimeFormatter } from '../../components/useTimeFormatter';
+import { useTimeFormatter } from '../../components/time/useTimeFormatter';
+import { Text } from '../../components/ui/Text';
 import { useTranslator } from '../../i18n/TranslatorContext';
 import { useAppSelector } from '../../store/hooks';
-import { selectNowMs } from '../../store/lock';
-import { type PrayerTime, selectNextPrayer, selectTodayPrayers } from '../../store/prayerSelectors';
+import { selectNowMs } from '../../store/lock/lockSlice';
+import {
+  type PrayerTime,
+  selectNextPrayer,
+  selectTodayPrayers,
+} from '../../store/lock/prayerSelectors';
 import { SPACING } from '../../theme/metrics';
 import { PrayerCard } from './PrayerCard';
 

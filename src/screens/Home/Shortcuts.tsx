@@ -2,15 +2,15 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Icon, type IconName } from '../../components/Icon';
-import { useAppNavigation } from '../../components/navigation';
-import { Star } from '../../components/Star';
-import { Text } from '../../components/Text';
-import { Touchable } from '../../components/Touchable';
+import { Icon, type IconName } from '../../components/ui/Icon';
+import { Star } from '../../components/ui/Star';
+import { Text } from '../../components/ui/Text';
+import { Touchable } from '../../components/ui/Touchable';
 import { useTranslator } from '../../i18n/TranslatorContext';
-import { selectAzkarPeriod } from '../../store/azkarSelectors';
+import { useAppNavigation } from '../../navigation/routes';
+import { selectAzkarPeriod } from '../../store/azkar/azkarSelectors';
 import { useAppSelector } from '../../store/hooks';
-import { selectStreak } from '../../store/progress';
+import { selectStreak } from '../../store/progress/progress';
 import { useColors } from '../../theme/ColorsContext';
 import { RADII, SPACING } from '../../theme/metrics';
 

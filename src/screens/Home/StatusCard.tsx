@@ -2,16 +2,16 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { Button } from '../../components/Button';
-import { Card } from '../../components/Card';
-import { useAppNavigation } from '../../components/navigation';
-import { Text } from '../../components/Text';
-import { useTimeFormatter } from '../../components/useTimeFormatter';
+import { useTimeFormatter } from '../../components/time/useTimeFormatter';
+import { Button } from '../../components/ui/Button';
+import { Card } from '../../components/ui/Card';
+import { Text } from '../../components/ui/Text';
 import { useTranslator } from '../../i18n/TranslatorContext';
-import { selectHolds } from '../../store/holdSelectors';
+import { useAppNavigation } from '../../navigation/routes';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { startLockNow } from '../../store/lockThunks';
-import { selectNextLock, selectStartablePrayer } from '../../store/prayerSelectors';
+import { selectBlocks } from '../../store/lock/blockSelectors';
+import { startLockNow } from '../../store/lock/lockThunks';
+import { selectNextLock, selectStartablePrayer } from '../../store/lock/prayerSelectors';
 import { SPACING } from '../../theme/metrics';
 import { selectLockStatus } from './lockStatus';
 import { MinutesRing } from './MinutesRing';
@@ -26,7 +26,7 @@ export function StatusCard(): ReactNode {
   const { fontScale } = useWindowDimensions();
   const formatTime = useTimeFormatter();
   const status = useAppSelector(selectLockStatus);
-  const [firstHold] = useAppSelector(selectHolds);
+  const [firstBlock] = useAppSelector(selectBlocks);
   const nextLock = useAppSelector(selectNextLock);
   const startablePrayer = useAppSelector(selectStartablePrayer);
 
@@ -38,12 +38,12 @@ export function StatusCard(): ReactNode {
           <Text role="heading" variant="heading">
             {t(`home.status.${status}`)}
           </Text>
-          {firstHold && (
+          {firstBlock && (
             <View>
               <Text variant="label" color="accent">
-                {firstHold.title}
+                {firstBlock.title}
               </Text>
-              <Text color="textMuted">{firstHold.detail}</Text>
+              <Text color="textMuted">{firstBlock.detail}</Text>
             </View>
           )}
           {status === 'unlocked' && nextLock && (
@@ -59,7 +59,7 @@ export function StatusCard(): ReactNode {
       <Button
         icon="book-outline"
         label={t('home.readNow')}
-        onPress={() => navigation.navigate('Reels', firstHold?.firstUnreadAyah ?? undefined)}
+        onPress={() => navigation.navigate('Reels', firstBlock?.firstUnreadAyah ?? undefined)}
         testID="read-now"
       />
       {startablePrayer && (

@@ -1,8 +1,8 @@
 // Whether the user's apps are locked, as Home's headline states it.
 import type { RootState } from '../../store/createAppStore';
-import { selectHolds } from '../../store/holdSelectors';
-import { selectBlockedApps } from '../../store/lock';
-import { selectIsShieldIneffective } from '../../store/prayerSelectors';
+import { selectBlocks } from '../../store/lock/blockSelectors';
+import { selectBlockedApps } from '../../store/lock/lockSlice';
+import { selectIsShieldIneffective } from '../../store/lock/prayerSelectors';
 
 /** `off` means that no lock can block an app, now or later. A banner gives the reason. */
 type LockStatus = 'locked' | 'partlyLocked' | 'unlocked' | 'off';
@@ -11,7 +11,7 @@ export function selectLockStatus(state: RootState): LockStatus {
   const appCount = selectBlockedApps(state).length;
   if (appCount === 0 || selectIsShieldIneffective(state)) return 'off';
 
-  const lockedAppCount = new Set(selectHolds(state).flatMap(({ appIds }) => appIds)).size;
+  const lockedAppCount = new Set(selectBlocks(state).flatMap(({ appIds }) => appIds)).size;
   if (lockedAppCount > 0) return lockedAppCount === appCount ? 'locked' : 'partlyLocked';
   return state.preferences.location ? 'unlocked' : 'off';
 }

@@ -3,18 +3,18 @@ import { useIsFocused } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 import { Keyboard } from 'react-native';
 
-import { Button } from '../../components/Button';
-import { ConfirmDialog } from '../../components/ConfirmDialog';
-import { IconButton } from '../../components/IconButton';
-import { useGoBack } from '../../components/navigation';
-import { Screen } from '../../components/Screen';
-import { IntentionField } from '../../components/setup/IntentionField';
-import { useIntentionDraft } from '../../components/setup/useIntentionDraft';
-import { showToast } from '../../components/ToastHost';
-import { useAndroidBackButton } from '../../components/useAndroidBackButton';
+import { IntentionField } from '../../components/intention/IntentionField';
+import { useIntentionDraft } from '../../components/intention/useIntentionDraft';
+import { Button } from '../../components/ui/Button';
+import { ConfirmDialog } from '../../components/ui/ConfirmDialog';
+import { IconButton } from '../../components/ui/IconButton';
+import { Screen } from '../../components/ui/Screen';
+import { showToast } from '../../components/ui/ToastHost';
 import { useTranslator } from '../../i18n/TranslatorContext';
+import { useGoBack } from '../../navigation/routes';
+import { useAndroidBackButton } from '../../navigation/useAndroidBackButton';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { updatePreferences } from '../../store/preferences';
+import { updatePreferences } from '../../store/preferences/preferencesSlice';
 
 export function IntentionScreen(): ReactNode {
   const dispatch = useAppDispatch();

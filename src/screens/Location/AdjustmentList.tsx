@@ -1,17 +1,17 @@
 // Moves each prayer by whole minutes, and shows the resulting time.
 import type { ReactNode } from 'react';
 
-import { Card } from '../../components/Card';
-import { ListRow } from '../../components/ListRow';
-import { SectionTitle } from '../../components/SectionTitle';
-import { Note } from '../../components/setup/Note';
-import { usePrayerTimeDescriber } from '../../components/setup/usePrayerTimeDescriber';
-import { Stepper } from '../../components/Stepper';
+import { usePrayerTimeDescriber } from '../../components/prayers/usePrayerTimeDescriber';
+import { Card } from '../../components/ui/Card';
+import { ListRow } from '../../components/ui/ListRow';
+import { Note } from '../../components/ui/Note';
+import { SectionTitle } from '../../components/ui/SectionTitle';
+import { Stepper } from '../../components/ui/Stepper';
 import { useTranslator } from '../../i18n/TranslatorContext';
 import { MAX_ADJUSTMENT_MINUTES } from '../../prayer/adjustments';
 import { type Prayer, PRAYERS } from '../../prayer/types';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { updatePreferences } from '../../store/preferences';
+import { updatePreferences } from '../../store/preferences/preferencesSlice';
 
 export function AdjustmentList(): ReactNode {
   const dispatch = useAppDispatch();

@@ -1,11 +1,11 @@
 // Settings: the place, the calculation method and the per-prayer adjustments.
 import type { ReactNode } from 'react';
 
-import { useGoBack } from '../../components/navigation';
-import { Screen } from '../../components/Screen';
-import { MethodChooser } from '../../components/setup/MethodChooser';
-import { PlaceChooser } from '../../components/setup/PlaceChooser';
+import { MethodChooser } from '../../components/location/MethodChooser';
+import { PlaceChooser } from '../../components/location/PlaceChooser';
+import { Screen } from '../../components/ui/Screen';
 import { useTranslator } from '../../i18n/TranslatorContext';
+import { useGoBack } from '../../navigation/routes';
 import { useAppSelector } from '../../store/hooks';
 import { AdjustmentList } from './AdjustmentList';
 

@@ -2,7 +2,7 @@
 import type { ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 
-import { usePlayerState } from '../../components/reader/PlayerContext';
+import { usePlayerState } from '../../components/player/PlayerContext';
 import type { AyahReference } from '../../quran/ayah';
 import { CENTERED_WORD_GAP_EM, type LineSpan } from '../../quran/pages';
 import type { PlayerState } from '../../recitation/playerState';
@@ -21,7 +21,7 @@ interface Props {
 
 /** A page turn moves the player to the page's first ayah. In silent reading, that is not a selection. */
 function isSpanSelected(state: PlayerState, span: LineSpan): boolean {
-  const isSilentReading = state.status === 'paused' && state.litWord === null;
+  const isSilentReading = state.status === 'paused' && state.highlightedWord === null;
   return (
     state.surah === span.surah &&
     state.ayah === span.ayah &&

@@ -3,10 +3,10 @@ import { type ReactNode, useState } from 'react';
 import { Modal, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { DirectionView } from '../../components/DirectionView';
-import { FolderTabs } from '../../components/FolderTabs';
-import { Screen } from '../../components/Screen';
-import { SurahList } from '../../components/SurahList';
+import { SurahList } from '../../components/surahs/SurahList';
+import { DirectionView } from '../../components/ui/DirectionView';
+import { FolderTabs } from '../../components/ui/FolderTabs';
+import { Screen } from '../../components/ui/Screen';
 import { useTranslator } from '../../i18n/TranslatorContext';
 import type { AyahReference } from '../../quran/ayah';
 import { type Divisions, getFirstAyah } from '../../quran/divisions';

@@ -2,12 +2,12 @@
 import type { ReactNode } from 'react';
 import { shallowEqual } from 'react-redux';
 
-import { NumberedList } from '../../components/NumberedList';
+import { NumberedList } from '../../components/ui/NumberedList';
 import { useTranslator } from '../../i18n/TranslatorContext';
 import { type AyahReference, getAyahAtIndex, getAyahIndex } from '../../quran/ayah';
 import { type Divisions, findDivisionNumber, getFirstAyah } from '../../quran/divisions';
 import { useAppSelector } from '../../store/hooks';
-import { selectSurahName } from '../../store/surahs';
+import { selectSurahName } from '../../store/surahs/surahsSlice';
 
 interface Props {
   currentAyah: AyahReference;

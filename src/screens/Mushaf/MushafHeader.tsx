@@ -2,18 +2,18 @@
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Icon } from '../../components/Icon';
-import { IconButton } from '../../components/IconButton';
-import { usePlayer, usePlayerState } from '../../components/reader/PlayerContext';
+import { usePlayer, usePlayerState } from '../../components/player/PlayerContext';
 import { ReadingStatus } from '../../components/reader/ReadingStatus';
-import { Text } from '../../components/Text';
-import { Touchable } from '../../components/Touchable';
+import { Icon } from '../../components/ui/Icon';
+import { IconButton } from '../../components/ui/IconButton';
+import { Text } from '../../components/ui/Text';
+import { Touchable } from '../../components/ui/Touchable';
 import { useTranslator } from '../../i18n/TranslatorContext';
 import { type AyahReference, getAyahIndex } from '../../quran/ayah';
 import { type Divisions, findDivisionNumber, getFirstAyah } from '../../quran/divisions';
 import { isValidPage } from '../../quran/pages';
 import { useAppSelector } from '../../store/hooks';
-import { selectSurahName } from '../../store/surahs';
+import { selectSurahName } from '../../store/surahs/surahsSlice';
 import { useColors } from '../../theme/ColorsContext';
 import { SPACING } from '../../theme/metrics';
 import { JumpList } from './JumpList';

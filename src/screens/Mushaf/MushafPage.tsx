@@ -3,8 +3,8 @@ import { memo, type ReactNode, useDeferredValue } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { ScrollView } from 'react-native-gesture-handler';
 
-import { ContentFallback } from '../../components/ContentFallback';
-import { useContentQuery } from '../../components/useContentQuery';
+import { ContentFallback } from '../../components/content/ContentFallback';
+import { useContentQuery } from '../../components/content/useContentQuery';
 import type { AyahReference } from '../../quran/ayah';
 import { getPage, type Page } from '../../quran/pages';
 import { useColors } from '../../theme/ColorsContext';

@@ -4,11 +4,11 @@ import { type ReactNode, useCallback, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { ContentFallback } from '../../components/ContentFallback';
-import { usePlayer } from '../../components/reader/PlayerContext';
-import { PlayerSheet } from '../../components/reader/PlayerSheet';
+import { ContentFallback } from '../../components/content/ContentFallback';
+import { useContentQuery } from '../../components/content/useContentQuery';
+import { usePlayer } from '../../components/player/PlayerContext';
+import { PlayerSheet } from '../../components/player/PlayerSheet';
 import { useReadingSession } from '../../components/reader/useReadingSession';
-import { useContentQuery } from '../../components/useContentQuery';
 import type { AyahReference } from '../../quran/ayah';
 import { type Divisions, getDivisions, getFirstAyah } from '../../quran/divisions';
 import { getPage } from '../../quran/pages';

@@ -2,8 +2,8 @@
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Button } from '../../components/Button';
-import { TextField } from '../../components/TextField';
+import { Button } from '../../components/ui/Button';
+import { TextField } from '../../components/ui/TextField';
 import { parseWholeNumber } from '../../i18n/digits';
 import { useTranslator } from '../../i18n/TranslatorContext';
 import { isValidPage, PAGE_COUNT } from '../../quran/pages';

@@ -2,8 +2,8 @@
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Basmala } from '../../components/reader/Basmala';
-import { SurahHeader } from '../../components/reader/SurahHeader';
+import { Basmala } from '../../components/quran/Basmala';
+import { SurahHeader } from '../../components/quran/SurahHeader';
 import type { AyahReference } from '../../quran/ayah';
 import type { Page } from '../../quran/pages';
 import { useColors } from '../../theme/ColorsContext';
@@ -37,7 +37,7 @@ export const PageLine = memo(function PageLine({
             surah={line.surah}
             fontSize={fontSize}
             color={colors.header}
-            litColor={colors.ink}
+            highlightColor={colors.ink}
           />
         )}
       </View>

@@ -2,12 +2,12 @@
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { usePlayerState } from '../../components/reader/PlayerContext';
-import { QURAN_LINE_HEIGHT_EM, QuranText } from '../../components/reader/QuranText';
-import { getWordTestId } from '../../components/reader/wordTestId';
+import { usePlayerState } from '../../components/player/PlayerContext';
+import { QURAN_LINE_HEIGHT_EM, QuranText } from '../../components/quran/QuranText';
+import { getWordTestId } from '../../components/quran/wordTestId';
 import type { AyahReference } from '../../quran/ayah';
 import type { Token } from '../../quran/pages';
-import { isWordLit } from '../../recitation/playerState';
+import { isWordHighlighted } from '../../recitation/playerState';
 import { useColors } from '../../theme/ColorsContext';
 
 /** Cancels the space that QuranText adds on each side, because the line sets the word gaps. */
@@ -26,13 +26,15 @@ export const PageToken = memo(function PageToken({
   fontSize,
 }: Props): ReactNode {
   const colors = useColors();
-  const isLit = usePlayerState((state) => word !== null && isWordLit(state, reference, word));
+  const isHighlighted = usePlayerState(
+    (state) => word !== null && isWordHighlighted(state, reference, word),
+  );
 
   const token = (
     <QuranText
       fontSize={fontSize}
       color={word === null ? colors.header : colors.ink}
-      testID={word === null ? undefined : getWordTestId(reference, word, isLit)}
+      testID={word === null ? undefined : getWordTestId(reference, word, isHighlighted)}
       // The explicit height exceeds the line's, so a native text view clips no mark.
       style={{
         height: Math.ceil(fontSize * QURAN_LINE_HEIGHT_EM),
@@ -43,7 +45,7 @@ export const PageToken = memo(function PageToken({
       {text}
     </QuranText>
   );
-  if (!isLit) return token;
+  if (!isHighlighted) return token;
   return <View style={[styles.highlight, { backgroundColor: colors.accent }]}>{token}</View>;
 });
 

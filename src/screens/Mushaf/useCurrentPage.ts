@@ -3,16 +3,16 @@ import { type RouteProp, useRoute } from '@react-navigation/native';
 import { useCallback, useEffect, useLayoutEffect } from 'react';
 import { useStore } from 'react-redux';
 
-import { type RouteParams, useAppNavigation } from '../../components/navigation';
-import { usePlayer, usePlayerState } from '../../components/reader/PlayerContext';
-import { showToast } from '../../components/ToastHost';
+import { usePlayer, usePlayerState } from '../../components/player/PlayerContext';
+import { showToast } from '../../components/ui/ToastHost';
 import { useTranslator } from '../../i18n/TranslatorContext';
+import { type RouteParams, useAppNavigation } from '../../navigation/routes';
 import { getAyahIndex } from '../../quran/ayah';
 import { type DivisionStarts, findDivisionNumber, getFirstAyah } from '../../quran/divisions';
 import { isValidPage, PAGE_COUNT } from '../../quran/pages';
 import { isPlaybackActive } from '../../recitation/playerState';
 import type { RootState } from '../../store/createAppStore';
-import { saveMushafPage } from '../../store/readingPosition';
+import { saveMushafPage } from '../../store/reading/readingPositionSlice';
 
 /** Call it in a component that is mounted only while the Mushaf is focused. */
 export function useCurrentPage(pageStarts: DivisionStarts): number {

@@ -3,16 +3,19 @@ import { type RefObject, useEffect, useRef } from 'react';
 import type { ScrollView } from 'react-native-gesture-handler';
 import { useReducedMotion } from 'react-native-reanimated';
 
-import { usePlayerState } from '../../components/reader/PlayerContext';
+import { usePlayerState } from '../../components/player/PlayerContext';
 import type { Page } from '../../quran/pages';
 import type { PlayerState } from '../../recitation/playerState';
 
-/** Returns the line of the lit word, else of the ayah's first word, or -1 on another page. */
+/** Returns the line of the highlighted word, else of the ayah's first word, or -1 on another page. */
 function findPlayerLineIndex(
   page: Page,
-  { surah, ayah, litAyah, litWord, isBasmala }: PlayerState,
+  { surah, ayah, highlightedAyah, highlightedWord, isBasmala }: PlayerState,
 ): number {
-  const word = typeof litWord === 'number' && litAyah === ayah && !isBasmala ? litWord : 1;
+  const word =
+    typeof highlightedWord === 'number' && highlightedAyah === ayah && !isBasmala
+      ? highlightedWord
+      : 1;
   return page.lines.findIndex(
     (line) =>
       line.type === 'text' &&

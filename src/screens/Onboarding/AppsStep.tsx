@@ -1,12 +1,12 @@
 // Asks which apps to block. A pick over the free limit shows the Paywall instead.
 import { type ReactNode, useState } from 'react';
 
+import { AddAppsButton } from '../../components/blockedApps/AddAppsButton';
+import { BlockedAppList } from '../../components/blockedApps/BlockedAppList';
 import { Paywall } from '../../components/paywall/Paywall';
-import { AddAppsButton } from '../../components/setup/AddAppsButton';
-import { BlockedAppList } from '../../components/setup/BlockedAppList';
 import { useTranslator } from '../../i18n/TranslatorContext';
 import { useAppSelector } from '../../store/hooks';
-import { selectBlockedApps } from '../../store/lock';
+import { selectBlockedApps } from '../../store/lock/lockSlice';
 import { StepLayout, type StepProps } from './StepLayout';
 
 export function AppsStep({ flow }: StepProps): ReactNode {

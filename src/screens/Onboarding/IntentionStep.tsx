@@ -1,8 +1,8 @@
 // Offers to write an intention, and finishes onboarding.
 import type { ReactNode } from 'react';
 
-import { IntentionField } from '../../components/setup/IntentionField';
-import type { IntentionDraft } from '../../components/setup/useIntentionDraft';
+import { IntentionField } from '../../components/intention/IntentionField';
+import type { IntentionDraft } from '../../components/intention/useIntentionDraft';
 import { useTranslator } from '../../i18n/TranslatorContext';
 import { StepLayout, type StepProps } from './StepLayout';
 

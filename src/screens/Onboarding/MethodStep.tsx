@@ -1,10 +1,10 @@
 // Asks for the calculation method, under the times that it gives today.
 import type { ReactNode } from 'react';
 
-import { Card } from '../../components/Card';
-import { Intro } from '../../components/setup/Intro';
-import { MethodChooser } from '../../components/setup/MethodChooser';
-import { TimesPreview } from '../../components/setup/TimesPreview';
+import { MethodChooser } from '../../components/location/MethodChooser';
+import { TimesPreview } from '../../components/prayers/TimesPreview';
+import { Card } from '../../components/ui/Card';
+import { Intro } from '../../components/ui/Intro';
 import { useTranslator } from '../../i18n/TranslatorContext';
 import { StepLayout, type StepProps } from './StepLayout';
 

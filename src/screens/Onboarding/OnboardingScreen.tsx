@@ -3,9 +3,9 @@ import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useIntentionDraft } from '../../components/setup/useIntentionDraft';
+import { useIntentionDraft } from '../../components/intention/useIntentionDraft';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { finishOnboarding } from '../../store/lockThunks';
+import { finishOnboarding } from '../../store/lock/lockThunks';
 import { AppsStep } from './AppsStep';
 import { IntentionStep } from './IntentionStep';
 import { MethodStep } from './MethodStep';

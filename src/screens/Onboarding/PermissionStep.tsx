@@ -1,15 +1,15 @@
 // Explains the block permission, then requests it.
 import { type ReactNode, useState } from 'react';
 
-import { Banner } from '../../components/Banner';
-import { Button } from '../../components/Button';
-import { Card } from '../../components/Card';
-import { ListRow } from '../../components/ListRow';
-import { Hero } from '../../components/setup/Hero';
+import { Banner } from '../../components/ui/Banner';
+import { Button } from '../../components/ui/Button';
+import { Card } from '../../components/ui/Card';
+import { Hero } from '../../components/ui/Hero';
+import { ListRow } from '../../components/ui/ListRow';
 import { useTranslator } from '../../i18n/TranslatorContext';
-import { requestShieldPermission } from '../../store/appThunks';
+import { requestShieldPermission } from '../../store/blockedApps/blockedAppThunks';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { selectShieldStatus } from '../../store/lock';
+import { selectShieldStatus } from '../../store/lock/lockSlice';
 import { StepLayout, type StepProps } from './StepLayout';
 
 export function PermissionStep({ flow }: StepProps): ReactNode {

@@ -1,8 +1,8 @@
 // Asks where to calculate prayer times for.
 import type { ReactNode } from 'react';
 
-import { Intro } from '../../components/setup/Intro';
-import { PlaceChooser } from '../../components/setup/PlaceChooser';
+import { PlaceChooser } from '../../components/location/PlaceChooser';
+import { Intro } from '../../components/ui/Intro';
 import { useTranslator } from '../../i18n/TranslatorContext';
 import { useAppSelector } from '../../store/hooks';
 import { StepLayout, type StepProps } from './StepLayout';

@@ -1,7 +1,7 @@
 // Asks which prayers start a lock.
 import type { ReactNode } from 'react';
 
-import { PrayerChooser } from '../../components/setup/PrayerChooser';
+import { PrayerChooser } from '../../components/prayers/PrayerChooser';
 import { useTranslator } from '../../i18n/TranslatorContext';
 import { StepLayout, type StepProps } from './StepLayout';
 

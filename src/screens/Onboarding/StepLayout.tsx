@@ -2,12 +2,12 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Button } from '../../components/Button';
-import { FaultBanners } from '../../components/FaultBanners';
-import { Screen } from '../../components/Screen';
-import { Star } from '../../components/Star';
-import { useAndroidBackButton } from '../../components/useAndroidBackButton';
+import { ErrorBanners } from '../../components/errors/ErrorBanners';
+import { Button } from '../../components/ui/Button';
+import { Screen } from '../../components/ui/Screen';
+import { Star } from '../../components/ui/Star';
 import { useTranslator } from '../../i18n/TranslatorContext';
+import { useAndroidBackButton } from '../../navigation/useAndroidBackButton';
 import { SPACING } from '../../theme/metrics';
 
 export interface StepFlow {
@@ -82,7 +82,7 @@ export function StepLayout({
       footer={footer}
       testID="screen-Onboarding"
     >
-      <FaultBanners />
+      <ErrorBanners />
       {children}
     </Screen>
   );

@@ -2,9 +2,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Logo } from '../../components/Logo';
-import { LanguageChooser } from '../../components/setup/LanguageChooser';
-import { Text } from '../../components/Text';
+import { LanguageChooser } from '../../components/language/LanguageChooser';
+import { Logo } from '../../components/ui/Logo';
+import { Text } from '../../components/ui/Text';
 import { useTranslator } from '../../i18n/TranslatorContext';
 import { SPACING } from '../../theme/metrics';
 import { StepLayout, type StepProps } from './StepLayout';

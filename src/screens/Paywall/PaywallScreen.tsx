@@ -1,8 +1,8 @@
 // The Paywall as a route.
 import type { ReactNode } from 'react';
 
-import { useGoBack } from '../../components/navigation';
 import { Paywall } from '../../components/paywall/Paywall';
+import { useGoBack } from '../../navigation/routes';
 
 export function PaywallScreen(): ReactNode {
   const goBack = useGoBack();

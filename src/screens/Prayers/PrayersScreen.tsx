@@ -1,10 +1,10 @@
 // Settings: the prayers that start a lock.
 import type { ReactNode } from 'react';
 
-import { useGoBack } from '../../components/navigation';
-import { Screen } from '../../components/Screen';
-import { PrayerChooser } from '../../components/setup/PrayerChooser';
+import { PrayerChooser } from '../../components/prayers/PrayerChooser';
+import { Screen } from '../../components/ui/Screen';
 import { useTranslator } from '../../i18n/TranslatorContext';
+import { useGoBack } from '../../navigation/routes';
 
 export function PrayersScreen(): ReactNode {
   const goBack = useGoBack();

@@ -3,15 +3,15 @@ import { millisecondsInMinute } from 'date-fns/constants';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Card } from '../../components/Card';
-import { Icon, type IconName } from '../../components/Icon';
-import { Star } from '../../components/Star';
-import { Text } from '../../components/Text';
+import { Card } from '../../components/ui/Card';
+import { Icon, type IconName } from '../../components/ui/Icon';
+import { Star } from '../../components/ui/Star';
+import { Text } from '../../components/ui/Text';
 import { useTranslator } from '../../i18n/TranslatorContext';
 import type { BadgeCode } from '../../lock/types';
 import { useServices } from '../../services/ServicesContext';
 import { useAppSelector } from '../../store/hooks';
-import { selectBadges } from '../../store/progress';
+import { selectBadges } from '../../store/progress/progress';
 import { SPACING } from '../../theme/metrics';
 
 export function BadgeGrid(): ReactNode {

@@ -2,13 +2,13 @@
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Banner } from '../../components/Banner';
-import { Card } from '../../components/Card';
-import { IconButton } from '../../components/IconButton';
-import { Text } from '../../components/Text';
+import { Banner } from '../../components/ui/Banner';
+import { Card } from '../../components/ui/Card';
+import { IconButton } from '../../components/ui/IconButton';
+import { Text } from '../../components/ui/Text';
 import { useTranslator } from '../../i18n/TranslatorContext';
 import { useAppSelector } from '../../store/hooks';
-import { selectToday } from '../../store/prayerSelectors';
+import { selectToday } from '../../store/lock/prayerSelectors';
 import { SPACING } from '../../theme/metrics';
 import { DayMarker } from './DayMarker';
 import { MonthGrid } from './MonthGrid';

@@ -2,8 +2,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Star } from '../../components/Star';
-import type { DayOutcome } from '../../lock/streak';
+import { Star } from '../../components/ui/Star';
+import type { DayOutcome } from '../../lock/progress/streak';
 import { useColors } from '../../theme/ColorsContext';
 
 /** A circle looks larger than a star of the same width. */

@@ -2,10 +2,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Text } from '../../components/Text';
-import { useWeekdays } from '../../components/useWeekdays';
+import { useWeekdays } from '../../components/time/useWeekdays';
+import { Text } from '../../components/ui/Text';
 import { useTranslator } from '../../i18n/TranslatorContext';
-import type { DayOutcome } from '../../lock/streak';
+import type { DayOutcome } from '../../lock/progress/streak';
 import { toLocalNoon } from '../../prayer/calendar';
 import type { CalendarDate } from '../../prayer/types';
 import { DayMarker } from './DayMarker';

@@ -2,14 +2,14 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Card } from '../../components/Card';
-import { useGoBack } from '../../components/navigation';
-import { Screen } from '../../components/Screen';
-import { SectionTitle } from '../../components/SectionTitle';
-import { Text } from '../../components/Text';
+import { Card } from '../../components/ui/Card';
+import { Screen } from '../../components/ui/Screen';
+import { SectionTitle } from '../../components/ui/SectionTitle';
+import { Text } from '../../components/ui/Text';
 import { useTranslator } from '../../i18n/TranslatorContext';
+import { useGoBack } from '../../navigation/routes';
 import { useAppSelector } from '../../store/hooks';
-import { selectStreak } from '../../store/progress';
+import { selectStreak } from '../../store/progress/progress';
 import { SPACING } from '../../theme/metrics';
 import { BadgeGrid } from './BadgeGrid';
 import { Calendar } from './Calendar';

@@ -1,11 +1,11 @@
 // Loads the outcome of each day of one month from the user's database.
 import { useCallback, useEffect, useState } from 'react';
 
-import type { DayOutcome } from '../../lock/streak';
+import type { DayOutcome } from '../../lock/progress/streak';
 import type { CalendarDate } from '../../prayer/types';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { selectNowMs } from '../../store/lock';
-import { loadMonth } from '../../store/progress';
+import { selectNowMs } from '../../store/lock/lockSlice';
+import { loadMonth } from '../../store/progress/progress';
 import type { CalendarMonth } from './monthLayout';
 
 export type OutcomesByDate = Record<CalendarDate, DayOutcome>;

@@ -2,9 +2,9 @@
 import { memo, type ReactNode, useDeferredValue, useState } from 'react';
 import { Platform, ScrollView, StyleSheet, View } from 'react-native';
 
-import { ContentFallback } from '../../components/ContentFallback';
-import { usePlayerState } from '../../components/reader/PlayerContext';
-import { useContentQuery } from '../../components/useContentQuery';
+import { ContentFallback } from '../../components/content/ContentFallback';
+import { useContentQuery } from '../../components/content/useContentQuery';
+import { usePlayerState } from '../../components/player/PlayerContext';
 import { useTranslator } from '../../i18n/TranslatorContext';
 import { formatAyahKey, getAyahAtIndex, getAyahIndex } from '../../quran/ayah';
 import { getAyahs } from '../../quran/ayahText';
@@ -70,7 +70,7 @@ export const AyahCard = memo(function AyahCard({ index, height, onDragChange }: 
         }
       >
         <View ref={contentRef} collapsable={false} style={[styles.content, { minHeight: height }]}>
-          {ayah && <AyahContent ayah={ayah} onWordLit={revealWord} />}
+          {ayah && <AyahContent ayah={ayah} onWordHighlighted={revealWord} />}
           {!ayah && isCurrent && <ContentFallback query={query} />}
         </View>
       </ScrollView>

@@ -2,10 +2,10 @@
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { DirectionView } from '../../components/DirectionView';
-import { Basmala } from '../../components/reader/Basmala';
-import { QuranText } from '../../components/reader/QuranText';
-import { SurahHeader } from '../../components/reader/SurahHeader';
+import { Basmala } from '../../components/quran/Basmala';
+import { QuranText } from '../../components/quran/QuranText';
+import { SurahHeader } from '../../components/quran/SurahHeader';
+import { DirectionView } from '../../components/ui/DirectionView';
 import { hasOpeningBasmala } from '../../quran/ayah';
 import { type Ayah, formatAyahMedallion } from '../../quran/ayahText';
 import { useAppSelector } from '../../store/hooks';
@@ -23,10 +23,13 @@ const BASMALA_FONT_SIZE = 26;
 
 interface Props {
   ayah: Ayah;
-  onWordLit: (wordView: View) => void;
+  onWordHighlighted: (wordView: View) => void;
 }
 
-export const AyahContent = memo(function AyahContent({ ayah, onWordLit }: Props): ReactNode {
+export const AyahContent = memo(function AyahContent({
+  ayah,
+  onWordHighlighted,
+}: Props): ReactNode {
   const colors = useColors();
   const { fontScale } = useWindowDimensions();
   const textSize = useAppSelector((state) => state.preferences.textSize);
@@ -42,7 +45,7 @@ export const AyahContent = memo(function AyahContent({ ayah, onWordLit }: Props)
       arabic={arabic}
       transliteration={showTransliteration ? transliteration : null}
       fontSize={fontSize}
-      onLit={onWordLit}
+      onHighlighted={onWordHighlighted}
     />
   ));
 
@@ -56,7 +59,7 @@ export const AyahContent = memo(function AyahContent({ ayah, onWordLit }: Props)
               surah={ayah.surah}
               fontSize={BASMALA_FONT_SIZE}
               color={colors.textMuted}
-              litColor={colors.accent}
+              highlightColor={colors.accent}
             />
           )}
         </View>

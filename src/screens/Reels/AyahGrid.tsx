@@ -2,8 +2,8 @@
 import { type ReactNode, useRef } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 
-import { Star } from '../../components/Star';
-import { Touchable } from '../../components/Touchable';
+import { Star } from '../../components/ui/Star';
+import { Touchable } from '../../components/ui/Touchable';
 import { useTranslator } from '../../i18n/TranslatorContext';
 import { type AyahReference, getAyahCount } from '../../quran/ayah';
 import { SPACING } from '../../theme/metrics';

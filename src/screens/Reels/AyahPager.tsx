@@ -4,7 +4,7 @@ import { type ScrollViewProps, StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { SwiperFlatList } from 'react-native-swiper-flatlist';
 
-import { usePlayer } from '../../components/reader/PlayerContext';
+import { usePlayer } from '../../components/player/PlayerContext';
 import { getAyahAtIndex, getAyahIndex, TOTAL_AYAH_COUNT } from '../../quran/ayah';
 import { AyahCard } from './AyahCard';
 import { createPagerController, type PagerController } from './pagerController';

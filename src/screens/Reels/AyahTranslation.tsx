@@ -2,8 +2,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Star } from '../../components/Star';
-import { Text } from '../../components/Text';
+import { Star } from '../../components/ui/Star';
+import { Text } from '../../components/ui/Text';
 import { useTranslator } from '../../i18n/TranslatorContext';
 import type { Ayah } from '../../quran/ayahText';
 import { useColors } from '../../theme/ColorsContext';

@@ -2,9 +2,9 @@
 import { type ReactNode, useEffect, useRef } from 'react';
 import { Pressable, StyleSheet, Text, type View } from 'react-native';
 
-import { useIsWordLit, usePlayer } from '../../components/reader/PlayerContext';
-import { QuranText } from '../../components/reader/QuranText';
-import { getWordTestId } from '../../components/reader/wordTestId';
+import { useIsWordHighlighted, usePlayer } from '../../components/player/PlayerContext';
+import { QuranText } from '../../components/quran/QuranText';
+import { getWordTestId } from '../../components/quran/wordTestId';
 import type { AyahReference } from '../../quran/ayah';
 import { useColors } from '../../theme/ColorsContext';
 import { MIN_TOUCH_SIZE, SPACING } from '../../theme/metrics';
@@ -21,7 +21,7 @@ interface Props {
   transliteration: string | null;
   /** The Arabic font size, with the system's font scale applied. */
   fontSize: number;
-  onLit: (wordView: View) => void;
+  onHighlighted: (wordView: View) => void;
 }
 
 export function FeedWord({
@@ -30,11 +30,11 @@ export function FeedWord({
   arabic,
   transliteration,
   fontSize,
-  onLit,
+  onHighlighted,
 }: Props): ReactNode {
   const colors = useColors();
   const player = usePlayer();
-  const isLit = useIsWordLit(reference, word);
+  const isHighlighted = useIsWordHighlighted(reference, word);
   const viewRef = useRef<View>(null);
   const latinSize = Math.max(
     Math.round(fontSize * TRANSLITERATION.sizeRatio),
@@ -42,9 +42,9 @@ export function FeedWord({
   );
 
   useEffect(() => {
-    const isOnlyLitWord = isLit && player.getState().litWord === word;
-    if (isOnlyLitWord && viewRef.current) onLit(viewRef.current);
-  }, [isLit, onLit, player, word]);
+    const isOnlyHighlightedWord = isHighlighted && player.getState().highlightedWord === word;
+    if (isOnlyHighlightedWord && viewRef.current) onHighlighted(viewRef.current);
+  }, [isHighlighted, onHighlighted, player, word]);
 
   // The highlight changes only colour, so no line reflows.
   return (
@@ -57,14 +57,14 @@ export function FeedWord({
       onPress={() => player.playFrom(reference, word)}
       style={({ pressed }) => [
         styles.word,
-        isLit && { backgroundColor: colors.accent + LIT_BACKGROUND_ALPHA },
+        isHighlighted && { backgroundColor: colors.accent + LIT_BACKGROUND_ALPHA },
         pressed && styles.pressed,
       ]}
     >
       <QuranText
         fontSize={fontSize}
-        color={isLit ? colors.accent : colors.text}
-        testID={getWordTestId(reference, word, isLit)}
+        color={isHighlighted ? colors.accent : colors.text}
+        testID={getWordTestId(reference, word, isHighlighted)}
       >
         {arabic}
       </QuranText>
@@ -74,7 +74,7 @@ export function FeedWord({
           style={[
             styles.transliteration,
             {
-              color: isLit ? colors.accent : colors.textMuted,
+              color: isHighlighted ? colors.accent : colors.textMuted,
               fontSize: latinSize,
               lineHeight: Math.round(latinSize * TRANSLITERATION.lineHeightEm),
             },

@@ -2,17 +2,17 @@
 import { memo, type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Icon } from '../../components/Icon';
-import { ModalCard } from '../../components/ModalCard';
-import { usePlayer, usePlayerState } from '../../components/reader/PlayerContext';
+import { usePlayer, usePlayerState } from '../../components/player/PlayerContext';
 import { ReadingStatus } from '../../components/reader/ReadingStatus';
-import { SurahList } from '../../components/SurahList';
-import { Text } from '../../components/Text';
-import { Touchable } from '../../components/Touchable';
+import { SurahList } from '../../components/surahs/SurahList';
+import { Icon } from '../../components/ui/Icon';
+import { ModalCard } from '../../components/ui/ModalCard';
+import { Text } from '../../components/ui/Text';
+import { Touchable } from '../../components/ui/Touchable';
 import { useTranslator } from '../../i18n/TranslatorContext';
 import type { AyahReference } from '../../quran/ayah';
 import { useAppSelector } from '../../store/hooks';
-import { selectSurahName } from '../../store/surahs';
+import { selectSurahName } from '../../store/surahs/surahsSlice';
 import { useColors } from '../../theme/ColorsContext';
 import { RADII, SPACING } from '../../theme/metrics';
 import { AyahGrid } from './AyahGrid';

@@ -1,14 +1,14 @@
-// The vertical feed: one ayah a card, with the recited word lit.
+// The vertical feed: one ayah a card, with the recited word highlighted.
 import { useIsFocused } from '@react-navigation/native';
 import { LinearGradient } from 'expo-linear-gradient';
 import { type ReactNode, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { usePlayerState } from '../../components/reader/PlayerContext';
-import { PlayerSheet } from '../../components/reader/PlayerSheet';
+import { useContentQuery } from '../../components/content/useContentQuery';
+import { usePlayerState } from '../../components/player/PlayerContext';
+import { PlayerSheet } from '../../components/player/PlayerSheet';
 import { useReadingSession } from '../../components/reader/useReadingSession';
-import { useContentQuery } from '../../components/useContentQuery';
 import { useTranslator } from '../../i18n/TranslatorContext';
 import { getAyahIndex } from '../../quran/ayah';
 import { getAyahs } from '../../quran/ayahText';

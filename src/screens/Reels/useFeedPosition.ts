@@ -3,16 +3,16 @@ import { type RouteProp, useRoute } from '@react-navigation/native';
 import { useEffect, useLayoutEffect } from 'react';
 import { useStore } from 'react-redux';
 
-import { type RouteParams, useAppNavigation } from '../../components/navigation';
-import { usePlayer } from '../../components/reader/PlayerContext';
-import { showToast } from '../../components/ToastHost';
+import { usePlayer } from '../../components/player/PlayerContext';
+import { showToast } from '../../components/ui/ToastHost';
 import { useTranslator } from '../../i18n/TranslatorContext';
+import { type RouteParams, useAppNavigation } from '../../navigation/routes';
 import { type AyahReference, getAyahIndex, isValidAyah } from '../../quran/ayah';
 import { isPlaybackActive } from '../../recitation/playerState';
 import type { RootState } from '../../store/createAppStore';
-import { selectHolds } from '../../store/holdSelectors';
 import { useAppSelector } from '../../store/hooks';
-import { saveReelsAyah } from '../../store/readingPosition';
+import { selectBlocks } from '../../store/lock/blockSelectors';
+import { saveReelsAyah } from '../../store/reading/readingPositionSlice';
 
 function isSameAyah(first: AyahReference, second: AyahReference): boolean {
   return getAyahIndex(first) === getAyahIndex(second);
@@ -20,10 +20,10 @@ function isSameAyah(first: AyahReference, second: AyahReference): boolean {
 
 /** The next ayah of the first rule that names a surah. Null during a prayer lock. */
 function selectHeldAyah(state: RootState): AyahReference | null {
-  const hold = selectHolds(state).find(
+  const block = selectBlocks(state).find(
     ({ kind, firstUnreadAyah }) => kind === 'prayer' || firstUnreadAyah !== null,
   );
-  return hold?.firstUnreadAyah ?? null;
+  return block?.firstUnreadAyah ?? null;
 }
 
 /** Call it in a component that is mounted only while the feed is focused. */

@@ -1,9 +1,9 @@
-// Scrolls a tall card to keep its lit word in view, except while the user is scrolling it.
+// Scrolls a tall card to keep its highlighted word in view, except while the user is scrolling it.
 import { type RefObject, useCallback, useRef } from 'react';
 import type { ScrollView, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
-/** Time to read the translation before the card returns to the lit word. */
+/** Time to read the translation before the card returns to the highlighted word. */
 const SUSPENSION_MS = 4000;
 /** How much of the spare height stays above a word that is scrolled into view. */
 const SPACE_ABOVE_FRACTION = 0.25;

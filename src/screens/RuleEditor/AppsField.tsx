@@ -2,17 +2,17 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Card } from '../../components/Card';
-import { FieldError } from '../../components/FieldError';
-import { Icon } from '../../components/Icon';
-import { useAppNavigation } from '../../components/navigation';
-import { AddAppsButton } from '../../components/setup/AddAppsButton';
-import { Text } from '../../components/Text';
-import { Touchable } from '../../components/Touchable';
+import { AddAppsButton } from '../../components/blockedApps/AddAppsButton';
+import { Card } from '../../components/ui/Card';
+import { FieldError } from '../../components/ui/FieldError';
+import { Icon } from '../../components/ui/Icon';
+import { Text } from '../../components/ui/Text';
+import { Touchable } from '../../components/ui/Touchable';
 import { useTranslator } from '../../i18n/TranslatorContext';
+import { useAppNavigation } from '../../navigation/routes';
 import { useServices } from '../../services/ServicesContext';
 import { useAppSelector } from '../../store/hooks';
-import { selectBlockedApps } from '../../store/lock';
+import { selectBlockedApps } from '../../store/lock/lockSlice';
 import { useColors } from '../../theme/ColorsContext';
 import { MIN_TOUCH_SIZE, SPACING } from '../../theme/metrics';
 import { toggleValue } from './ruleFormSchema';

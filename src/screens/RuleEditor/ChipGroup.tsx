@@ -2,7 +2,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Chip } from '../../components/Chip';
+import { Chip } from '../../components/ui/Chip';
 import { SPACING } from '../../theme/metrics';
 
 interface Props<Value> {

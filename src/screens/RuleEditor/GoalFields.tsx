@@ -1,18 +1,18 @@
 // The goal of a rule: its type, its surah and its number of ayahs or minutes.
 import { type ReactNode, useState } from 'react';
 
-import { Card } from '../../components/Card';
-import { FieldError } from '../../components/FieldError';
-import { ListRow } from '../../components/ListRow';
-import { ModalCard } from '../../components/ModalCard';
-import { Star } from '../../components/Star';
-import { SurahList } from '../../components/SurahList';
-import { TextField } from '../../components/TextField';
+import { SurahList } from '../../components/surahs/SurahList';
+import { Card } from '../../components/ui/Card';
+import { FieldError } from '../../components/ui/FieldError';
+import { ListRow } from '../../components/ui/ListRow';
+import { ModalCard } from '../../components/ui/ModalCard';
+import { Star } from '../../components/ui/Star';
+import { TextField } from '../../components/ui/TextField';
 import { useTranslator } from '../../i18n/TranslatorContext';
-import { MAX_RULE_MINUTES } from '../../lock/ruleLimits';
+import { MAX_RULE_MINUTES } from '../../lock/rules/ruleLimits';
 import { getAyahCount } from '../../quran/ayah';
 import { useAppSelector } from '../../store/hooks';
-import { selectSurahName } from '../../store/surahs';
+import { selectSurahName } from '../../store/surahs/surahsSlice';
 import { ChipGroup } from './ChipGroup';
 import { GOAL_TYPES } from './ruleFormSchema';
 import { useRuleField } from './useRuleField';

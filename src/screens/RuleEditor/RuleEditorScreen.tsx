@@ -2,12 +2,12 @@
 import { type RouteProp, useRoute } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 
-import { EmptyState } from '../../components/EmptyState';
-import { type RouteParams, useGoBack } from '../../components/navigation';
-import { Screen } from '../../components/Screen';
+import { EmptyState } from '../../components/ui/EmptyState';
+import { Screen } from '../../components/ui/Screen';
 import { useTranslator } from '../../i18n/TranslatorContext';
+import { type RouteParams, useGoBack } from '../../navigation/routes';
 import { useAppSelector } from '../../store/hooks';
-import { selectRuleViews } from '../../store/ruleSelectors';
+import { selectRuleViews } from '../../store/rules/ruleSelectors';
 import { RuleForm } from './RuleForm';
 
 export function RuleEditorScreen(): ReactNode {

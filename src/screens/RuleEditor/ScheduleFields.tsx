@@ -2,10 +2,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Card } from '../../components/Card';
-import { FieldError } from '../../components/FieldError';
-import { SwitchRow } from '../../components/SwitchRow';
-import { useWeekdays } from '../../components/useWeekdays';
+import { useWeekdays } from '../../components/time/useWeekdays';
+import { Card } from '../../components/ui/Card';
+import { FieldError } from '../../components/ui/FieldError';
+import { SwitchRow } from '../../components/ui/SwitchRow';
 import { useTranslator } from '../../i18n/TranslatorContext';
 import { useServices } from '../../services/ServicesContext';
 import { useColors } from '../../theme/ColorsContext';

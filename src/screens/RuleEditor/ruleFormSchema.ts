@@ -2,7 +2,7 @@
 import * as v from 'valibot';
 
 import { parseWholeNumber } from '../../i18n/digits';
-import { findInvalidRuleFields } from '../../lock/ruleLimits';
+import { findInvalidRuleFields } from '../../lock/rules/ruleLimits';
 import type { RuleDraft } from '../../lock/types';
 
 export const GOAL_TYPES = ['surah', 'ayahs', 'minutes'] as const;

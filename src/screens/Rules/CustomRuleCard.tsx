@@ -2,14 +2,14 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Card } from '../../components/Card';
-import { Icon } from '../../components/Icon';
-import { ListRow } from '../../components/ListRow';
-import { PremiumBadge } from '../../components/PremiumBadge';
-import { useMinuteOfDayFormatter } from '../../components/useMinuteOfDayFormatter';
-import { useWeekdays } from '../../components/useWeekdays';
+import { PremiumBadge } from '../../components/paywall/PremiumBadge';
+import { useMinuteOfDayFormatter } from '../../components/time/useMinuteOfDayFormatter';
+import { useWeekdays } from '../../components/time/useWeekdays';
+import { Card } from '../../components/ui/Card';
+import { Icon } from '../../components/ui/Icon';
+import { ListRow } from '../../components/ui/ListRow';
 import { useTranslator } from '../../i18n/TranslatorContext';
-import type { RuleView } from '../../store/ruleSelectors';
+import type { RuleView } from '../../store/rules/ruleSelectors';
 import { GoalProgress } from './GoalProgress';
 
 interface Props {

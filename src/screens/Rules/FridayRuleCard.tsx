@@ -1,12 +1,12 @@
 // The Friday Al-Kahf rule, with its switch.
 import type { ReactNode } from 'react';
 
-import { Card } from '../../components/Card';
-import { SwitchRow } from '../../components/SwitchRow';
+import { Card } from '../../components/ui/Card';
+import { SwitchRow } from '../../components/ui/SwitchRow';
 import { useTranslator } from '../../i18n/TranslatorContext';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { updatePreferences } from '../../store/preferences';
-import type { RuleView } from '../../store/ruleSelectors';
+import { updatePreferences } from '../../store/preferences/preferencesSlice';
+import type { RuleView } from '../../store/rules/ruleSelectors';
 import { GoalProgress } from './GoalProgress';
 
 interface Props {

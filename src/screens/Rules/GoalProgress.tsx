@@ -2,13 +2,13 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Button } from '../../components/Button';
-import { Icon, type IconName } from '../../components/Icon';
-import { useAppNavigation } from '../../components/navigation';
-import { ProgressBar } from '../../components/ProgressBar';
-import { Text } from '../../components/Text';
+import { Button } from '../../components/ui/Button';
+import { Icon, type IconName } from '../../components/ui/Icon';
+import { ProgressBar } from '../../components/ui/ProgressBar';
+import { Text } from '../../components/ui/Text';
 import { useTranslator } from '../../i18n/TranslatorContext';
-import type { RuleView } from '../../store/ruleSelectors';
+import { useAppNavigation } from '../../navigation/routes';
+import type { RuleView } from '../../store/rules/ruleSelectors';
 import { SPACING } from '../../theme/metrics';
 
 const STATE_ICONS: Record<RuleView['state'], IconName> = {

@@ -3,15 +3,15 @@ import { secondsToMinutes } from 'date-fns/secondsToMinutes';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Card } from '../../components/Card';
-import { ListRow } from '../../components/ListRow';
-import { useAppNavigation } from '../../components/navigation';
-import { PrayerStar } from '../../components/PrayerStar';
-import { Text } from '../../components/Text';
+import { PrayerStar } from '../../components/prayers/PrayerStar';
+import { Card } from '../../components/ui/Card';
+import { ListRow } from '../../components/ui/ListRow';
+import { Text } from '../../components/ui/Text';
 import { useTranslator } from '../../i18n/TranslatorContext';
-import { GOAL_SECONDS } from '../../lock/windows';
+import { GOAL_SECONDS } from '../../lock/schedule/windows';
+import { useAppNavigation } from '../../navigation/routes';
 import { useAppSelector } from '../../store/hooks';
-import { selectCurrentGoal, selectTodayPrayers } from '../../store/prayerSelectors';
+import { selectCurrentGoal, selectTodayPrayers } from '../../store/lock/prayerSelectors';
 import { SPACING } from '../../theme/metrics';
 import { GoalProgress } from './GoalProgress';
 

@@ -1,18 +1,18 @@
 // The Rules tab: the prayer rules, the Friday rule and the user's custom rules.
 import type { ReactNode } from 'react';
 
-import { Banner } from '../../components/Banner';
-import { Button } from '../../components/Button';
-import { EmptyState } from '../../components/EmptyState';
-import { FaultBanners } from '../../components/FaultBanners';
-import { useAppNavigation } from '../../components/navigation';
-import { Screen } from '../../components/Screen';
-import { SectionTitle } from '../../components/SectionTitle';
-import { ShieldBanner } from '../../components/setup/ShieldBanner';
+import { ShieldBanner } from '../../components/blockedApps/ShieldBanner';
+import { ErrorBanners } from '../../components/errors/ErrorBanners';
+import { Banner } from '../../components/ui/Banner';
+import { Button } from '../../components/ui/Button';
+import { EmptyState } from '../../components/ui/EmptyState';
+import { Screen } from '../../components/ui/Screen';
+import { SectionTitle } from '../../components/ui/SectionTitle';
 import { useTranslator } from '../../i18n/TranslatorContext';
-import { selectIsPremium } from '../../store/entitlement';
+import { useAppNavigation } from '../../navigation/routes';
+import { selectIsPremium } from '../../store/entitlement/entitlementSlice';
 import { useAppSelector } from '../../store/hooks';
-import { selectRuleViews } from '../../store/ruleSelectors';
+import { selectRuleViews } from '../../store/rules/ruleSelectors';
 import { CustomRuleCard } from './CustomRuleCard';
 import { FridayRuleCard } from './FridayRuleCard';
 import { PrayerRulesCard } from './PrayerRulesCard';
@@ -32,7 +32,7 @@ export function RulesScreen(): ReactNode {
 
   return (
     <Screen title={t('common.tabs.rules')} testID="screen-Rules">
-      <FaultBanners />
+      <ErrorBanners />
       <ShieldBanner />
       <PrayerRulesCard />
       {fridayView && <FridayRuleCard view={fridayView} />}

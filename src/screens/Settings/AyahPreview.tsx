@@ -2,10 +2,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { ContentFallback } from '../../components/ContentFallback';
-import { QuranText } from '../../components/reader/QuranText';
-import { Text } from '../../components/Text';
-import { useContentQuery } from '../../components/useContentQuery';
+import { ContentFallback } from '../../components/content/ContentFallback';
+import { useContentQuery } from '../../components/content/useContentQuery';
+import { QuranText } from '../../components/quran/QuranText';
+import { Text } from '../../components/ui/Text';
 import { useTranslator } from '../../i18n/TranslatorContext';
 import { getAyahIndex } from '../../quran/ayah';
 import { formatAyahMedallion, getAyahs } from '../../quran/ayahText';

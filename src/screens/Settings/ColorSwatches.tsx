@@ -2,12 +2,12 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Icon } from '../../components/Icon';
-import { ListRow } from '../../components/ListRow';
-import { Touchable } from '../../components/Touchable';
+import { Icon } from '../../components/ui/Icon';
+import { ListRow } from '../../components/ui/ListRow';
+import { Touchable } from '../../components/ui/Touchable';
 import { useTranslator } from '../../i18n/TranslatorContext';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { updatePreferences } from '../../store/preferences';
+import { updatePreferences } from '../../store/preferences/preferencesSlice';
 import { SEED_COLORS, type SeedColorName } from '../../theme/colors';
 import { useColors } from '../../theme/ColorsContext';
 import { SPACING } from '../../theme/metrics';

@@ -1,9 +1,9 @@
 // The current language, and the modal card that changes it.
 import { type ReactNode, useState } from 'react';
 
-import { ListRow } from '../../components/ListRow';
-import { ModalCard } from '../../components/ModalCard';
-import { LanguageChooser } from '../../components/setup/LanguageChooser';
+import { LanguageChooser } from '../../components/language/LanguageChooser';
+import { ListRow } from '../../components/ui/ListRow';
+import { ModalCard } from '../../components/ui/ModalCard';
 import { LANGUAGES } from '../../i18n/languages';
 import { useTranslator } from '../../i18n/TranslatorContext';
 

@@ -1,12 +1,12 @@
 // The rows that open each lock setting, with its current value.
 import type { ReactNode } from 'react';
 
-import { Card } from '../../components/Card';
-import { ListRow } from '../../components/ListRow';
-import { useAppNavigation } from '../../components/navigation';
+import { Card } from '../../components/ui/Card';
+import { ListRow } from '../../components/ui/ListRow';
 import { useTranslator } from '../../i18n/TranslatorContext';
+import { useAppNavigation } from '../../navigation/routes';
 import { useAppSelector } from '../../store/hooks';
-import { selectBlockedApps } from '../../store/lock';
+import { selectBlockedApps } from '../../store/lock/lockSlice';
 
 export function LockSettings(): ReactNode {
   const navigation = useAppNavigation();

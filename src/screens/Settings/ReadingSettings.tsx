@@ -1,14 +1,14 @@
 // How the Quran is shown and recited, under a live preview.
 import { type ReactNode, useState } from 'react';
 
-import { Card } from '../../components/Card';
-import { ListRow } from '../../components/ListRow';
-import { ReciterPicker, useReciterName } from '../../components/reader/ReciterPicker';
-import { Stepper } from '../../components/Stepper';
-import { SwitchRow } from '../../components/SwitchRow';
+import { ReciterPicker, useReciterName } from '../../components/player/ReciterPicker';
+import { Card } from '../../components/ui/Card';
+import { ListRow } from '../../components/ui/ListRow';
+import { Stepper } from '../../components/ui/Stepper';
+import { SwitchRow } from '../../components/ui/SwitchRow';
 import { useTranslator } from '../../i18n/TranslatorContext';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { TEXT_SIZE, updatePreferences } from '../../store/preferences';
+import { TEXT_SIZE, updatePreferences } from '../../store/preferences/preferencesSlice';
 import { AyahPreview } from './AyahPreview';
 import { SavedAudioRow } from './SavedAudioRow';
 

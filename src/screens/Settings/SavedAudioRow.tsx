@@ -2,10 +2,10 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { type ReactNode, useCallback, useState } from 'react';
 
-import { ConfirmDialog } from '../../components/ConfirmDialog';
-import { IconButton } from '../../components/IconButton';
-import { ListRow } from '../../components/ListRow';
-import { showToast } from '../../components/ToastHost';
+import { ConfirmDialog } from '../../components/ui/ConfirmDialog';
+import { IconButton } from '../../components/ui/IconButton';
+import { ListRow } from '../../components/ui/ListRow';
+import { showToast } from '../../components/ui/ToastHost';
 import { useTranslator } from '../../i18n/TranslatorContext';
 import { useServices } from '../../services/ServicesContext';
 

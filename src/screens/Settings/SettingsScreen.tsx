@@ -1,12 +1,12 @@
 // The Settings tab.
 import type { ReactNode } from 'react';
 
-import { Card } from '../../components/Card';
-import { ListRow } from '../../components/ListRow';
-import { useAppNavigation } from '../../components/navigation';
-import { Screen } from '../../components/Screen';
-import { SectionTitle } from '../../components/SectionTitle';
+import { Card } from '../../components/ui/Card';
+import { ListRow } from '../../components/ui/ListRow';
+import { Screen } from '../../components/ui/Screen';
+import { SectionTitle } from '../../components/ui/SectionTitle';
 import { useTranslator } from '../../i18n/TranslatorContext';
+import { useAppNavigation } from '../../navigation/routes';
 import { ColorSwatches } from './ColorSwatches';
 import { LanguageRow } from './LanguageRow';
 import { LockSettings } from './LockSettings';

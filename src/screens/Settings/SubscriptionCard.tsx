@@ -1,11 +1,11 @@
 // The subscription's status, the entry to the Paywall, and restore.
 import type { ReactNode } from 'react';
 
-import { Card } from '../../components/Card';
-import { ListRow } from '../../components/ListRow';
-import { useAppNavigation } from '../../components/navigation';
 import { RestoreButton } from '../../components/paywall/RestoreButton';
+import { Card } from '../../components/ui/Card';
+import { ListRow } from '../../components/ui/ListRow';
 import { useTranslator } from '../../i18n/TranslatorContext';
+import { useAppNavigation } from '../../navigation/routes';
 import { useAppSelector } from '../../store/hooks';
 
 export function SubscriptionCard(): ReactNode {

@@ -39,7 +39,7 @@ export class FeedDriver {
   readonly list: Locator;
   readonly playButton: Locator;
   readonly seekBar: Locator;
-  readonly litWords: Locator;
+  readonly highlightedWords: Locator;
   readonly readingStatus: Locator;
 
   constructor(
@@ -49,7 +49,7 @@ export class FeedDriver {
     this.list = page.getByTestId('feed');
     this.playButton = page.getByTestId('play-pause');
     this.seekBar = page.getByTestId('seek-bar');
-    this.litWords = page.getByTestId(/^lit-word-/);
+    this.highlightedWords = page.getByTestId(/^lit-word-/);
     this.readingStatus = page.getByTestId('reading-status');
   }
 
@@ -57,12 +57,12 @@ export class FeedDriver {
     return this.page.getByTestId(`card-${ayahKey}`);
   }
 
-  /** `wordKey` is such as `2:255:3`. The locator matches the word whether or not it is lit. */
+  /** `wordKey` is such as `2:255:3`. The locator matches the word whether or not it is highlighted. */
   getWord(wordKey: string): Locator {
     return this.page.getByTestId(new RegExp(`^(lit-)?word-${wordKey}$`));
   }
 
-  getLitWord(ayahKey: string): Locator {
+  getHighlightedWord(ayahKey: string): Locator {
     return this.page.getByTestId(new RegExp(`^lit-word-${ayahKey}:`));
   }
 

@@ -26,7 +26,7 @@ export class MushafDriver {
     await this.page.getByTestId(`word-${wordKey}`).click();
   }
 
-  getLitWord(ayahKey: string): Locator {
+  getHighlightedWord(ayahKey: string): Locator {
     return this.page.getByTestId(new RegExp(`^lit-word-${ayahKey}:`));
   }
 

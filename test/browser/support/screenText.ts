@@ -8,7 +8,7 @@ const PROPER_NAMES = ['English', 'An-Nisa', 'Al-Kahf'];
 interface ScreenText {
   /** Visible texts, accessibility labels and input placeholders. */
   texts: string[];
-  layoutFaults: string[];
+  layoutErrors: string[];
 }
 
 /** Runs in the page through `locator.evaluate`, so it must not use anything outside its body. */
@@ -30,7 +30,7 @@ export function inspectScreenText(root: Element): ScreenText {
     });
   }
 
-  function findLayoutFault(node: Text): string | undefined {
+  function findLayoutError(node: Text): string | undefined {
     const words = getWordBoxes(node);
     if (words.some((boxes) => boxes.some((box) => box.top - boxes[0]!.top > box.height / 2))) {
       return 'breaks inside a word';
@@ -50,7 +50,7 @@ export function inspectScreenText(root: Element): ScreenText {
     return undefined;
   }
 
-  const screenText: ScreenText = { texts: [], layoutFaults: [] };
+  const screenText: ScreenText = { texts: [], layoutErrors: [] };
   // The Mushaf's lines are the same in every language and have their own layout test.
   for (const element of root.querySelectorAll(':not([data-testid="mushaf-pages"] *)')) {
     if (!element.checkVisibility({ visibilityProperty: true })) continue;
@@ -61,8 +61,8 @@ export function inspectScreenText(root: Element): ScreenText {
     for (const node of element.childNodes) {
       if (!(node instanceof Text)) continue;
       screenText.texts.push(node.data);
-      const fault = findLayoutFault(node);
-      if (fault) screenText.layoutFaults.push(`"${node.data}" ${fault}`);
+      const error = findLayoutError(node);
+      if (error) screenText.layoutErrors.push(`"${node.data}" ${error}`);
     }
   }
   return screenText;

@@ -1,5 +1,5 @@
 // Every route of the app, for the checks and benchmarks that visit all screens.
-import type { RouteParams } from '../../../src/components/navigation';
+import type { RouteParams } from '../../../src/navigation/routes';
 
 export interface ScreenEntry {
   path: string;

@@ -1,0 +1,80 @@
+// The cities that match a search text, or a message about why there are none.
+import { memo, type ReactNode, useState } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { shallowEqual } from 'react-redux';
+
+import { useTranslator } from '../../i18n/TranslatorContext';
+import { type City, searchCities } from '../../places/cities';
+import { SPACING } from '../../theme/metrics';
+import { useContentQuery } from '../content/useContentQuery';
+import { EmptyState } from '../ui/EmptyState';
+import { ListRow } from '../ui/ListRow';
+import { LoadingState } from '../ui/LoadingState';
+
+interface Props {
+  query: string;
+  onSelect: (city: City) => void;
+}
+
+interface CityRowProps extends Pick<Props, 'onSelect'> {
+  city: City;
+}
+
+/** Each query returns new objects, also for the cities that it shares with the previous one. */
+function areRowPropsEqual(previous: CityRowProps, next: CityRowProps): boolean {
+  return previous.onSelect === next.onSelect && shallowEqual(previous.city, next.city);
+}
+
+const CityRow = memo(function CityRow({ city, onSelect }: CityRowProps): ReactNode {
+  return (
+    <ListRow
+      title={city.city}
+      description={city.region ? `${city.region} · ${city.countryName}` : city.countryName}
+      onPress={() => onSelect(city)}
+      testID="city-result"
+    />
+  );
+}, areRowPropsEqual);
+
+export function CityResults({ query, onSelect }: Props): ReactNode {
+  const { t, language } = useTranslator();
+  const { data, isLoading, hasFailed, retryQuery } = useContentQuery(searchCities, query, language);
+  // The latest result. It stays while the next query runs, so that the list does not flicker.
+  const [cities, setCities] = useState<City[]>([]);
+  if (data && data !== cities) setCities(data);
+
+  function renderContent(): ReactNode {
+    if (query.trim() === '') {
+      return <EmptyState icon="search-outline" message={t('setup.place.prompt')} />;
+    }
+    if (hasFailed) {
+      return (
+        <EmptyState
+          icon="alert-circle-outline"
+          message={t('setup.place.searchFailed')}
+          action={{ label: t('common.retry'), onPress: retryQuery }}
+        />
+      );
+    }
+    if (cities.length > 0) {
+      // Keyed by index, so that a keystroke updates the rows instead of remounting them.
+      return cities.map((city, index) => <CityRow key={index} city={city} onSelect={onSelect} />);
+    }
+    if (isLoading) return <LoadingState />;
+    return <EmptyState icon="map-outline" message={t('setup.place.noMatch')} />;
+  }
+
+  return (
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      contentContainerStyle={styles.results}
+    >
+      {renderContent()}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  results: { flexGrow: 1, paddingHorizontal: SPACING.lg },
+});

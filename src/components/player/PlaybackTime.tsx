@@ -1,0 +1,36 @@
+// A time beside the seek bar.
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { localizeDigits } from '../../i18n/digits';
+import { useTranslator } from '../../i18n/TranslatorContext';
+import { Text } from '../ui/Text';
+import { formatPlaybackTime } from './formatPlaybackTime';
+import { usePlayerState } from './PlayerContext';
+
+interface Props {
+  /** Defaults to the player's position. */
+  positionMs?: number;
+}
+
+export function PlaybackTime({ positionMs }: Props): ReactNode {
+  const { language } = useTranslator();
+  const time = usePlayerState((state) => formatPlaybackTime(positionMs ?? state.positionMs));
+
+  return (
+    <Text
+      variant="caption"
+      color="textMuted"
+      isCentered
+      maxFontSizeMultiplier={1.2}
+      style={styles.time}
+    >
+      {localizeDigits(time, language)}
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Wide enough for "2:00:00", so that the bar does not resize during a drag.
+  time: { minWidth: 56, fontVariant: ['tabular-nums'] },
+});

@@ -1,0 +1,31 @@
+// Runs a tick at each boundary, on each settings change and on entering or leaving the foreground.
+import { findNextBoundaryMs } from '../../lock/advance';
+import type { AppStore, RootState } from '../createAppStore';
+import { type StoreScope, watchState } from '../storeScope';
+import { selectLockData, selectLockSettings } from './lockSelectors';
+import { selectNowMs } from './lockSlice';
+import { getLockContext, runTick } from './tick';
+
+export function startTickListener(store: AppStore, scope: StoreScope): void {
+  const { clock, lifecycle } = scope.services;
+  let cancelTimer: (() => void) | undefined;
+
+  function handleTrigger(): void {
+    store.dispatch(runTick());
+  }
+
+  function scheduleBoundaryTick(): void {
+    cancelTimer?.();
+    const state = store.getState();
+    const data = selectLockData(state);
+    if (!data) return;
+    const boundaryMs = findNextBoundaryMs(data, getLockContext(state, clock));
+    cancelTimer = clock.startTimer(handleTrigger, boundaryMs - selectNowMs(state));
+  }
+
+  const selectHasLockData = (state: RootState) => selectLockData(state) !== null;
+  watchState(store, scope, [selectLockSettings, selectHasLockData], handleTrigger);
+  watchState(store, scope, [selectLockSettings, selectLockData, selectNowMs], scheduleBoundaryTick);
+  lifecycle.addChangeListener(handleTrigger);
+  handleTrigger();
+}

@@ -1,0 +1,74 @@
+// Loads the lock data from SQLite and saves each change. Reads and writes never overlap.
+import { prependArchive } from '../../lock/schedule/archive';
+import type { LockData } from '../../lock/types';
+import { loadLockData } from '../../storage/loadLockData';
+import { migrateDatabase } from '../../storage/migrations';
+import { saveLockData } from '../../storage/saveLockData';
+import { classifyReadError, classifyWriteError } from '../../storage/storageErrors';
+import type { AppStore, RootState } from '../createAppStore';
+import { recordError, selectRetryCount } from '../errors/errorsSlice';
+import { selectNeedsArchivedDays } from '../lock/lockSelectors';
+import { receiveLockData } from '../lock/lockSlice';
+import { createSerialTask } from '../serialTask';
+import { type StoreScope, watchState } from '../storeScope';
+
+/** With a reading sample of at most 2 s, a killed process loses less than 5 s. */
+const PROGRESS_SAVE_DELAY_MS = 2500;
+const RETRY_DELAY_MS = 15_000;
+
+/** Returns a function that loads missing data and saves pending changes. It never rejects. */
+export function startDatabaseListener(store: AppStore, scope: StoreScope): () => Promise<void> {
+  const { clock, lifecycle, openUserDatabase } = scope.services;
+  /** What the database holds. */
+  let savedData: LockData | null = null;
+  let cancelTimer: (() => void) | null = null;
+
+  async function loadData(): Promise<void> {
+    const { nowMs } = store.getState().lock;
+    const database = await openUserDatabase();
+    await migrateDatabase(database);
+    const loaded = await loadLockData(database, nowMs);
+    if (!scope.isActive()) return;
+    const currentData = savedData && store.getState().lock.data;
+    savedData = savedData ? prependArchive(savedData, loaded) : loaded;
+    store.dispatch(receiveLockData(currentData ? prependArchive(currentData, loaded) : loaded));
+  }
+
+  async function saveData(): Promise<void> {
+    const { data } = store.getState().lock;
+    if (!savedData || !data || data === savedData) return;
+    await saveLockData(await openUserDatabase(), savedData, data);
+    savedData = data;
+  }
+
+  const syncDatabase = createSerialTask(async () => {
+    cancelTimer?.();
+    cancelTimer = null;
+    try {
+      while (scope.isActive() && (!savedData || selectNeedsArchivedDays(store.getState()))) {
+        await loadData();
+      }
+    } catch (error) {
+      store.dispatch(recordError('database', classifyReadError(error)));
+      return;
+    }
+    try {
+      if (scope.isActive()) await saveData();
+      store.dispatch(recordError('database', null));
+    } catch (error) {
+      store.dispatch(recordError('database', classifyWriteError(error)));
+      scheduleSync(RETRY_DELAY_MS);
+    }
+  });
+
+  function scheduleSync(delayMs: number): void {
+    cancelTimer ??= clock.startTimer(syncDatabase, delayMs);
+  }
+
+  const selectRevision = (state: RootState) => state.lock.revision;
+  const selectData = (state: RootState) => state.lock.data;
+  watchState(store, scope, [selectData], () => scheduleSync(PROGRESS_SAVE_DELAY_MS));
+  watchState(store, scope, [selectRevision, selectRetryCount], syncDatabase);
+  lifecycle.addChangeListener(syncDatabase);
+  return syncDatabase;
+}

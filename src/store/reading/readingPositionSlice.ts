@@ -1,0 +1,28 @@
+// Where each reader resumes, persisted in AsyncStorage.
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+
+import type { AyahReference } from '../../quran/ayah';
+
+interface ReadingPosition {
+  /** The feed's last card. */
+  reelsAyah: AyahReference;
+  /** The Mushaf's last page, from 1 to 604. */
+  mushafPage: number;
+}
+
+const initialState: ReadingPosition = { reelsAyah: { surah: 1, ayah: 1 }, mushafPage: 1 };
+
+export const readingPositionSlice = createSlice({
+  name: 'readingPosition',
+  initialState,
+  reducers: {
+    saveReelsAyah(state, action: PayloadAction<AyahReference>) {
+      state.reelsAyah = action.payload;
+    },
+    saveMushafPage(state, action: PayloadAction<number>) {
+      state.mushafPage = action.payload;
+    },
+  },
+});
+
+export const { saveReelsAyah, saveMushafPage } = readingPositionSlice.actions;

@@ -1,0 +1,117 @@
+// Counts reading time and ayahs while the feed or the Mushaf is open.
+import { nanoid } from '@reduxjs/toolkit';
+
+import { addDwellTime, NO_DWELL, showAyahs, type VisibleAyah } from '../../lock/reading/ayahDwell';
+import {
+  addInteraction,
+  createCounter,
+  isIdle,
+  type ReadingCounter,
+  sampleCounter,
+} from '../../lock/reading/readingTime';
+import type { ReadingMode } from '../../lock/types';
+import type { AyahKey } from '../../quran/ayah';
+import type { AppThunk } from '../createAppStore';
+import { type ReadingStatus, selectReadingStatus, setReader } from '../lock/lockSlice';
+import { runTick } from '../lock/tick';
+
+const SAMPLE_INTERVAL_MS = 1000;
+
+interface ReadingOptions {
+  mode: ReadingMode;
+  /** The total audio played, across files and ignoring seeks, or null if there is no player. */
+  getAudioPositionMs: () => number | null;
+}
+
+export interface ReadingHandle {
+  /** Call on each touch and each screen-reader action. */
+  recordInteraction: () => void;
+  /** Call with the ayahs on screen, in reading order, whenever they change. */
+  setVisibleAyahs: (ayahs: VisibleAyah[]) => void;
+  /** Call once 80% of an ayah has been heard. */
+  recordAyahHeard: (key: AyahKey) => void;
+  stopReading: () => void;
+}
+
+/** Supersedes any earlier reader. Counting pauses while the app is in the background. */
+export function startReading({
+  mode,
+  getAudioPositionMs,
+}: ReadingOptions): AppThunk<ReadingHandle> {
+  return (dispatch, getState, { clock, lifecycle }) => {
+    const readerId = nanoid();
+    /** Null in the background and after `stopReading`. */
+    let counter: ReadingCounter | null = null;
+    let dwell = NO_DWELL;
+    let cancelTimer: (() => void) | undefined;
+
+    const getMonotonicMs = () => Math.floor(clock.getMonotonicMs());
+    const isCurrentReader = () => getState().lock.readerId === readerId;
+
+    function setStatus(readingStatus: ReadingStatus): void {
+      if (isCurrentReader() && readingStatus !== selectReadingStatus(getState())) {
+        dispatch(setReader({ readerId, readingStatus }));
+      }
+    }
+
+    function takeSample(heardKeys: AyahKey[] = []): void {
+      if (!counter || !isCurrentReader()) return;
+      const monotonicMs = getMonotonicMs();
+      const time = sampleCounter(counter, monotonicMs, getAudioPositionMs());
+      const ayahs = addDwellTime(dwell, time.readMs);
+      counter = time.counter;
+      dwell = ayahs.dwell;
+      setStatus(isIdle(counter, monotonicMs) ? 'idle' : 'counting');
+
+      const ayahKeys = [...heardKeys, ...ayahs.readKeys];
+      if (time.readMs === 0 && ayahKeys.length === 0) return;
+      dispatch(runTick({ sample: { readerId, mode, readMs: time.readMs, ayahKeys } }));
+    }
+
+    /** Keeps polling when idle, because audio can resume without a touch, as after buffering. */
+    function scheduleSample(): void {
+      cancelTimer = clock.startTimer(() => {
+        scheduleSample();
+        takeSample();
+      }, SAMPLE_INTERVAL_MS);
+    }
+
+    function resumeCounting(): void {
+      if (counter) return;
+      counter = createCounter(getMonotonicMs(), getAudioPositionMs());
+      scheduleSample();
+      setStatus('counting');
+    }
+
+    function pauseCounting(): void {
+      takeSample();
+      counter = null;
+      cancelTimer?.();
+      setStatus('stopped');
+    }
+
+    dispatch(setReader({ readerId, readingStatus: 'stopped' }));
+    if (lifecycle.isForeground()) resumeCounting();
+    const removeListener = lifecycle.addChangeListener((isForeground) =>
+      isForeground ? resumeCounting() : pauseCounting(),
+    );
+
+    return {
+      recordInteraction() {
+        if (!counter) return;
+        counter = addInteraction(counter, getMonotonicMs());
+        setStatus('counting');
+      },
+      setVisibleAyahs(ayahs) {
+        // The time since the last sample belongs to the ayahs that were on screen until now.
+        takeSample();
+        dwell = showAyahs(dwell, ayahs);
+      },
+      recordAyahHeard: (key) => takeSample([key]),
+      stopReading() {
+        removeListener();
+        pauseCounting();
+      },
+    };
+  };
+}
