@@ -17,6 +17,14 @@ const DOMAIN_LAYERS = [
   'theme',
   'i18n',
 ];
+/** Checked against the source of the Hermes version that React Native ships. */
+const HERMES_UNSUPPORTED_SELECTORS = [
+  'MemberExpression[property.name=/^(toSorted|fromAsync|toBase64|fromBase64|toArray)$/]',
+  'MemberExpression[object.name="Intl"][property.name!=/^(Collator|DateTimeFormat|NumberFormat)$/]',
+  'Identifier[name=/^(FinalizationRegistry|SharedArrayBuffer|Atomics)$/]',
+  // Iterator helpers, such as `map.values().filter(...)`.
+  'MemberExpression[object.callee.property.name=/^(keys|values|entries)$/][object.arguments.length=0][property.name!="next"]',
+];
 
 const toSourcePaths = (directories) => directories.map((directory) => `./src/${directory}`);
 const forbidImports = (importers, imported) => ({
@@ -43,7 +51,7 @@ module.exports = defineConfig([
     },
   },
   {
-    files: ['src/**', 'index.ts'],
+    files: ['src/**', 'modules/**', 'index.ts'],
     ignores: TEST_FILES,
     rules: {
       'import/no-restricted-paths': [
@@ -66,6 +74,10 @@ module.exports = defineConfig([
           selector: 'Property[key.name=/^(margin|padding)(Left|Right)$/]',
           message: 'Use the Start or End style property, which mirrors in right-to-left layouts.',
         },
+        ...HERMES_UNSUPPORTED_SELECTORS.map((selector) => ({
+          selector,
+          message: 'Hermes, the JavaScript engine on phones, lacks this built-in.',
+        })),
       ],
     },
   },

@@ -10,24 +10,26 @@ import { AppLabel, nativeShield } from './modules/shield';
 import { App } from './src/App';
 import { SystemTimeInput } from './src/components/time/SystemTimeInput';
 import { createContentOpener } from './src/quran/contentOpener';
-import { systemClock } from './src/services/clock';
-import { deviceLocator } from './src/services/deviceLocator';
+import { createSystemClock } from './src/services/clock';
+import { createDeviceLocator } from './src/services/deviceLocator';
 import { createFileAudioHost } from './src/services/fileAudioHost';
 import { systemLifecycle } from './src/services/lifecycle';
 import type { Services } from './src/services/services';
 import { createStoreBilling } from './src/services/storeBilling';
+import { shareConnection } from './src/sqlite/sharedConnection';
 
 const audioHostUrl = process.env.EXPO_PUBLIC_AUDIO_HOST;
+const clock = createSystemClock(systemLifecycle);
 
 const services: Services = {
-  clock: systemClock,
+  clock,
   lifecycle: systemLifecycle,
   shield: nativeShield,
-  locator: deviceLocator,
+  locator: createDeviceLocator(clock),
   billing: createStoreBilling(process.env.EXPO_PUBLIC_PREMIUM_PRODUCT_IDS),
   audioHost: audioHostUrl ? createFileAudioHost(audioHostUrl) : undefined,
   preferenceStorage: AsyncStorage,
-  openUserDatabase: () => openDatabaseAsync('mawqut.db'),
+  openUserDatabase: shareConnection(() => openDatabaseAsync('mawqut.db')),
   getContentDatabase: createContentOpener(CONTENT_ASSET),
   AppLabel,
   TimeInput: SystemTimeInput,

@@ -13,10 +13,10 @@ import { type Location, mapPrayers, type Place } from '../src/prayer/types';
 import type { Entitlement } from '../src/services/billing';
 import type { Services } from '../src/services/services';
 import type { PickedApp } from '../src/services/shield';
-import { SLICE_FORMAT_VERSION } from '../src/storage/guardedStorage';
 import { loadLockData } from '../src/storage/loadLockData';
 import { migrateDatabase } from '../src/storage/migrations';
 import { saveLockData } from '../src/storage/saveLockData';
+import { SLICE_FORMAT_VERSION } from '../src/storage/sliceFormat';
 import {
   createDefaultPreferences,
   type Preferences,

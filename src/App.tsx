@@ -1,4 +1,5 @@
 // The root component: providers and fonts.
+import { QueryClientProvider } from '@tanstack/react-query';
 import { useFonts } from 'expo-font';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
@@ -17,6 +18,7 @@ import { OnboardingScreen } from './screens/Onboarding/OnboardingScreen';
 import type { Services } from './services/services';
 import { ServicesContext } from './services/ServicesContext';
 import { createAppStore, selectIsLoaded } from './store/createAppStore';
+import { createQueryClient } from './store/createQueryClient';
 import { useAppSelector } from './store/hooks';
 import { selectIsRehydrated } from './store/lock/lockSelectors';
 import { selectColors, selectTranslator } from './store/preferences/preferencesSlice';
@@ -30,16 +32,19 @@ interface Props {
 
 export function App({ services }: Props): ReactNode {
   const [{ store, startStore }] = useState(() => createAppStore(services));
+  const [queryClient] = useState(createQueryClient);
   useEffect(() => startStore(), [startStore]);
 
   return (
     <ServicesContext value={services}>
       <Provider store={store}>
-        <GestureHandlerRootView>
-          <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-            <ThemedApp />
-          </SafeAreaProvider>
-        </GestureHandlerRootView>
+        <QueryClientProvider client={queryClient}>
+          <GestureHandlerRootView>
+            <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+              <ThemedApp />
+            </SafeAreaProvider>
+          </GestureHandlerRootView>
+        </QueryClientProvider>
       </Provider>
     </ServicesContext>
   );

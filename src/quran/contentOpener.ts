@@ -3,6 +3,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { deleteDatabaseAsync, importDatabaseFromAssetAsync, openDatabaseAsync } from 'expo-sqlite';
 
 import type { Database } from '../sqlite/database';
+import { shareConnection } from '../sqlite/sharedConnection';
 
 const IMPORT_RECORD_KEY = 'contentImport';
 
@@ -58,14 +59,7 @@ async function openContentDatabase({ assetId, version }: ContentAsset): Promise<
   return openDatabaseAsync(name);
 }
 
-/** Creates `Services.getContentDatabase`. After a rejection, the next call tries again. */
+/** Creates `Services.getContentDatabase`. */
 export function createContentOpener(asset: ContentAsset): () => Promise<Database> {
-  let connection: Promise<Database> | null = null;
-  return () => {
-    connection ??= openContentDatabase(asset).catch((error: unknown) => {
-      connection = null;
-      throw error;
-    });
-    return connection;
-  };
+  return shareConnection(() => openContentDatabase(asset));
 }

@@ -1,6 +1,7 @@
 import { getCalendars } from 'expo-localization';
 
-import { systemClock } from './clock';
+import { createSimulatedLifecycle } from '../../dev/standIns/lifecycle';
+import { createSystemClock } from './clock';
 
 jest.mock('expo-localization', () => ({ getCalendars: jest.fn() }));
 
@@ -12,15 +13,20 @@ function setDeviceTimeZone(timeZone: string): void {
   jest.mocked(getCalendars).mockReturnValue([calendar]);
 }
 
-test('the UTC offset follows a change of the device time zone', () => {
+test('the UTC offset follows a time zone that changed in the background', () => {
+  const lifecycle = createSimulatedLifecycle();
   setDeviceTimeZone('America/New_York');
-  expect(systemClock.getUtcOffsetMinutes(JANUARY_MS)).toBe(-300);
+  const clock = createSystemClock(lifecycle);
 
+  lifecycle.setForeground(false);
   setDeviceTimeZone('Asia/Kolkata');
-  expect(systemClock.getUtcOffsetMinutes(JANUARY_MS)).toBe(330);
+  lifecycle.setForeground(true);
+
+  expect(clock.getUtcOffsetMinutes(JANUARY_MS)).toBe(330);
 });
 
 test('the UTC offset includes daylight saving time at epochMs', () => {
   setDeviceTimeZone('America/New_York');
-  expect(systemClock.getUtcOffsetMinutes(JULY_MS)).toBe(-240);
+  const clock = createSystemClock(createSimulatedLifecycle());
+  expect([JANUARY_MS, JULY_MS].map(clock.getUtcOffsetMinutes)).toEqual([-300, -240]);
 });

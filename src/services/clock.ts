@@ -2,6 +2,7 @@
 import { getCalendars } from 'expo-localization';
 
 import { getZoneOffsetMinutes } from '../prayer/calendar';
+import type { Lifecycle } from './lifecycle';
 
 export interface Clock {
   /** Wall-clock time, which the user can move either way. */
@@ -18,13 +19,23 @@ export function getDeviceTimeZone(): string {
   return getCalendars()[0].timeZone ?? 'UTC';
 }
 
-export const systemClock: Clock = {
-  getEpochMs: () => Date.now(),
-  getMonotonicMs: () => performance.now(),
-  // Hermes caches Date's offset, so getTimezoneOffset() is stale after the device changes zone.
-  getUtcOffsetMinutes: (epochMs) => getZoneOffsetMinutes(epochMs, getDeviceTimeZone()),
-  startTimer(callback, delayMs) {
-    const timerId = setTimeout(callback, delayMs);
-    return () => clearTimeout(timerId);
-  },
-};
+export function startSystemTimer(callback: () => void, delayMs: number): () => void {
+  const timerId = setTimeout(callback, delayMs);
+  return () => clearTimeout(timerId);
+}
+
+export function createSystemClock(lifecycle: Lifecycle): Clock {
+  // Reading the zone is a synchronous native call, so it is repeated only on a lifecycle change.
+  let timeZone = getDeviceTimeZone();
+  lifecycle.addChangeListener(() => {
+    timeZone = getDeviceTimeZone();
+  });
+
+  return {
+    getEpochMs: () => Date.now(),
+    getMonotonicMs: () => performance.now(),
+    // Hermes caches Date's offset, so getTimezoneOffset() is stale after the device changes zone.
+    getUtcOffsetMinutes: (epochMs) => getZoneOffsetMinutes(epochMs, timeZone),
+    startTimer: startSystemTimer,
+  };
+}

@@ -1,6 +1,8 @@
 import * as Location from 'expo-location';
 
-import { deviceLocator } from './deviceLocator';
+import { createSystemClock } from './clock';
+import { createDeviceLocator } from './deviceLocator';
+import { systemLifecycle } from './lifecycle';
 
 jest.mock('expo-location', () => ({
   ...jest.requireActual('expo-location'),
@@ -9,6 +11,7 @@ jest.mock('expo-location', () => ({
   getCurrentPositionAsync: jest.fn(),
 }));
 
+const deviceLocator = createDeviceLocator(createSystemClock(systemLifecycle));
 const location = jest.mocked(Location);
 const POSITION = { coords: { latitude: 3.1, longitude: 101.7 } } as Location.LocationObject;
 const FOUND_RESULT = { outcome: 'found', coordinates: { lat: 3.1, lng: 101.7 } };

@@ -1,30 +1,29 @@
 // The production Locator, on expo-location.
 import * as Location from 'expo-location';
 
+import type { Clock } from './clock';
 import type { Locator, LocatorResult } from './locator';
+import { callWithTimeout } from './timeout';
 
 const FIX_TIMEOUT_MS = 15_000;
 /** A cached position up to this age is used without waiting for a new fix. */
 const MAX_CACHED_POSITION_AGE_MS = 5 * 60_000;
 
-/** Resolves to null after `FIX_TIMEOUT_MS`: expo-location has no timeout option. */
-function requestFix(): Promise<Location.LocationObject | null> {
-  return new Promise((resolve, reject) => {
-    const timerId = setTimeout(() => resolve(null), FIX_TIMEOUT_MS);
-    Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.Low })
-      .then(resolve, reject)
-      .finally(() => clearTimeout(timerId));
-  });
+/** expo-location has no timeout option. */
+function requestFix(clock: Clock): Promise<Location.LocationObject | null> {
+  return callWithTimeout(clock, FIX_TIMEOUT_MS, () =>
+    Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.Low }),
+  );
 }
 
-async function getPosition(): Promise<LocatorResult> {
+async function getPosition(clock: Clock): Promise<LocatorResult> {
   try {
     const permission = await Location.requestForegroundPermissionsAsync();
     if (!permission.granted) return { outcome: 'denied' };
 
     const position =
       (await Location.getLastKnownPositionAsync({ maxAge: MAX_CACHED_POSITION_AGE_MS })) ??
-      (await requestFix());
+      (await requestFix(clock));
     if (!position) return { outcome: 'unavailable' };
 
     const { latitude, longitude } = position.coords;
@@ -35,4 +34,6 @@ async function getPosition(): Promise<LocatorResult> {
   }
 }
 
-export const deviceLocator: Locator = { getPosition };
+export function createDeviceLocator(clock: Clock): Locator {
+  return { getPosition: () => getPosition(clock) };
+}

@@ -7,12 +7,13 @@ export interface Lifecycle {
   addChangeListener(listener: (isForeground: boolean) => void): () => void;
 }
 
+/** iOS reports `inactive` under Control Centre and system dialogs, where the app stays visible. */
 export const systemLifecycle: Lifecycle = {
-  isForeground: () => AppState.currentState === 'active',
+  isForeground: () => AppState.currentState !== 'background',
   addChangeListener(listener) {
-    const subscription = AppState.addEventListener('change', (state) =>
-      listener(state === 'active'),
-    );
+    const subscription = AppState.addEventListener('change', (state) => {
+      if (state !== 'inactive') listener(state === 'active');
+    });
     return () => subscription.remove();
   },
 };

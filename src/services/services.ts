@@ -34,6 +34,7 @@ export interface Services {
   audioHost?: AudioHost;
   telemetry?: Telemetry;
   preferenceStorage: Storage;
+  /** Returns one connection per process, however often the app is mounted. */
   openUserDatabase: () => Promise<Database>;
   /** Opens the bundled read-only content on the first call, then returns the same connection. */
   getContentDatabase: () => Promise<Database>;

@@ -3,7 +3,7 @@ import type { Clock } from './clock';
 
 /** Resolves to null when `sendRequest` rejects or `timeoutMs` elapses first. */
 export function callWithTimeout<Result>(
-  clock: Clock,
+  clock: Pick<Clock, 'startTimer'>,
   timeoutMs: number,
   sendRequest: () => Promise<Result>,
 ): Promise<Result | null> {

@@ -1,6 +1,7 @@
 // Wraps AsyncStorage for redux-persist, which would overwrite a value that it could not read.
 import type { Storage } from 'redux-persist';
 
+import { SLICE_FORMAT_VERSION } from './sliceFormat';
 import {
   classifyReadError,
   classifyWriteError,
@@ -9,20 +10,18 @@ import {
   type WriteErrorKind,
 } from './storageErrors';
 
-/** The format version of every persisted slice. */
-export const SLICE_FORMAT_VERSION = 1;
-
 interface GuardOptions {
-  isFieldValid: (key: string, field: string, value: unknown) => boolean;
   /** Receives null when no key has an error. */
-  onErrorChange: (error: ReadErrorKind | WriteErrorKind | null) => void;
-  /** Called when corrupt fields were dropped. The original is kept under `<key>.corrupt`. */
+  onErrorChange: (kind: ReadErrorKind | WriteErrorKind | null) => void;
+  /** Called when corrupt fields are about to be dropped. */
   onReset: () => void;
   /** Writes are discarded while this returns false. */
   isWritable: () => boolean;
 }
 
 export interface GuardedStorage extends Storage {
+  /** Copies the stored text to `<key>.corrupt`. After a failure, `key` is not overwritten. */
+  backUpCorruptItem(key: string): Promise<void>;
   /** Repeats each failed write, and calls `reloadKey`, which must read it, for each unread key. */
   retryFailures(reloadKey: (key: string) => Promise<void>): Promise<void>;
 }
@@ -42,42 +41,48 @@ function parseJsonObject(text: unknown): Record<string, unknown> | null {
 
 export function createGuardedStorage(storage: Storage, options: GuardOptions): GuardedStorage {
   const readErrors = new Map<string, ReadErrorKind>();
-  const failedWrites = new Map<string, { value: string; error: WriteErrorKind }>();
+  const failedWrites = new Map<string, { value: string; errorKind: WriteErrorKind }>();
 
-  function recordError(): void {
+  function publishError(): void {
     const [readError] = readErrors.values();
     const [failedWrite] = failedWrites.values();
-    options.onErrorChange(readError ?? failedWrite?.error ?? null);
+    options.onErrorChange(readError ?? failedWrite?.errorKind ?? null);
+  }
+
+  function recordReadError(key: string, error: unknown): void {
+    readErrors.set(key, classifyReadError(error));
+    publishError();
+  }
+
+  async function backUpCorruptItem(key: string): Promise<void> {
+    try {
+      await storage.setItem(`${key}.corrupt`, await storage.getItem(key));
+      options.onReset();
+    } catch (error) {
+      recordReadError(key, error);
+    }
   }
 
   /** redux-persist stores a JSON object whose values are themselves JSON text. */
-  async function readValidFields(key: string): Promise<string | null> {
+  async function readJsonFields(key: string): Promise<string | null> {
     const storedText: string | null = await storage.getItem(key);
-    if (!storedText) return null;
     const fields = parseJsonObject(storedText);
     const version = Number(parseJsonObject(fields?._persist)?.version);
     if (version > SLICE_FORMAT_VERSION) throw new NewerFormatError(version, SLICE_FORMAT_VERSION);
+    readErrors.delete(key);
+    if (!storedText) return null;
 
     const entries = Object.entries(fields ?? {});
-    const validEntries = entries.filter(([field, text]) => {
-      const value = parseJson(text);
-      return value !== undefined && options.isFieldValid(key, field, value);
-    });
-    if (fields && validEntries.length === entries.length) return storedText;
-
-    await storage.setItem(`${key}.corrupt`, storedText);
-    options.onReset();
-    return JSON.stringify(Object.fromEntries(validEntries));
+    const jsonEntries = entries.filter(([, text]) => parseJson(text) !== undefined);
+    if (!fields || jsonEntries.length < entries.length) await backUpCorruptItem(key);
+    return JSON.stringify(Object.fromEntries(jsonEntries));
   }
 
   async function getItem(key: string): Promise<string | null> {
     try {
-      const text = await readValidFields(key);
-      readErrors.delete(key);
-      return text;
+      return await readJsonFields(key);
     } catch (error) {
-      readErrors.set(key, classifyReadError(error));
-      recordError();
+      recordReadError(key, error);
       return null;
     }
   }
@@ -90,20 +95,21 @@ export function createGuardedStorage(storage: Storage, options: GuardOptions): G
       await storage.setItem(key, value);
       failedWrites.delete(key);
     } catch (error) {
-      failedWrites.set(key, { value, error: classifyWriteError(error) });
+      failedWrites.set(key, { value, errorKind: classifyWriteError(error) });
     }
-    recordError();
+    publishError();
   }
 
   return {
     getItem,
     setItem,
+    backUpCorruptItem,
     removeItem: (key) => storage.removeItem(key),
     async retryFailures(reloadKey) {
       await Promise.all([...failedWrites].map(([key, { value }]) => setItem(key, value)));
       await Promise.all([...readErrors.keys()].map(reloadKey));
       // Only now, so that the lock never runs on the defaults that stood in for an unread key.
-      recordError();
+      publishError();
     },
   };
 }

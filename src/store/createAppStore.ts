@@ -1,7 +1,9 @@
 // Assembles the one Redux store.
 import {
+  clearAllListeners,
   combineReducers,
   configureStore,
+  createListenerMiddleware,
   type ThunkAction,
   type ThunkDispatch,
   type Store,
@@ -9,27 +11,29 @@ import {
 } from '@reduxjs/toolkit';
 
 import type { Services } from '../services/services';
-import { azkarSlice } from './azkar/azkarSlice';
-import { entitlementSlice } from './entitlement/entitlementSlice';
+import { AZKAR_FORMAT, azkarSlice } from './azkar/azkarSlice';
+import { ENTITLEMENT_FORMAT, entitlementSlice } from './entitlement/entitlementSlice';
 import { startEntitlementSync } from './entitlement/entitlementThunks';
 import { errorsSlice, selectHasReadError } from './errors/errorsSlice';
+import { addAppListener, matchChange } from './listeners';
 import { selectIsRehydrated } from './lock/lockSelectors';
 import { lockSlice } from './lock/lockSlice';
 import { startTickListener } from './lock/tickListener';
 import { startDatabaseListener } from './persistence/databaseListener';
 import { createSlicePersistence, type PersistSlice } from './persistence/slicePersistence';
+import { PREFERENCES_FORMAT } from './preferences/preferencesFormat';
 import { preferencesSlice } from './preferences/preferencesSlice';
-import { readingPositionSlice } from './reading/readingPositionSlice';
+import { READING_POSITION_FORMAT, readingPositionSlice } from './reading/readingPositionSlice';
 import { startShieldListener } from './shield/shieldListener';
-import { createStoreScope, type StoreScope, watchState } from './storeScope';
+import { createStoreScope, type StoreScope } from './storeScope';
 import { loadSurahs, surahsSlice } from './surahs/surahsSlice';
 
 function createRootReducer(persistSlice: PersistSlice) {
   return combineReducers({
-    preferences: persistSlice(preferencesSlice),
-    entitlement: persistSlice(entitlementSlice),
-    azkar: persistSlice(azkarSlice),
-    readingPosition: persistSlice(readingPositionSlice),
+    preferences: persistSlice(preferencesSlice, PREFERENCES_FORMAT),
+    entitlement: persistSlice(entitlementSlice, ENTITLEMENT_FORMAT),
+    azkar: persistSlice(azkarSlice, AZKAR_FORMAT),
+    readingPosition: persistSlice(readingPositionSlice, READING_POSITION_FORMAT),
     surahs: surahsSlice.reducer,
     lock: lockSlice.reducer,
     errors: errorsSlice.reducer,
@@ -52,7 +56,7 @@ export function selectIsLoaded(state: RootState): boolean {
   return selectIsRehydrated(state) && (state.lock.data !== null || selectHasReadError(state));
 }
 
-/** Starts the work that must not delay the first screen or precede rehydration. */
+/** Starts the work that must not precede rehydration. */
 function startDeferredSync(store: AppStore, scope: StoreScope): void {
   function loadMissingSurahs(): void {
     if (store.getState().surahs.length === 0) void store.dispatch(loadSurahs());
@@ -74,22 +78,25 @@ export function createAppStore(services: Services): StoreHandle {
         // redux-persist's actions carry functions, and Immer already freezes the state.
         serializableCheck: false,
         immutableCheck: false,
-      }),
+      }).prepend(createListenerMiddleware().middleware),
   });
 
   function startStore(): () => void {
-    const stopStore = scope.activateScope();
+    const deactivateScope = scope.activateScope();
     startPersistence();
     startTickListener(store, scope);
     const syncDatabase = startDatabaseListener(store, scope);
     startShieldListener(store, scope, syncDatabase);
-
-    // The content database opens second: in a browser, two first opens must not overlap.
-    void syncDatabase().then(() => {
-      if (selectIsRehydrated(store.getState())) startDeferredSync(store, scope);
-      else watchState(store, scope, [selectIsRehydrated], () => startDeferredSync(store, scope));
-    });
-    return stopStore;
+    store.dispatch(
+      addAppListener({
+        predicate: matchChange(selectIsRehydrated),
+        effect: () => startDeferredSync(store, scope),
+      }),
+    );
+    return () => {
+      store.dispatch(clearAllListeners());
+      deactivateScope();
+    };
   }
 
   return { store, startStore };

@@ -1,12 +1,10 @@
 // Ties the store's timers and listeners to its lifetime, so that stopping the store ends them all.
 import type { Services } from '../services/services';
-import type { Database } from '../sqlite/database';
-import type { AppStore, RootState } from './createAppStore';
 
 type Cleanup = () => void;
 
 export interface StoreScope {
-  /** The injected services, with scoped timers and listeners and one shared user database. */
+  /** The injected services, with scoped timers and listeners. */
   services: Services;
   isActive(): boolean;
   /** Runs `cleanup` on deactivation. Returns a function that runs it earlier. */
@@ -19,7 +17,6 @@ export function createStoreScope(services: Services): StoreScope {
   const { clock, lifecycle } = services;
   const cleanups = new Set<Cleanup>();
   let isActive = false;
-  let database: Database | undefined;
 
   function addCleanup(cleanup: Cleanup): Cleanup {
     function runCleanup(): void {
@@ -48,7 +45,6 @@ export function createStoreScope(services: Services): StoreScope {
         ...lifecycle,
         addChangeListener: (listener) => addCleanup(lifecycle.addChangeListener(listener)),
       },
-      openUserDatabase: async () => (database ??= await services.openUserDatabase()),
     },
     isActive: () => isActive,
     addCleanup,
@@ -60,23 +56,4 @@ export function createStoreScope(services: Services): StoreScope {
       };
     },
   };
-}
-
-/** Calls `listener` after each action that changes the result of any of `selectors`. */
-export function watchState(
-  store: AppStore,
-  scope: StoreScope,
-  selectors: ((state: RootState) => unknown)[],
-  listener: () => void,
-): void {
-  const readValues = () => selectors.map((selector) => selector(store.getState()));
-  let previousValues = readValues();
-  scope.addCleanup(
-    store.subscribe(() => {
-      const values = readValues();
-      if (values.every((value, index) => value === previousValues[index])) return;
-      previousValues = values;
-      listener();
-    }),
-  );
 }

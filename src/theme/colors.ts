@@ -12,6 +12,8 @@ export const SEED_COLORS = {
 
 export type SeedColorName = keyof typeof SEED_COLORS;
 
+export const SEED_COLOR_NAMES = Object.keys(SEED_COLORS) as SeedColorName[];
+
 /** Opaque `#rrggbb` values. LOOK.md describes the roles. */
 export interface Colors {
   header: string;

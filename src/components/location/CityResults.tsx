@@ -1,12 +1,13 @@
 // The cities that match a search text, or a message about why there are none.
-import { memo, type ReactNode, useState } from 'react';
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { memo, type ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { shallowEqual } from 'react-redux';
 
 import { useTranslator } from '../../i18n/TranslatorContext';
 import { type City, searchCities } from '../../places/cities';
+import { useServices } from '../../services/ServicesContext';
 import { SPACING } from '../../theme/metrics';
-import { useContentQuery } from '../content/useContentQuery';
 import { EmptyState } from '../ui/EmptyState';
 import { ListRow } from '../ui/ListRow';
 import { LoadingState } from '../ui/LoadingState';
@@ -38,21 +39,29 @@ const CityRow = memo(function CityRow({ city, onSelect }: CityRowProps): ReactNo
 
 export function CityResults({ query, onSelect }: Props): ReactNode {
   const { t, language } = useTranslator();
-  const { data, isLoading, hasFailed, retryQuery } = useContentQuery(searchCities, query, language);
-  // The latest result. It stays while the next query runs, so that the list does not flicker.
-  const [cities, setCities] = useState<City[]>([]);
-  if (data && data !== cities) setCities(data);
+  const { getContentDatabase } = useServices();
+  const {
+    data: cities = [],
+    isFetching,
+    isError,
+    refetch,
+  } = useQuery({
+    queryKey: ['cities', query, language],
+    queryFn: async () => searchCities(await getContentDatabase(), query, language),
+    // The list would flicker if it were empty while the next query runs.
+    placeholderData: keepPreviousData,
+  });
 
   function renderContent(): ReactNode {
     if (query.trim() === '') {
       return <EmptyState icon="search-outline" message={t('setup.place.prompt')} />;
     }
-    if (hasFailed) {
+    if (isError) {
       return (
         <EmptyState
           icon="alert-circle-outline"
           message={t('setup.place.searchFailed')}
-          action={{ label: t('common.retry'), onPress: retryQuery }}
+          action={{ label: t('common.retry'), onPress: () => void refetch() }}
         />
       );
     }
@@ -60,7 +69,7 @@ export function CityResults({ query, onSelect }: Props): ReactNode {
       // Keyed by index, so that a keystroke updates the rows instead of remounting them.
       return cities.map((city, index) => <CityRow key={index} city={city} onSelect={onSelect} />);
     }
-    if (isLoading) return <LoadingState />;
+    if (isFetching) return <LoadingState />;
     return <EmptyState icon="map-outline" message={t('setup.place.noMatch')} />;
   }
 

@@ -1,8 +1,8 @@
 // Loads the store's subscription plans, with waiting, empty and error states.
-import { type ReactNode, useEffect, useState } from 'react';
+import { useQuery } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
 
 import { useTranslator } from '../../i18n/TranslatorContext';
-import type { Product } from '../../services/billing';
 import { loadProducts } from '../../store/entitlement/entitlementThunks';
 import { useAppDispatch } from '../../store/hooks';
 import { Banner } from '../ui/Banner';
@@ -14,16 +14,18 @@ import { PurchaseForm } from './PurchaseForm';
 export function PlanList(): ReactNode {
   const dispatch = useAppDispatch();
   const { t } = useTranslator();
-  // The store's answer. Setting "loading" sends a new request.
-  const [products, setProducts] = useState<Product[] | 'loading' | 'failed'>('loading');
-  const retryAction = { label: t('common.retry'), onPress: () => setProducts('loading') };
+  const {
+    data: products,
+    isFetching,
+    refetch,
+  } = useQuery({
+    queryKey: ['products'],
+    queryFn: () => dispatch(loadProducts()),
+    staleTime: 0,
+  });
+  const retryAction = { label: t('common.retry'), onPress: () => void refetch() };
 
-  useEffect(() => {
-    if (products !== 'loading') return;
-    void dispatch(loadProducts()).then((answer) => setProducts(answer ?? 'failed'));
-  }, [dispatch, products]);
-
-  if (products === 'loading') {
+  if (isFetching) {
     return (
       <Card>
         <LoadingState />
@@ -33,7 +35,7 @@ export function PlanList(): ReactNode {
       </Card>
     );
   }
-  if (products === 'failed') {
+  if (!products) {
     return <Banner severity="info" message={t('paywall.unreachable')} action={retryAction} />;
   }
   const [firstProduct] = products;

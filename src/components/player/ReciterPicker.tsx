@@ -3,12 +3,12 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useTranslator } from '../../i18n/TranslatorContext';
-import { getReciterName, getReciters, type Reciter } from '../../quran/reciters';
+import { getReciterName, type Reciter } from '../../quran/reciters';
 import { resolveReciter } from '../../recitation/reciterTimeline';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { updatePreferences } from '../../store/preferences/preferencesSlice';
-import { ContentFallback } from '../content/ContentFallback';
-import { useContentQuery } from '../content/useContentQuery';
+import { ContentFallback } from '../quran/ContentFallback';
+import { useRecitersQuery } from '../quran/quranQueries';
 import { ChoiceRow } from '../ui/ChoiceRow';
 import { EmptyState } from '../ui/EmptyState';
 import { ModalCard } from '../ui/ModalCard';
@@ -19,7 +19,7 @@ interface Props {
 
 function useSelectedReciter(): Reciter | undefined {
   const reciterId = useAppSelector((state) => state.preferences.reciterId);
-  const { data: reciters = [] } = useContentQuery(getReciters);
+  const { data: reciters = [] } = useRecitersQuery();
   return resolveReciter(reciters, reciterId);
 }
 
@@ -33,7 +33,7 @@ export function useReciterName(): string | undefined {
 export function ReciterPicker({ onClose }: Props): ReactNode {
   const dispatch = useAppDispatch();
   const { t, language } = useTranslator();
-  const query = useContentQuery(getReciters);
+  const query = useRecitersQuery();
   const reciters = query.data;
   const selectedReciter = useSelectedReciter();
 

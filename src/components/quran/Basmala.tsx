@@ -2,11 +2,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { getAyahs } from '../../quran/ayahText';
 import { isBasmalaWordHighlighted } from '../../recitation/playerState';
-import { useContentQuery } from '../content/useContentQuery';
 import { usePlayerState } from '../player/PlayerContext';
 import { DirectionView } from '../ui/DirectionView';
+import { useAyahsQuery } from './quranQueries';
 import { QURAN_LINE_HEIGHT_EM, QuranText } from './QuranText';
 
 /** The basmala's text is 1:1. */
@@ -47,7 +46,7 @@ function BasmalaWord({
 }
 
 export function Basmala(props: Props): ReactNode {
-  const { data: ayahs } = useContentQuery(getAyahs, BASMALA_INDEX, BASMALA_INDEX, 'ar');
+  const { data: ayahs } = useAyahsQuery(BASMALA_INDEX, BASMALA_INDEX, 'ar');
 
   return (
     <DirectionView

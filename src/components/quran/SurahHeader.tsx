@@ -2,13 +2,12 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 
-import { getSurahs } from '../../quran/surahs';
 import type { Colors } from '../../theme/colors';
 import { useColors } from '../../theme/ColorsContext';
 import { FONT_FAMILIES } from '../../theme/fonts';
 import { SPACING } from '../../theme/metrics';
-import { useContentQuery } from '../content/useContentQuery';
 import { Star } from '../ui/Star';
+import { useSurahsQuery } from './quranQueries';
 
 /** "Surah", which a printed Mushaf puts before the name whatever the reader's language. */
 const ARABIC_TITLE_PREFIX = 'سورة';
@@ -22,7 +21,7 @@ interface Props {
 
 export function SurahHeader({ surah, height, textColor }: Props): ReactNode {
   const colors = useColors();
-  const { data: surahs } = useContentQuery(getSurahs);
+  const { data: surahs } = useSurahsQuery();
   const name = surahs?.[surah - 1]?.nameArabic;
   const starSize = Math.round(height * 0.45);
   const rule = <View style={[styles.rule, { backgroundColor: colors.border }]} />;

@@ -3,9 +3,9 @@ import type { ReactNode } from 'react';
 
 import { useTranslator } from '../../i18n/TranslatorContext';
 import { getAyahCount } from '../../quran/ayah';
-import { getSurahName, getSurahs } from '../../quran/surahs';
-import { ContentFallback } from '../content/ContentFallback';
-import { useContentQuery } from '../content/useContentQuery';
+import { getSurahName } from '../../quran/surahs';
+import { ContentFallback } from '../quran/ContentFallback';
+import { useSurahsQuery } from '../quran/quranQueries';
 import { NumberedList } from '../ui/NumberedList';
 
 interface Props {
@@ -15,7 +15,7 @@ interface Props {
 
 export function SurahList({ currentSurah, onSelect }: Props): ReactNode {
   const { t, language } = useTranslator();
-  const surahsQuery = useContentQuery(getSurahs);
+  const surahsQuery = useSurahsQuery();
   if (!surahsQuery.data) return <ContentFallback query={surahsQuery} />;
 
   const rows = surahsQuery.data.map((surah) => {

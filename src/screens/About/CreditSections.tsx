@@ -1,8 +1,8 @@
 // Credits for the bundled content, its translators and reciters, and the app's other sources.
+import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 
-import { ContentFallback } from '../../components/content/ContentFallback';
-import { useContentQuery } from '../../components/content/useContentQuery';
+import { ContentFallback } from '../../components/quran/ContentFallback';
 import { Card } from '../../components/ui/Card';
 import { ListRow } from '../../components/ui/ListRow';
 import { SectionTitle } from '../../components/ui/SectionTitle';
@@ -10,6 +10,7 @@ import { LANGUAGES } from '../../i18n/languages';
 import { useTranslator } from '../../i18n/TranslatorContext';
 import { getCredits } from '../../quran/credits';
 import { getReciterName } from '../../quran/reciters';
+import { useServices } from '../../services/ServicesContext';
 
 /** The sources that are not part of the content database. */
 const OTHER_SOURCES = [
@@ -20,7 +21,11 @@ const OTHER_SOURCES = [
 
 export function CreditSections(): ReactNode {
   const { t, language } = useTranslator();
-  const creditsQuery = useContentQuery(getCredits);
+  const { getContentDatabase } = useServices();
+  const creditsQuery = useQuery({
+    queryKey: ['credits'],
+    queryFn: async () => getCredits(await getContentDatabase()),
+  });
   const credits = creditsQuery.data;
 
   if (!credits) return <ContentFallback query={creditsQuery} />;

@@ -1,15 +1,16 @@
 // A Quranic azkar item, with the text and translation of the bundled content.
+import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 
 import type { QuranItem } from '../../azkar/items';
 import { getPassage } from '../../azkar/passage';
-import { ContentFallback } from '../../components/content/ContentFallback';
-import { useContentQuery } from '../../components/content/useContentQuery';
+import { ContentFallback } from '../../components/quran/ContentFallback';
 import { QuranText } from '../../components/quran/QuranText';
 import { Text } from '../../components/ui/Text';
 import { useTranslator } from '../../i18n/TranslatorContext';
 import { type Ayah, formatAyahMedallion } from '../../quran/ayahText';
+import { useServices } from '../../services/ServicesContext';
 import { useAppSelector } from '../../store/hooks';
 import { selectSurahName } from '../../store/surahs/surahsSlice';
 import { useColors } from '../../theme/ColorsContext';
@@ -32,7 +33,11 @@ export function QuranPassage({ item, counter }: Props): ReactNode {
   const fontSize = FONT_SIZE * useWindowDimensions().fontScale;
   const { t, language } = useTranslator();
   const surahName = useAppSelector((state) => selectSurahName(state, item.surah));
-  const query = useContentQuery(getPassage, item.surah, item.ayah, language);
+  const { getContentDatabase } = useServices();
+  const query = useQuery({
+    queryKey: ['passage', item.surah, item.ayah, language],
+    queryFn: async () => getPassage(await getContentDatabase(), item.surah, item.ayah, language),
+  });
 
   if (!query.data) return <ContentFallback query={query} />;
 

@@ -3,10 +3,10 @@ import { memo, type ReactNode, useDeferredValue } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { ScrollView } from 'react-native-gesture-handler';
 
-import { ContentFallback } from '../../components/content/ContentFallback';
-import { useContentQuery } from '../../components/content/useContentQuery';
+import { ContentFallback } from '../../components/quran/ContentFallback';
+import { usePageQuery } from '../../components/quran/quranQueries';
 import type { AyahReference } from '../../quran/ayah';
-import { getPage, type Page } from '../../quran/pages';
+import type { Page } from '../../quran/pages';
 import { useColors } from '../../theme/ColorsContext';
 import { PageLine } from './PageLine';
 import { FRAME, getPageMetrics, type Size } from './pageMetrics';
@@ -58,7 +58,7 @@ function FramedPage({ page, isCurrent, size, onPressAyah }: Props & { page: Page
 
 export const MushafPage = memo(function MushafPage(props: Props): ReactNode {
   const colors = useColors();
-  const pageQuery = useContentQuery(getPage, props.pageNumber);
+  const pageQuery = usePageQuery(props.pageNumber);
   // A neighbour renders at low priority, so that it delays neither a jump nor a turn.
   const deferredPage = useDeferredValue(pageQuery.data ?? null, null);
   const page = props.isCurrent ? pageQuery.data : deferredPage;
@@ -66,7 +66,7 @@ export const MushafPage = memo(function MushafPage(props: Props): ReactNode {
   if (page) return <FramedPage {...props} page={page} />;
   if (!props.isCurrent) return null;
   return (
-    <View style={[styles.fill, pageQuery.hasFailed && { backgroundColor: colors.sheet }]}>
+    <View style={[styles.fill, pageQuery.isError && { backgroundColor: colors.sheet }]}>
       <ContentFallback query={pageQuery} />
     </View>
   );

@@ -4,14 +4,13 @@ import { type ReactNode, useCallback, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { ContentFallback } from '../../components/content/ContentFallback';
-import { useContentQuery } from '../../components/content/useContentQuery';
 import { usePlayer } from '../../components/player/PlayerContext';
 import { PlayerSheet } from '../../components/player/PlayerSheet';
+import { ContentFallback } from '../../components/quran/ContentFallback';
+import { useDivisionsQuery, usePageQuery } from '../../components/quran/quranQueries';
 import { useReadingSession } from '../../components/reader/useReadingSession';
 import type { AyahReference } from '../../quran/ayah';
-import { type Divisions, getDivisions, getFirstAyah } from '../../quran/divisions';
-import { getPage } from '../../quran/pages';
+import { type Divisions, getFirstAyah } from '../../quran/divisions';
 import { useColors } from '../../theme/ColorsContext';
 import { MushafHeader } from './MushafHeader';
 import { PageSwiper } from './PageSwiper';
@@ -21,7 +20,7 @@ function MushafReader({ divisions }: { divisions: Divisions }): ReactNode {
   const colors = useColors();
   const player = usePlayer();
   const pageNumber = useCurrentPage(divisions.pages);
-  const { data: page } = useContentQuery(getPage, pageNumber);
+  const { data: page } = usePageQuery(pageNumber);
   const visibleAyahs = useMemo(() => page?.ayahs ?? [], [page]);
   const { recordInteraction, interactionProps } = useReadingSession('mushaf', visibleAyahs);
 
@@ -55,7 +54,7 @@ export function MushafScreen(): ReactNode {
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
-  const divisionsQuery = useContentQuery(getDivisions);
+  const divisionsQuery = useDivisionsQuery();
   const divisions = divisionsQuery.data;
 
   return (

@@ -2,12 +2,11 @@
 import { memo, type ReactNode, useDeferredValue, useState } from 'react';
 import { Platform, ScrollView, StyleSheet, View } from 'react-native';
 
-import { ContentFallback } from '../../components/content/ContentFallback';
-import { useContentQuery } from '../../components/content/useContentQuery';
 import { usePlayerState } from '../../components/player/PlayerContext';
+import { ContentFallback } from '../../components/quran/ContentFallback';
+import { useAyahsQuery } from '../../components/quran/quranQueries';
 import { useTranslator } from '../../i18n/TranslatorContext';
 import { formatAyahKey, getAyahAtIndex, getAyahIndex } from '../../quran/ayah';
-import { getAyahs } from '../../quran/ayahText';
 import { SPACING } from '../../theme/metrics';
 import { AyahContent } from './AyahContent';
 import { useWordFollowing } from './useWordFollowing';
@@ -26,7 +25,7 @@ interface Props {
 
 export const AyahCard = memo(function AyahCard({ index, height, onDragChange }: Props): ReactNode {
   const { language } = useTranslator();
-  const query = useContentQuery(getAyahs, index, index, language);
+  const query = useAyahsQuery(index, index, language);
   const isCurrent = usePlayerState((state) => getAyahIndex(state) === index);
   const loadedAyah = query.data?.[0] ?? null;
   // An off-screen card renders in interruptible slices, so a long ayah cannot stall a swipe.

@@ -5,13 +5,12 @@ import { type ReactNode, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useContentQuery } from '../../components/content/useContentQuery';
 import { usePlayerState } from '../../components/player/PlayerContext';
 import { PlayerSheet } from '../../components/player/PlayerSheet';
+import { useAyahsQuery } from '../../components/quran/quranQueries';
 import { useReadingSession } from '../../components/reader/useReadingSession';
 import { useTranslator } from '../../i18n/TranslatorContext';
 import { getAyahIndex } from '../../quran/ayah';
-import { getAyahs } from '../../quran/ayahText';
 import { useColors } from '../../theme/ColorsContext';
 import { AyahPager } from './AyahPager';
 import { ReelsHeader } from './ReelsHeader';
@@ -22,7 +21,7 @@ function Feed(): ReactNode {
   const { language } = useTranslator();
   useFeedPosition();
   const index = usePlayerState(getAyahIndex);
-  const { data: ayahs } = useContentQuery(getAyahs, index, index, language);
+  const { data: ayahs } = useAyahsQuery(index, index, language);
   const visibleAyahs = useMemo(
     () => (ayahs ?? []).map(({ key, words }) => ({ key, wordCount: words.length })),
     [ayahs],

@@ -2,13 +2,13 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { ContentFallback } from '../../components/content/ContentFallback';
-import { useContentQuery } from '../../components/content/useContentQuery';
+import { ContentFallback } from '../../components/quran/ContentFallback';
+import { useAyahsQuery } from '../../components/quran/quranQueries';
 import { QuranText } from '../../components/quran/QuranText';
 import { Text } from '../../components/ui/Text';
 import { useTranslator } from '../../i18n/TranslatorContext';
 import { getAyahIndex } from '../../quran/ayah';
-import { formatAyahMedallion, getAyahs } from '../../quran/ayahText';
+import { formatAyahMedallion } from '../../quran/ayahText';
 import { useColors } from '../../theme/ColorsContext';
 import { RADII, SPACING } from '../../theme/metrics';
 
@@ -23,7 +23,7 @@ export function AyahPreview({ textSize, showTransliteration }: Props): ReactNode
   const colors = useColors();
   const { fontScale } = useWindowDimensions();
   const { language } = useTranslator();
-  const query = useContentQuery(getAyahs, PREVIEW_AYAH_INDEX, PREVIEW_AYAH_INDEX, language);
+  const query = useAyahsQuery(PREVIEW_AYAH_INDEX, PREVIEW_AYAH_INDEX, language);
   const ayah = query.data?.[0];
 
   return (

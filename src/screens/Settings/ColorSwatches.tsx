@@ -8,11 +8,10 @@ import { Touchable } from '../../components/ui/Touchable';
 import { useTranslator } from '../../i18n/TranslatorContext';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { updatePreferences } from '../../store/preferences/preferencesSlice';
-import { SEED_COLORS, type SeedColorName } from '../../theme/colors';
+import { SEED_COLOR_NAMES, SEED_COLORS } from '../../theme/colors';
 import { useColors } from '../../theme/ColorsContext';
 import { SPACING } from '../../theme/metrics';
 
-const SEED_COLOR_NAMES = Object.keys(SEED_COLORS) as SeedColorName[];
 const SWATCH_SIZE = 38;
 
 export function ColorSwatches(): ReactNode {

@@ -1,7 +1,9 @@
 // The azkar tallies of recent days, persisted in AsyncStorage.
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import * as v from 'valibot';
 
 import type { CalendarDate } from '../../prayer/types';
+import type { SliceFormat } from '../../storage/sliceFormat';
 
 export const MAX_STORED_DAY_COUNT = 7;
 
@@ -17,6 +19,10 @@ interface TallyKey {
   date: CalendarDate;
   itemId: string;
 }
+
+export const AZKAR_FORMAT: SliceFormat<AzkarState> = {
+  fieldSchemas: { talliesByDate: v.record(v.string(), v.record(v.string(), v.number())) },
+};
 
 const initialState: AzkarState = { talliesByDate: {} };
 const NO_TALLIES: AzkarTallies = {};

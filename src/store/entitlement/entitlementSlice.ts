@@ -1,7 +1,17 @@
 // The premium entitlement: cached in AsyncStorage, and changed only by an answer from the app store.
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import * as v from 'valibot';
 
 import type { Entitlement } from '../../services/billing';
+import type { SliceFormat } from '../../storage/sliceFormat';
+
+export const ENTITLEMENT_FORMAT: SliceFormat<Entitlement> = {
+  fieldSchemas: {
+    premium: v.boolean(),
+    expiresAt: v.nullable(v.number()),
+    status: v.picklist(['none', 'active', 'lapsed']),
+  },
+};
 
 const initialState: Entitlement = { premium: false, expiresAt: null, status: 'none' };
 

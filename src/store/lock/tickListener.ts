@@ -1,7 +1,8 @@
 // Runs a tick at each boundary, on each settings change and on entering or leaving the foreground.
 import { findNextBoundaryMs } from '../../lock/advance';
 import type { AppStore, RootState } from '../createAppStore';
-import { type StoreScope, watchState } from '../storeScope';
+import { addAppListener, matchChange } from '../listeners';
+import type { StoreScope } from '../storeScope';
 import { selectLockData, selectLockSettings } from './lockSelectors';
 import { selectNowMs } from './lockSlice';
 import { getLockContext, runTick } from './tick';
@@ -24,8 +25,18 @@ export function startTickListener(store: AppStore, scope: StoreScope): void {
   }
 
   const selectHasLockData = (state: RootState) => selectLockData(state) !== null;
-  watchState(store, scope, [selectLockSettings, selectHasLockData], handleTrigger);
-  watchState(store, scope, [selectLockSettings, selectLockData, selectNowMs], scheduleBoundaryTick);
+  store.dispatch(
+    addAppListener({
+      predicate: matchChange(selectLockSettings, selectHasLockData),
+      effect: handleTrigger,
+    }),
+  );
+  store.dispatch(
+    addAppListener({
+      predicate: matchChange(selectLockSettings, selectLockData, selectNowMs),
+      effect: scheduleBoundaryTick,
+    }),
+  );
   lifecycle.addChangeListener(handleTrigger);
   handleTrigger();
 }

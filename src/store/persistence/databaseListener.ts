@@ -7,10 +7,11 @@ import { saveLockData } from '../../storage/saveLockData';
 import { classifyReadError, classifyWriteError } from '../../storage/storageErrors';
 import type { AppStore, RootState } from '../createAppStore';
 import { recordError, selectRetryCount } from '../errors/errorsSlice';
+import { addAppListener, matchChange } from '../listeners';
 import { selectNeedsArchivedDays } from '../lock/lockSelectors';
 import { receiveLockData } from '../lock/lockSlice';
 import { createSerialTask } from '../serialTask';
-import { type StoreScope, watchState } from '../storeScope';
+import type { StoreScope } from '../storeScope';
 
 /** With a reading sample of at most 2 s, a killed process loses less than 5 s. */
 const PROGRESS_SAVE_DELAY_MS = 2500;
@@ -67,8 +68,19 @@ export function startDatabaseListener(store: AppStore, scope: StoreScope): () =>
 
   const selectRevision = (state: RootState) => state.lock.revision;
   const selectData = (state: RootState) => state.lock.data;
-  watchState(store, scope, [selectData], () => scheduleSync(PROGRESS_SAVE_DELAY_MS));
-  watchState(store, scope, [selectRevision, selectRetryCount], syncDatabase);
+  store.dispatch(
+    addAppListener({
+      predicate: matchChange(selectData),
+      effect: () => scheduleSync(PROGRESS_SAVE_DELAY_MS),
+    }),
+  );
+  store.dispatch(
+    addAppListener({
+      predicate: matchChange(selectRevision, selectRetryCount),
+      effect: syncDatabase,
+    }),
+  );
   lifecycle.addChangeListener(syncDatabase);
+  void syncDatabase();
   return syncDatabase;
 }

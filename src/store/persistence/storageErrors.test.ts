@@ -1,6 +1,9 @@
+import { setImmediate as flushPromises } from 'node:timers/promises';
+
 import { MINUTE_MS, MONDAY } from '../../../test/support/lockFixtures';
 import { openSqlJsDatabase } from '../../../test/support/sqlJsDatabase';
 import { TestPhone } from '../../../test/support/TestPhone';
+import { SLICE_FORMAT_VERSION } from '../../storage/sliceFormat';
 import { pickAndAddApps } from '../blockedApps/blockedAppThunks';
 import { selectIsLoaded } from '../createAppStore';
 import { retryAfterError, selectErrors } from '../errors/errorsSlice';
@@ -91,7 +94,10 @@ test('a corrupt database file is kept byte for byte', async () => {
 
 describe('preferences', () => {
   test('from a newer version clear the shield and are never overwritten', async () => {
-    const storedText = setStoredPreference('_persist', { version: 2, rehydrated: true });
+    const storedText = setStoredPreference('_persist', {
+      version: SLICE_FORMAT_VERSION + 1,
+      rehydrated: true,
+    });
     await phone.relaunchApp();
     await phone.dispatchAction(updatePreferences({ speed: 2 }));
     expect(getErrorKinds()).toEqual(['dataTooNew']);
@@ -112,6 +118,22 @@ describe('preferences', () => {
     await phone.relaunchApp();
     expect(getErrorKinds()).toEqual(['settingsReset']);
     expect(phone.getBlockScreen()).toBe('Dhuhr: 5 minutes left to read');
+  });
+
+  test('with one invalid field are copied aside', async () => {
+    const storedText = setStoredPreference('isFridayRuleEnabled', 'yes');
+    await phone.relaunchApp();
+    expect(phone.storedItems.get(`${PREFERENCES_KEY}.corrupt`)).toBe(storedText);
+  });
+
+  test('are written on leaving the foreground, where no timer runs', async () => {
+    jest.useFakeTimers({ doNotFake: ['setImmediate', 'nextTick'] });
+    phone.store.dispatch(updatePreferences({ speed: 2 }));
+    phone.lifecycle.setForeground(false);
+    await flushPromises();
+    jest.useRealTimers();
+
+    expect(JSON.parse(phone.storedItems.get(PREFERENCES_KEY)).speed).toBe('2');
   });
 
   test('that are not JSON are copied aside, and the history is kept', async () => {

@@ -26,6 +26,8 @@ export interface Preferences {
   reciterId: string | null;
   /** Playback rate, from 0.5 to 2. */
   speed: number;
+  /** When false, the player makes no sound and no request. */
+  isSoundEnabled: boolean;
   /** Whether the feed shows the Latin transliteration. */
   showTransliteration: boolean;
   /** Within `TEXT_SIZE`. */
@@ -50,6 +52,7 @@ export function createDefaultPreferences(): Preferences {
     seedColor: 'teal',
     reciterId: null,
     speed: 1,
+    isSoundEnabled: true,
     showTransliteration: true,
     textSize: TEXT_SIZE.default,
     location: null,

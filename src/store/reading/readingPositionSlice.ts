@@ -1,7 +1,9 @@
 // Where each reader resumes, persisted in AsyncStorage.
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import * as v from 'valibot';
 
-import type { AyahReference } from '../../quran/ayah';
+import { type AyahReference, isValidAyah } from '../../quran/ayah';
+import type { SliceFormat } from '../../storage/sliceFormat';
 
 interface ReadingPosition {
   /** The feed's last card. */
@@ -9,6 +11,16 @@ interface ReadingPosition {
   /** The Mushaf's last page, from 1 to 604. */
   mushafPage: number;
 }
+
+export const READING_POSITION_FORMAT: SliceFormat<ReadingPosition> = {
+  fieldSchemas: {
+    reelsAyah: v.pipe(
+      v.object({ surah: v.number(), ayah: v.number() }),
+      v.check(({ surah, ayah }) => isValidAyah(surah, ayah)),
+    ),
+    mushafPage: v.number(),
+  },
+};
 
 const initialState: ReadingPosition = { reelsAyah: { surah: 1, ayah: 1 }, mushafPage: 1 };
 

@@ -6,11 +6,12 @@ import { callWithTimeout } from '../../services/timeout';
 import { recordShieldStatus } from '../blockedApps/blockedAppThunks';
 import type { AppStore, RootState } from '../createAppStore';
 import { recordError, selectHasReadError, selectRetryCount } from '../errors/errorsSlice';
+import { addAppListener, matchChange } from '../listeners';
 import { selectBlocks } from '../lock/blockSelectors';
 import { selectLockData, selectLockSettings } from '../lock/lockSelectors';
 import { getLockContext } from '../lock/tick';
 import { createSerialTask } from '../serialTask';
-import { type StoreScope, watchState } from '../storeScope';
+import type { StoreScope } from '../storeScope';
 import { selectPlanPresentation } from './shieldSelectors';
 
 export const SHIELD_TIMEOUT_MS = 8000;
@@ -92,7 +93,7 @@ export function startShieldListener(
     await sendPlan(data && createLockPlan(data, context, selectPlanPresentation(state)));
   });
 
-  const triggers = [
+  const predicate = matchChange(
     (state: RootState) => state.lock.revision,
     selectIsPlanKnown,
     selectHasReadError,
@@ -100,8 +101,8 @@ export function startShieldListener(
     selectLockSettings,
     selectPlanPresentation,
     selectRetryCount,
-  ];
-  watchState(store, scope, triggers, syncShield);
+  );
+  store.dispatch(addAppListener({ predicate, effect: syncShield }));
   // Entering repairs a lost system callback; leaving refreshes the remainder on the block screen.
   lifecycle.addChangeListener(syncShield);
 }

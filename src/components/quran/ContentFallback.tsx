@@ -1,4 +1,5 @@
 // Fills the space of a content query that has no data: a spinner, or an error with a retry button.
+import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 
 import { useTranslator } from '../../i18n/TranslatorContext';
@@ -6,19 +7,18 @@ import { EmptyState } from '../ui/EmptyState';
 import { LoadingState } from '../ui/LoadingState';
 
 interface Props {
-  /** The result of `useContentQuery`. */
-  query: { hasFailed: boolean; retryQuery: () => void };
+  query: Pick<UseQueryResult, 'isError' | 'refetch'>;
 }
 
 export function ContentFallback({ query }: Props): ReactNode {
   const { t } = useTranslator();
 
-  if (!query.hasFailed) return <LoadingState />;
+  if (!query.isError) return <LoadingState />;
   return (
     <EmptyState
       icon="book-outline"
       message={t('mushaf.contentError')}
-      action={{ label: t('common.retry'), onPress: query.retryQuery }}
+      action={{ label: t('common.retry'), onPress: () => void query.refetch() }}
     />
   );
 }
