@@ -35,6 +35,8 @@ export const readingPositionSlice = createSlice({
       state.mushafPage = action.payload;
     },
   },
+  selectors: { selectCurrentAyah: (state): AyahReference => state.reelsAyah },
 });
 
 export const { saveReelsAyah, saveMushafPage } = readingPositionSlice.actions;
+export const { selectCurrentAyah } = readingPositionSlice.selectors;
