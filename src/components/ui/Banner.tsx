@@ -7,6 +7,7 @@ import { RADII, SPACING } from '../../theme/metrics';
 import { Button } from './Button';
 import { Icon } from './Icon';
 import { Text } from './Text';
+import { useIsLargeText } from './useIsLargeText';
 
 interface Props {
   severity: 'error' | 'info';
@@ -18,6 +19,7 @@ interface Props {
 
 export function Banner({ severity, message, action, secondaryAction, testID }: Props): ReactNode {
   const colors = useColors();
+  const isLargeText = useIsLargeText();
   const isError = severity === 'error';
 
   return (
@@ -28,7 +30,9 @@ export function Banner({ severity, message, action, secondaryAction, testID }: P
       style={[styles.banner, { backgroundColor: isError ? colors.danger : colors.well }]}
     >
       <View style={styles.messageRow}>
-        <Icon name={isError ? 'alert-circle-outline' : 'information-circle-outline'} size={24} />
+        {!isLargeText && (
+          <Icon name={isError ? 'alert-circle-outline' : 'information-circle-outline'} size={24} />
+        )}
         <Text style={styles.message}>{message}</Text>
       </View>
       {action && (

@@ -8,6 +8,7 @@ import { PremiumBadge } from '../paywall/PremiumBadge';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useIsLargeText } from './useIsLargeText';
 
 interface Props {
   label: string;
@@ -33,6 +34,7 @@ export function Button({
   testID,
 }: Props): ReactNode {
   const colors = useColors();
+  const isLargeText = useIsLargeText();
   const backgroundColor = { primary: colors.accent, secondary: colors.well, plain: undefined }[
     variant
   ];
@@ -40,6 +42,7 @@ export function Button({
 
   return (
     <Touchable
+      ignoresDoubleTap
       onPress={() => onPress()}
       disabled={isDisabled || isBusy}
       aria-busy={isBusy}
@@ -47,7 +50,7 @@ export function Button({
       style={[styles.button, { backgroundColor }, style]}
     >
       {isBusy && <ActivityIndicator aria-hidden color={colors[labelColor]} />}
-      {icon && !isBusy && <Icon name={icon} size={20} color={labelColor} />}
+      {icon && !isBusy && !isLargeText && <Icon name={icon} size={20} color={labelColor} />}
       <Text variant="label" color={labelColor} isCentered style={styles.label}>
         {label}
       </Text>

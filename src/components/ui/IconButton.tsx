@@ -13,6 +13,8 @@ interface Props {
   onPress: () => void;
   color?: keyof Colors;
   isDisabled?: boolean;
+  /** See `Touchable`. */
+  ignoresDoubleTap?: boolean;
   style?: StyleProp<ViewStyle>;
   testID?: string;
 }
@@ -23,6 +25,7 @@ export function IconButton({
   onPress,
   color,
   isDisabled,
+  ignoresDoubleTap,
   style,
   testID,
 }: Props): ReactNode {
@@ -31,6 +34,7 @@ export function IconButton({
       aria-label={label}
       onPress={() => onPress()}
       disabled={isDisabled}
+      ignoresDoubleTap={ignoresDoubleTap}
       testID={testID}
       style={[styles.button, style]}
     >

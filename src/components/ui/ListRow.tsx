@@ -6,6 +6,7 @@ import { SPACING } from '../../theme/metrics';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useIsLargeText } from './useIsLargeText';
 
 export interface ListRowProps extends Pick<PressableProps, 'role' | 'aria-checked' | 'testID'> {
   title: string;
@@ -27,11 +28,12 @@ export function ListRow({
   onPress,
   ...props
 }: ListRowProps): ReactNode {
+  const isLargeText = useIsLargeText();
   const content = (
     <>
-      {icon && <Icon name={icon} color="textMuted" />}
+      {icon && !isLargeText && <Icon name={icon} color="textMuted" />}
       {leading}
-      <View style={styles.texts}>
+      <View style={[styles.texts, isLargeText && styles.largeTexts]}>
         <Text variant="label">{title}</Text>
         {description ? (
           <Text variant="caption" color="textMuted">
@@ -50,8 +52,14 @@ export function ListRow({
       </View>
     );
   }
+  // A switch or a choice has a role, and can be toggled in quick succession.
   return (
-    <Touchable {...props} onPress={() => onPress()} style={styles.row}>
+    <Touchable
+      {...props}
+      ignoresDoubleTap={!props.role}
+      onPress={() => onPress()}
+      style={styles.row}
+    >
       {content}
       {trailing ?? <Icon name="chevron-forward" size={18} color="textMuted" />}
     </Touchable>
@@ -62,9 +70,14 @@ const styles = StyleSheet.create({
   row: {
     minHeight: 52,
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-start',
+    alignContent: 'center',
     alignItems: 'center',
     gap: SPACING.md,
     padding: SPACING.xs,
   },
   texts: { flex: 1 },
+  // Anything wider than a chevron wraps to a line of its own.
+  largeTexts: { minWidth: '85%' },
 });

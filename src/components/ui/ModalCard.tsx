@@ -1,7 +1,15 @@
 // A modal card with a title pill across its top edge. Render it only while it is open.
 import { NavigationContext } from '@react-navigation/native';
 import { type ReactNode, useContext, useEffect } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import {
+  type GestureResponderEvent,
+  KeyboardAvoidingView,
+  Modal,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useTranslator } from '../../i18n/TranslatorContext';
@@ -9,6 +17,7 @@ import { useColors } from '../../theme/ColorsContext';
 import { RADII, SPACING } from '../../theme/metrics';
 import { Button } from './Button';
 import { DirectionView } from './DirectionView';
+import { isSecondTap } from './doubleTap';
 import { Text } from './Text';
 
 interface Props {
@@ -41,6 +50,10 @@ export function ModalCard({
   // A tab stays mounted, so its modal would cover the screen that a deep link opens.
   useEffect(() => navigation?.addListener('blur', onClose), [navigation, onClose]);
 
+  function handleBackdropPress(event: GestureResponderEvent): void {
+    if (!isSecondTap(event)) onClose();
+  }
+
   return (
     <Modal
       transparent
@@ -55,7 +68,12 @@ export function ModalCard({
           isRightToLeft={isRightToLeft}
           style={[styles.container, { marginTop: insets.top, marginBottom: insets.bottom }]}
         >
-          <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+          <Pressable
+            aria-hidden
+            tabIndex={-1}
+            onPress={handleBackdropPress}
+            style={StyleSheet.absoluteFill}
+          />
           <View style={[styles.card, heightStyle, { backgroundColor: colors.card }]}>
             <View style={[styles.titlePill, { backgroundColor: colors.well }]}>
               <Text role="heading" variant="heading" isCentered maxFontSizeMultiplier={1.4}>

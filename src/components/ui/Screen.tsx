@@ -47,7 +47,14 @@ export function Screen({
     >
       <View style={styles.titleRow}>
         <View style={styles.titleButton}>
-          {onBack && <IconButton icon="arrow-back" label={t('common.back')} onPress={onBack} />}
+          {onBack && (
+            <IconButton
+              ignoresDoubleTap
+              icon="arrow-back"
+              label={t('common.back')}
+              onPress={onBack}
+            />
+          )}
         </View>
         <Text
           role="heading"

@@ -1,6 +1,6 @@
 // Interface text in the theme's type, colour and writing direction.
 import type { ReactNode } from 'react';
-import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
+import { Text as NativeText, StyleSheet, type TextProps, type TextStyle } from 'react-native';
 
 import { LANGUAGES } from '../../i18n/languages';
 import { useTranslator } from '../../i18n/TranslatorContext';
@@ -8,11 +8,16 @@ import type { Colors } from '../../theme/colors';
 import { useColors } from '../../theme/ColorsContext';
 import { FONT_FAMILIES } from '../../theme/fonts';
 
+type Variant = keyof typeof systemStyles;
+
 interface Props extends TextProps {
-  variant?: keyof typeof systemStyles;
+  variant?: Variant;
   color?: keyof Colors;
   isCentered?: boolean;
 }
+
+/** Headings grow less than body text, as they do in both systems' own type scales. */
+const MAX_FONT_SCALES: Partial<Record<Variant, number>> = { title: 1.4, heading: 1.6 };
 
 export function Text({
   variant = 'body',
@@ -28,6 +33,7 @@ export function Text({
 
   return (
     <NativeText
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
       {...props}
       // React Native's Text, unlike its View, ignores aria-live.
       accessibilityLiveRegion={ariaLive === 'off' ? 'none' : ariaLive}
@@ -36,6 +42,7 @@ export function Text({
         { color: colors[color], writingDirection: isRightToLeft ? 'rtl' : 'ltr' },
         isCentered && styles.centered,
         style,
+        props.adjustsFontSizeToFit && styles.fitted,
       ]}
     />
   );
@@ -49,18 +56,24 @@ const systemStyles = StyleSheet.create({
   caption: { fontSize: 13, lineHeight: 20 },
 });
 
+/** iOS centres text in its line only when the line is at least as high as the font's own. */
+const AMIRI_LINE_HEIGHT_EM = 1.758;
+
+function createAmiriStyle(fontFamily: string, fontSize: number): TextStyle {
+  return { fontFamily, fontSize, lineHeight: Math.ceil(fontSize * AMIRI_LINE_HEIGHT_EM) };
+}
+
 const latinStyles = StyleSheet.create({
   ...systemStyles,
-  title: { fontFamily: FONT_FAMILIES.amiriBold, fontSize: 27, lineHeight: 40 },
-  heading: { fontFamily: FONT_FAMILIES.amiriBold, fontSize: 21, lineHeight: 32 },
+  title: createAmiriStyle(FONT_FAMILIES.amiriBold, 27),
+  heading: createAmiriStyle(FONT_FAMILIES.amiriBold, 21),
 });
 
 const arabicStyles = StyleSheet.create({
-  title: { fontFamily: FONT_FAMILIES.amiriBold, fontSize: 27, lineHeight: 48 },
-  heading: { fontFamily: FONT_FAMILIES.amiriBold, fontSize: 21, lineHeight: 38 },
-  label: { fontFamily: FONT_FAMILIES.amiriBold, fontSize: 18, lineHeight: 32 },
-  body: { fontFamily: FONT_FAMILIES.amiri, fontSize: 18, lineHeight: 32 },
-  caption: { fontFamily: FONT_FAMILIES.amiri, fontSize: 15, lineHeight: 26 },
+  ...latinStyles,
+  label: createAmiriStyle(FONT_FAMILIES.amiriBold, 18),
+  body: createAmiriStyle(FONT_FAMILIES.amiri, 18),
+  caption: createAmiriStyle(FONT_FAMILIES.amiri, 15),
 });
 
 /** Amiri has glyphs for Latin and Arabic only. */
@@ -74,4 +87,6 @@ const STYLES_BY_SCRIPT = {
 
 const styles = StyleSheet.create({
   centered: { textAlign: 'center' },
+  // With a fixed line height, iOS can shrink fitted text to 4 pt.
+  fitted: { lineHeight: undefined },
 });

@@ -6,30 +6,62 @@ import Toast, { type ToastConfig } from 'react-native-toast-message';
 
 import { useColors } from '../../theme/ColorsContext';
 import { RADII, SPACING, TAB_BAR_HEIGHT } from '../../theme/metrics';
+import { Button } from './Button';
 import { Text } from './Text';
 
-export function showToast(message: string): void {
-  Toast.show({ type: 'message', text1: message });
+const VISIBILITY_MS = { message: 4000, action: 8000 };
+
+interface ToastAction {
+  label: string;
+  onPress: () => void;
+}
+
+interface ToastCardProps {
+  message: string;
+  action?: ToastAction;
+}
+
+export function showToast(message: string, action?: ToastAction): void {
+  const visibilityTime = action ? VISIBILITY_MS.action : VISIBILITY_MS.message;
+  Toast.show({ type: 'message', props: { message, action }, visibilityTime });
   AccessibilityInfo.announceForAccessibility(message);
 }
 
-export function ToastHost(): ReactNode {
+function ToastCard({ message, action }: ToastCardProps): ReactNode {
   const colors = useColors();
+
+  function runAction(): void {
+    Toast.hide();
+    action?.onPress();
+  }
+
+  return (
+    <View testID="toast" style={[styles.toast, { backgroundColor: colors.paper }]}>
+      <Text color="ink" isCentered style={styles.message}>
+        {message}
+      </Text>
+      {action && (
+        <Button
+          variant="secondary"
+          label={action.label}
+          onPress={runAction}
+          testID="toast-action"
+        />
+      )}
+    </View>
+  );
+}
+
+const TOAST_CONFIG: ToastConfig = {
+  message: ({ props, isVisible }) => isVisible && <ToastCard {...props} />,
+};
+
+export function ToastHost(): ReactNode {
   const insets = useSafeAreaInsets();
-  const config: ToastConfig = {
-    message: ({ text1, isVisible }) =>
-      isVisible && (
-        <View testID="toast" style={[styles.toast, { backgroundColor: colors.paper }]}>
-          <Text color="ink" isCentered>
-            {text1}
-          </Text>
-        </View>
-      ),
-  };
 
   return (
     <Toast
-      config={config}
+      config={TOAST_CONFIG}
       type="message"
       position="bottom"
       bottomOffset={TAB_BAR_HEIGHT + insets.bottom + SPACING.md}
@@ -40,8 +72,14 @@ export function ToastHost(): ReactNode {
 const styles = StyleSheet.create({
   toast: {
     maxWidth: '90%',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.md,
     borderRadius: RADII.pill,
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.md,
   },
+  message: { flexShrink: 1 },
 });
