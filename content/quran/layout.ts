@@ -1,4 +1,4 @@
-// Reads the 1405H Madinah layout: each page's lines, and each word's transliteration.
+// Reads the 1405H Madinah layout: each page's lines, and each word's transliteration and meaning.
 import { getAyahAtIndex, getAyahCount, getAyahIndex, parseAyahKey } from '../../src/quran/ayah';
 import { formatAyahMedallion } from '../../src/quran/ayahText';
 import { CENTERED_WORD_GAP_EM, type StoredLine } from '../../src/quran/pages';
@@ -15,6 +15,7 @@ interface SourceToken {
   position: number;
   char_type_name: 'word' | 'end';
   transliteration: { text: string };
+  translation: { text: string };
 }
 
 interface SourceLine {
@@ -35,10 +36,15 @@ export interface PageLayout {
   lines: StoredLine[];
 }
 
+interface WordGloss {
+  transliteration: string;
+  meaning: string;
+}
+
 export interface Layout {
   pages: PageLayout[];
   /** By ayah index, then by word. */
-  transliterations: string[][];
+  glosses: WordGloss[][];
 }
 
 function getTokenAyahIndex(token: SourceToken): number {
@@ -59,13 +65,15 @@ function isShortLine(tokens: Token[]): boolean {
   return getLineWidthEm(tokens, CENTERED_WORD_GAP_EM) < minWidthEm;
 }
 
-function collectTransliterations(sourceTokens: SourceToken[]): string[][] {
-  const transliterations: string[][] = [];
+function collectGlosses(sourceTokens: SourceToken[]): WordGloss[][] {
+  const glosses: WordGloss[][] = [];
   for (const token of sourceTokens.filter((candidate) => candidate.char_type_name === 'word')) {
-    const ayahTransliterations = (transliterations[getTokenAyahIndex(token)] ??= []);
-    ayahTransliterations[token.position - 1] = token.transliteration.text;
+    (glosses[getTokenAyahIndex(token)] ??= [])[token.position - 1] = {
+      transliteration: token.transliteration.text,
+      meaning: token.translation.text.trim(),
+    };
   }
-  return transliterations;
+  return glosses;
 }
 
 export function readLayout(ayahWords: string[][], measureWidthEm: WidthMeasurer): Layout {
@@ -113,6 +121,6 @@ export function readLayout(ayahWords: string[][], measureWidthEm: WidthMeasurer)
 
   return {
     pages: sourcePages.map((sourceLines, index) => createPage(sourceLines, index + 1)),
-    transliterations: collectTransliterations(sourcePages.flat().flatMap((line) => line.words)),
+    glosses: collectGlosses(sourcePages.flat().flatMap((line) => line.words)),
   };
 }

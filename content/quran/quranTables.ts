@@ -16,7 +16,12 @@ export function createQuranTables(content: Content): Tables {
     ayahs: content.ayahWords.map((words, ayahIndex) => [
       ayahIndex,
       words.join(WORD_SEPARATOR),
-      getItem(content.transliterations, ayahIndex).join(WORD_SEPARATOR),
+      getItem(content.glosses, ayahIndex)
+        .map((gloss) => gloss.transliteration)
+        .join(WORD_SEPARATOR),
+      getItem(content.glosses, ayahIndex)
+        .map((gloss) => gloss.meaning)
+        .join(WORD_SEPARATOR),
     ]),
     pages: content.pages.map((page, index) => [
       index + 1,

@@ -9,7 +9,8 @@ CREATE TABLE surahs (
 CREATE TABLE ayahs (
   ayah_index INTEGER PRIMARY KEY,
   words TEXT NOT NULL, -- joined by WORD_SEPARATOR
-  transliterations TEXT NOT NULL -- joined by WORD_SEPARATOR
+  transliterations TEXT NOT NULL, -- joined by WORD_SEPARATOR
+  meanings TEXT NOT NULL -- joined by WORD_SEPARATOR
 );
 
 CREATE TABLE pages (

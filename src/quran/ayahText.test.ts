@@ -27,10 +27,21 @@ test('the Arabic text matches its pinned checksum', async () => {
   expect(createHash('sha256').update(JSON.stringify(words)).digest('hex')).toBe(TEXT_SHA256);
 });
 
-test('all 77,429 words have Arabic text and a transliteration', async () => {
+test('all 77,429 words have Arabic text, a transliteration and a meaning', async () => {
   const words = (await getAllAyahs()).flatMap((ayah) => ayah.words);
 
-  expect(words.filter((word) => word.arabic && word.transliteration).length).toBe(77_429);
+  expect(words.filter((word) => Object.values(word).every(Boolean)).length).toBe(77_429);
+});
+
+test('each word has its own English meaning', async () => {
+  const [{ words }] = await getAyahs(await openContentDatabase(), 0, 0, 'ur');
+
+  expect(words.map((word) => word.meaning)).toEqual([
+    'In (the) name',
+    '(of) Allah',
+    'the Most Gracious',
+    'the Most Merciful',
+  ]);
 });
 
 describeWithSharedData('the text against the King Fahd Complex reference', () => {

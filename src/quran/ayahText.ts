@@ -11,6 +11,8 @@ interface Word {
   /** Renders correctly only in the Quran font. */
   arabic: string;
   transliteration: string;
+  /** In English, whatever the requested language. */
+  meaning: string;
 }
 
 interface Translation {
@@ -34,13 +36,14 @@ interface AyahRow {
   ayahIndex: number;
   words: string;
   transliterations: string;
+  meanings: string;
   text: string;
   language: Language;
   translator: string;
 }
 
 const AYAHS_SQL = `
-  SELECT ayah_index AS ayahIndex, words, transliterations, text, language, translator
+  SELECT ayah_index AS ayahIndex, words, transliterations, meanings, text, language, translator
   FROM editions
   JOIN ayahs ON ayah_index BETWEEN ? AND ?
   JOIN translations ON translations.id = editions.first_translation_id + ayah_index
@@ -51,13 +54,16 @@ function createAyah(row: AyahRow, requestedLanguage: Language): Ayah {
   const { text, language, translator } = row;
   const reference = getAyahAtIndex(row.ayahIndex);
   const transliterations = row.transliterations.split(WORD_SEPARATOR);
+  const meanings = row.meanings.split(WORD_SEPARATOR);
   return {
     ...reference,
     key: formatAyahKey(reference),
     index: row.ayahIndex,
-    words: row.words
-      .split(WORD_SEPARATOR)
-      .map((arabic, index) => ({ arabic, transliteration: transliterations[index] ?? '' })),
+    words: row.words.split(WORD_SEPARATOR).map((arabic, index) => ({
+      arabic,
+      transliteration: transliterations[index] ?? '',
+      meaning: meanings[index] ?? '',
+    })),
     translation:
       requestedLanguage === 'ar'
         ? null
