@@ -54,6 +54,7 @@ export function createSimulatedBilling(clock: Clock): SimulatedBilling {
 
   return {
     state,
+    managementUrl: 'https://example.com/subscriptions',
     getEntitlement: () => waitForStore().then(createEntitlement),
     getProducts: () => waitForStore().then(() => PRODUCTS),
     async purchaseProduct() {

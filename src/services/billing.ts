@@ -18,6 +18,8 @@ export type PurchaseOutcome = 'purchased' | 'pending' | 'cancelled';
 
 /** Every method rejects when the store is unreachable or refuses. */
 export interface Billing {
+  /** The store's page on which a subscriber changes or cancels the subscription. */
+  readonly managementUrl: string;
   getEntitlement(): Promise<Entitlement>;
   getProducts(): Promise<Product[]>;
   purchaseProduct(productId: string): Promise<PurchaseOutcome>;

@@ -12,9 +12,13 @@ import {
   requestPurchase,
   restorePurchases,
 } from 'expo-iap';
+import { Platform } from 'react-native';
 
 import type { Billing, Entitlement, PurchaseOutcome } from './billing';
 import { fetchPlans } from './storePlans';
+
+const APP_STORE_MANAGEMENT_URL = 'https://apps.apple.com/account/subscriptions';
+const GOOGLE_PLAY_MANAGEMENT_URL = 'https://play.google.com/store/account/subscriptions';
 
 /** Runs before each request. `initConnection` reuses a live connection and replaces a dropped one. */
 async function connectToStore(): Promise<void> {
@@ -115,6 +119,7 @@ export function createStoreBilling(productIdList: string | undefined): Billing |
   if (productIds.length === 0) return undefined;
 
   return {
+    managementUrl: Platform.OS === 'ios' ? APP_STORE_MANAGEMENT_URL : GOOGLE_PLAY_MANAGEMENT_URL,
     getEntitlement,
     purchaseProduct,
     addChangeListener,

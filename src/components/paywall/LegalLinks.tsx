@@ -1,12 +1,12 @@
 // Links to the publisher's terms and privacy policy. A link whose URL is not set is omitted.
 import type { ReactNode } from 'react';
-import { Linking, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useTranslator } from '../../i18n/TranslatorContext';
 import { SPACING } from '../../theme/metrics';
 import { Text } from '../ui/Text';
-import { showToast } from '../ui/ToastHost';
 import { Touchable } from '../ui/Touchable';
+import { useLinkOpener } from './useLinkOpener';
 
 interface Props {
   label: string;
@@ -14,14 +14,11 @@ interface Props {
 }
 
 function LegalLink({ label, url }: Props): ReactNode {
-  const { t } = useTranslator();
+  const openLink = useLinkOpener();
 
   if (!url) return null;
   return (
-    <Touchable
-      role="link"
-      onPress={() => Linking.openURL(url).catch(() => showToast(t('paywall.linkFailed')))}
-    >
+    <Touchable role="link" onPress={() => openLink(url)}>
       <Text variant="caption" style={styles.label}>
         {label}
       </Text>

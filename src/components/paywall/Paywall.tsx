@@ -1,68 +1,60 @@
 // The premium offer. It needs no navigator, so Onboarding can show it too.
-import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { useTranslator } from '../../i18n/TranslatorContext';
+import { FREE_APP_LIMIT } from '../../lock/apps';
 import { useAndroidBackButton } from '../../navigation/useAndroidBackButton';
 import { useServices } from '../../services/ServicesContext';
 import { selectIsPremium } from '../../store/entitlement/entitlementSlice';
 import { useAppSelector } from '../../store/hooks';
 import { SPACING } from '../../theme/metrics';
 import { Banner } from '../ui/Banner';
-import { Icon } from '../ui/Icon';
 import { Screen } from '../ui/Screen';
-import { Star } from '../ui/Star';
 import { Text } from '../ui/Text';
-import { showToast } from '../ui/ToastHost';
+import { Benefits } from './Benefits';
 import { LegalLinks } from './LegalLinks';
+import { ManageSubscriptionButton } from './ManageSubscriptionButton';
 import { PlanList } from './PlanList';
 import { RestoreButton } from './RestoreButton';
+import { usePremiumStart } from './usePremiumStart';
 
-const BENEFITS = [
-  { icon: 'infinite', messageKey: 'paywall.appsBenefit' },
-  { icon: 'book-outline', messageKey: 'paywall.rulesBenefit' },
-] as const;
+export const PAYWALL_REASONS = ['appLimit', 'wholeCategory', 'customRules'] as const;
 
 interface Props {
+  /** The premium feature that the user asked for, if any. */
+  reason?: (typeof PAYWALL_REASONS)[number];
   /** Called by the back button, and when a purchase or a restore grants premium. */
   onClose: () => void;
 }
 
-export function Paywall({ onClose }: Props): ReactNode {
+export function Paywall({ reason, onClose }: Props): ReactNode {
   const { billing } = useServices();
   const { t } = useTranslator();
   const isPremium = useAppSelector(selectIsPremium);
-  // A subscriber who opens the Paywall sees their status instead of an immediate close.
-  const [wasPremiumOnMount] = useState(isPremium);
 
   useAndroidBackButton(onClose);
-
-  const finishUpgrade = useEffectEvent(() => {
-    showToast(t('paywall.active'));
-    onClose();
-  });
-  useEffect(() => {
-    if (isPremium && !wasPremiumOnMount) finishUpgrade();
-  }, [isPremium, wasPremiumOnMount]);
+  usePremiumStart(onClose);
 
   return (
     <Screen title={t('paywall.title')} onBack={onClose} testID="screen-Paywall">
-      <View style={styles.benefits}>
-        {BENEFITS.map(({ icon, messageKey }) => (
-          <View key={messageKey} style={styles.benefit}>
-            <Star size={76} color="accent">
-              <Icon name={icon} size={30} color="accent" />
-            </Star>
-            <Text variant="label" isCentered>
-              {t(messageKey)}
-            </Text>
-          </View>
-        ))}
-      </View>
+      {reason && !isPremium && (
+        <Text
+          variant="label"
+          color="accent"
+          isCentered
+          style={styles.reason}
+          testID="paywall-reason"
+        >
+          {t(`paywall.reasons.${reason}`, { max: FREE_APP_LIMIT })}
+        </Text>
+      )}
+      <Benefits />
       <Text color="textMuted" isCentered style={styles.freeNote}>
         {t('paywall.freeNote')}
       </Text>
       {isPremium && <Banner severity="info" message={t('paywall.active')} />}
+      <ManageSubscriptionButton />
       {!isPremium && !billing && <Banner severity="info" message={t('paywall.unavailable')} />}
       {!isPremium && billing && (
         <>
@@ -76,7 +68,6 @@ export function Paywall({ onClose }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  benefits: { flexDirection: 'row', gap: SPACING.lg, paddingTop: SPACING.md },
-  benefit: { flex: 1, alignItems: 'center', gap: SPACING.sm },
+  reason: { paddingHorizontal: SPACING.md, paddingTop: SPACING.sm },
   freeNote: { marginBottom: SPACING.sm },
 });

@@ -3,13 +3,12 @@ import { type ReactNode, useState } from 'react';
 
 import { useTranslator } from '../../i18n/TranslatorContext';
 import type { Product } from '../../services/billing';
-import { purchasePremium, type PurchaseResult } from '../../store/entitlement/entitlementThunks';
-import { useAppDispatch } from '../../store/hooks';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { ChoiceRow } from '../ui/ChoiceRow';
 import { Text } from '../ui/Text';
+import { usePurchase } from './usePurchase';
 
 interface Props {
   products: Product[];
@@ -17,17 +16,12 @@ interface Props {
 }
 
 export function PurchaseForm({ products, defaultProductId }: Props): ReactNode {
-  const dispatch = useAppDispatch();
   const { t } = useTranslator();
+  const { awaitedProductId, notice, purchaseProduct } = usePurchase();
   // The plan that Subscribe buys.
-  const [productId, setProductId] = useState(defaultProductId);
-  // The state of the latest purchase request.
-  const [status, setStatus] = useState<PurchaseResult | 'idle' | 'waiting'>('idle');
-
-  async function purchasePlan(): Promise<void> {
-    setStatus('waiting');
-    setStatus(await dispatch(purchasePremium(productId)));
-  }
+  const [chosenProductId, setChosenProductId] = useState(awaitedProductId ?? defaultProductId);
+  const productId = awaitedProductId ?? chosenProductId;
+  const isWaiting = awaitedProductId !== undefined;
 
   return (
     <>
@@ -38,16 +32,15 @@ export function PurchaseForm({ products, defaultProductId }: Props): ReactNode {
             title={displayPrice}
             description={t(`paywall.period.${period.unit}`, { count: period.count })}
             isSelected={id === productId}
-            onSelect={() => setProductId(id)}
+            onSelect={() => setChosenProductId(id)}
           />
         ))}
       </Card>
-      {status === 'failed' && <Banner severity="error" message={t('paywall.failed')} />}
-      {status === 'pending' && <Banner severity="info" message={t('paywall.pending')} />}
+      {notice && <Banner {...notice} />}
       <Button
-        label={t(status === 'waiting' ? 'paywall.waiting' : 'paywall.subscribe')}
-        isBusy={status === 'waiting'}
-        onPress={purchasePlan}
+        label={t(isWaiting ? 'paywall.waiting' : 'paywall.subscribe')}
+        isBusy={isWaiting}
+        onPress={() => purchaseProduct(productId)}
       />
       <Text variant="caption" color="textMuted" isCentered>
         {t('paywall.renewalTerms')}

@@ -1,5 +1,6 @@
 // Restores a subscription from the app store and reports the result.
-import { type ReactNode, useState } from 'react';
+import { useIsMutating, useMutation } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
 
 import type { MessageKey } from '../../i18n/catalogs';
 import { useTranslator } from '../../i18n/TranslatorContext';
@@ -8,6 +9,8 @@ import { restorePremium, type RestoreResult } from '../../store/entitlement/enti
 import { useAppDispatch } from '../../store/hooks';
 import { Button } from '../ui/Button';
 import { showToast } from '../ui/ToastHost';
+
+const MUTATION_KEY = ['restore'];
 
 const RESULT_MESSAGE_KEYS: Record<RestoreResult, MessageKey> = {
   restored: 'paywall.active',
@@ -19,15 +22,13 @@ export function RestoreButton(): ReactNode {
   const dispatch = useAppDispatch();
   const { billing } = useServices();
   const { t } = useTranslator();
-  // True while the store request is in flight.
-  const [isRestoring, setIsRestoring] = useState(false);
-
-  async function restoreSubscription(): Promise<void> {
-    setIsRestoring(true);
-    const result = await dispatch(restorePremium());
-    setIsRestoring(false);
-    showToast(t(RESULT_MESSAGE_KEYS[result]));
-  }
+  const { mutate: restoreSubscription } = useMutation({
+    mutationKey: MUTATION_KEY,
+    mutationFn: () => dispatch(restorePremium()),
+    onSuccess: (result) => showToast(t(RESULT_MESSAGE_KEYS[result])),
+  });
+  // Also true for a request that was started on another screen.
+  const isRestoring = useIsMutating({ mutationKey: MUTATION_KEY }) > 0;
 
   if (!billing) return null;
   return (

@@ -1,10 +1,15 @@
 // The Paywall as a route.
+import { type RouteProp, useRoute } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
-import { Paywall } from '../../components/paywall/Paywall';
-import { useGoBack } from '../../navigation/routes';
+import { Paywall, PAYWALL_REASONS } from '../../components/paywall/Paywall';
+import { type RouteParams, useGoBack } from '../../navigation/routes';
 
 export function PaywallScreen(): ReactNode {
   const goBack = useGoBack();
-  return <Paywall onClose={goBack} />;
+  const { params } = useRoute<RouteProp<RouteParams, 'Paywall'>>();
+  // A deep link can carry any text.
+  const reason = PAYWALL_REASONS.find((knownReason) => knownReason === params?.reason);
+
+  return <Paywall reason={reason} onClose={goBack} />;
 }

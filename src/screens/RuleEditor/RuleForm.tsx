@@ -66,7 +66,7 @@ export function RuleForm({ rule, onClose }: Props): ReactNode {
 
   if (!isFocused) return null;
   // Reached by a deep link or a lapse while editing. The form's values outlive the Paywall.
-  if (!isPremium) return <Paywall onClose={onClose} />;
+  if (!isPremium) return <Paywall reason="customRules" onClose={onClose} />;
 
   const footer = (
     <>

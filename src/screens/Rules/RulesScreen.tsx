@@ -27,7 +27,7 @@ export function RulesScreen(): ReactNode {
 
   function openEditor(ruleId?: string): void {
     if (isPremium) navigation.navigate('RuleEditor', { ruleId });
-    else navigation.navigate('Paywall');
+    else navigation.navigate('Paywall', { reason: 'customRules' });
   }
 
   return (

@@ -129,7 +129,7 @@ describe('a store that never answers', () => {
     billing.purchaseProduct = createPendingPromise;
     const result = dispatch(purchasePremium('monthly'));
     clock.advanceTime(PURCHASE_TIMEOUT_MS);
-    expect(await result).toBe('failed');
+    expect(await result).toBe('timedOut');
   });
 
   test('times out a restore', async () => {

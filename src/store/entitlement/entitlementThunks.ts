@@ -20,7 +20,8 @@ type BillingThunk<Result> = ThunkAction<
   UnknownAction
 >;
 
-export type PurchaseResult = PurchaseOutcome | 'failed';
+/** After `timedOut` the purchase can still complete. */
+export type PurchaseResult = PurchaseOutcome | 'failed' | 'timedOut';
 export type RestoreResult = 'restored' | 'notFound' | 'failed';
 
 /** Resolves to null when billing is absent, `sendRequest` rejects or `timeoutMs` elapses. */
@@ -75,13 +76,13 @@ export function loadProducts(): BillingThunk<Promise<Product[] | null>> {
 export function purchasePremium(productId: string): BillingThunk<Promise<PurchaseResult>> {
   return async (dispatch, getState, services) => {
     const outcome = await callBilling(services, PURCHASE_TIMEOUT_MS, (billing) =>
-      billing.purchaseProduct(productId),
+      billing.purchaseProduct(productId).catch(() => 'failed' as const),
     );
     if (outcome === 'purchased' && !selectIsPremium(getState())) {
       // The user has paid, so premium does not wait for a second request, which can fail.
       dispatch(receiveEntitlement({ premium: true, expiresAt: null, status: 'active' }));
     }
-    return outcome ?? 'failed';
+    return outcome ?? 'timedOut';
   };
 }
 
