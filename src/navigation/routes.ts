@@ -13,7 +13,8 @@ export type RouteParams = {
   RuleEditor: { ruleId?: string } | undefined;
   Azkar: undefined;
   Progress: undefined;
-  Paywall: undefined;
+  /** `reason` names the premium feature that the user asked for. */
+  Paywall: { reason?: 'appLimit' | 'wholeCategory' | 'customRules' } | undefined;
   BlockedApps: undefined;
   Prayers: undefined;
   Location: undefined;

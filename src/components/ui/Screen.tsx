@@ -1,5 +1,5 @@
 // The frame of a menu screen: a title on the coloured header, over a rounded sheet.
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -21,6 +21,7 @@ interface Props {
   footer?: ReactNode;
   /** False when `children` is a list that scrolls by itself. */
   isScrollable?: boolean;
+  scrollRef?: Ref<ScrollView>;
   testID?: string;
   children: ReactNode;
 }
@@ -32,6 +33,7 @@ export function Screen({
   headerContent,
   footer,
   isScrollable = true,
+  scrollRef,
   testID,
   children,
 }: Props): ReactNode {
@@ -71,7 +73,11 @@ export function Screen({
       <View style={[styles.sheet, { backgroundColor: colors.sheet }]}>
         <View style={styles.viewport}>
           {isScrollable ? (
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            <ScrollView
+              ref={scrollRef}
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={styles.content}
+            >
               {children}
             </ScrollView>
           ) : (
