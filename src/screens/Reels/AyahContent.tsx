@@ -9,6 +9,7 @@ import { DirectionView } from '../../components/ui/DirectionView';
 import { hasOpeningBasmala } from '../../quran/ayah';
 import { type Ayah, formatAyahMedallion } from '../../quran/ayahText';
 import { useAppSelector } from '../../store/hooks';
+import { selectShowTransliteration } from '../../store/preferences/preferencesSlice';
 import { useColors } from '../../theme/ColorsContext';
 import { SPACING } from '../../theme/metrics';
 import { AyahTranslation } from './AyahTranslation';
@@ -33,7 +34,7 @@ export const AyahContent = memo(function AyahContent({
   const colors = useColors();
   const { fontScale } = useWindowDimensions();
   const textSize = useAppSelector((state) => state.preferences.textSize);
-  const showTransliteration = useAppSelector((state) => state.preferences.showTransliteration);
+  const showTransliteration = useAppSelector(selectShowTransliteration);
   const lengthScale = ayah.words.length <= SHORT_AYAH.maxWordCount ? SHORT_AYAH.scale : 1;
   const fontSize = Math.min(Math.round(textSize * fontScale * lengthScale), MAX_FONT_SIZE);
 

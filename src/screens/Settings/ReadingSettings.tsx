@@ -8,7 +8,11 @@ import { Stepper } from '../../components/ui/Stepper';
 import { SwitchRow } from '../../components/ui/SwitchRow';
 import { useTranslator } from '../../i18n/TranslatorContext';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { TEXT_SIZE, updatePreferences } from '../../store/preferences/preferencesSlice';
+import {
+  selectShowTransliteration,
+  TEXT_SIZE,
+  updatePreferences,
+} from '../../store/preferences/preferencesSlice';
 import { AyahPreview } from './AyahPreview';
 import { SavedAudioRow } from './SavedAudioRow';
 
@@ -17,7 +21,7 @@ export function ReadingSettings(): ReactNode {
   const { t } = useTranslator();
   const reciterName = useReciterName();
   const textSize = useAppSelector((state) => state.preferences.textSize);
-  const showTransliteration = useAppSelector((state) => state.preferences.showTransliteration);
+  const showTransliteration = useAppSelector(selectShowTransliteration);
   // Whether the modal list of reciters is open.
   const [isPickerOpen, setIsPickerOpen] = useState(false);
 

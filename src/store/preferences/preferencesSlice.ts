@@ -2,7 +2,7 @@
 import { createSelector, createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import { getDeviceLanguage } from '../../i18n/deviceLanguage';
-import type { Language } from '../../i18n/languages';
+import { type Language, LANGUAGES } from '../../i18n/languages';
 import { createTranslator } from '../../i18n/translator';
 import { DEFAULT_METHOD } from '../../prayer/methods';
 import {
@@ -28,8 +28,14 @@ export interface Preferences {
   speed: number;
   /** When false, the player makes no sound and no request. */
   isSoundEnabled: boolean;
-  /** Whether the feed shows the Latin transliteration. */
-  showTransliteration: boolean;
+  /** Null until the user chooses. Read it through `selectShowTransliteration`. */
+  showTransliteration: boolean | null;
+  /** False draws the transliteration as one left-to-right line. */
+  isTransliterationUnderWords: boolean;
+  /** Null until the user chooses. Read it through `selectShowWordMeanings`. */
+  showWordMeanings: boolean | null;
+  /** Whether the feed has shown its one-time hint. */
+  hasSeenFeedHint: boolean;
   /** Within `TEXT_SIZE`. */
   textSize: number;
   /** Null disables locking. */
@@ -53,7 +59,10 @@ export function createDefaultPreferences(): Preferences {
     reciterId: null,
     speed: 1,
     isSoundEnabled: true,
-    showTransliteration: true,
+    showTransliteration: null,
+    isTransliterationUnderWords: false,
+    showWordMeanings: null,
+    hasSeenFeedHint: false,
     textSize: TEXT_SIZE.default,
     location: null,
     calculation: { method: DEFAULT_METHOD, asrSchool: 'standard' },
@@ -82,6 +91,11 @@ export const preferencesSlice = createSlice({
     },
   },
   selectors: {
+    /** Off by default in the languages that are written in Arabic script. */
+    selectShowTransliteration: (state): boolean =>
+      state.showTransliteration ?? LANGUAGES[state.language].script !== 'arabic',
+    /** The meanings exist only in English, so only there are they on by default. */
+    selectShowWordMeanings: (state): boolean => state.showWordMeanings ?? state.language === 'en',
     selectTranslator: createSelector([(state: Preferences) => state.language], createTranslator),
     selectColors: createSelector([(state: Preferences) => state.seedColor], createColors),
     selectPlace: createSelector(
@@ -92,4 +106,10 @@ export const preferencesSlice = createSlice({
 });
 
 export const { updatePreferences, setPrayerEnabled } = preferencesSlice.actions;
-export const { selectTranslator, selectColors, selectPlace } = preferencesSlice.selectors;
+export const {
+  selectShowTransliteration,
+  selectShowWordMeanings,
+  selectTranslator,
+  selectColors,
+  selectPlace,
+} = preferencesSlice.selectors;
