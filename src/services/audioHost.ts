@@ -7,6 +7,13 @@ export interface AudioFile {
   byteCount: number;
 }
 
+export interface AudioRange {
+  file: AudioFile;
+  startByte: number;
+  /** Exclusive. */
+  endByte: number;
+}
+
 export interface DownloadOptions {
   signal: AbortSignal;
   /** Receives a fraction from 0 to 1. */

@@ -1,0 +1,2 @@
+// Fetches audio from the app's static file host.
+export { createFileAudioHost as createHttpAudioHost } from './fileAudioHost';
