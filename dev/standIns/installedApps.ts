@@ -34,3 +34,12 @@ export function findInstalledApp(token: string): InstalledApp | undefined {
 export function toPickedApp({ token, label }: InstalledApp): PickedApp {
   return { token, label };
 }
+
+export function getCategoryToken(category: InstalledApp['category']): string {
+  return `category:${category}`;
+}
+
+/** The one of `blockedTokens` that blocks `app`: its own token, or else its category's. */
+export function findBlockingToken(app: InstalledApp, blockedTokens: string[]): string | undefined {
+  return [app.token, getCategoryToken(app.category)].find((token) => blockedTokens.includes(token));
+}

@@ -64,6 +64,7 @@ export function createSimulatedShield(clock: Clock, dialogs: ShieldDialogs): Sim
     state,
     calls,
     revocationInvalidatesTokens: false,
+    maxTokensPerKind: null,
     requestPermission: () =>
       handleCall('requestPermission', async () => {
         const isGranted =

@@ -20,3 +20,15 @@ export function voidTokens(data: LockData): LockData {
   if (data.apps.length === 0 || data.summary.areTokensVoided) return data;
   return updateSummary(data, { areTokensVoided: true });
 }
+
+/**
+ * Replaces each of `oldTokens` with the element of `newTokens` at the same index. Apps keep their
+ * ids, and so their rules. Returns `data` itself if nothing changes.
+ */
+export function replaceTokens(data: LockData, oldTokens: string[], newTokens: string[]): LockData {
+  const apps = data.apps.map((app) => {
+    const token = newTokens[oldTokens.indexOf(app.token)] ?? app.token;
+    return token === app.token ? app : { ...app, token };
+  });
+  return apps.every((app, index) => app === data.apps[index]) ? data : { ...data, apps };
+}

@@ -3,6 +3,9 @@ import type { LockPlan, ShieldAppearance } from '../lock/plan/planFormat';
 
 export type ShieldPermission = 'granted' | 'denied' | 'undetermined';
 
+/** Why iOS could not ask for the permission. */
+export type PermissionFailure = 'noPasscode' | 'noAccount' | 'otherApp' | 'restricted' | 'offline';
+
 export interface ShieldStatus {
   permission: ShieldPermission;
   /** Android: a plan exists, but its service was force-stopped or refused a start. */
@@ -25,6 +28,8 @@ export interface AppSelection {
 export interface Shield {
   /** True on iOS: after a revoked permission the user must pick their apps again. */
   readonly revocationInvalidatesTokens: boolean;
+  /** How many apps, websites and categories can each be blocked. Null if there is no limit. */
+  readonly maxTokensPerKind: number | null;
   requestPermission(appearance: ShieldAppearance): Promise<ShieldPermission>;
   /** Opens the picker with nothing selected. Resolves to null when the user cancels. */
   pickApps(appearance: ShieldAppearance): Promise<AppSelection | null>;
@@ -38,6 +43,8 @@ export interface Shield {
   getStatus(): Promise<ShieldStatus>;
   /** Stores `plan` atomically, applies its current interval and restarts a stopped service. */
   schedulePlan(plan: LockPlan): Promise<void>;
+  /** Present on iOS, which reissues tokens. Resolves to each token's current value, in order. */
+  refreshTokens?(tokens: string[]): Promise<string[]>;
   /**
    * Present on iOS, where "Open reader" launches the app without the mawqut://reels link.
    * Calls `onRequest` in place of that link. Returns a function that unsubscribes.
