@@ -2,7 +2,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { registerRootComponent } from 'expo';
 import { preventAutoHideAsync } from 'expo-splash-screen';
-import { openDatabaseAsync } from 'expo-sqlite';
 import { createElement } from 'react';
 
 import { CONTENT_ASSET } from './content/asset';
@@ -14,9 +13,10 @@ import { createSystemClock } from './src/services/clock';
 import { createDeviceLocator } from './src/services/deviceLocator';
 import { createFileAudioHost } from './src/services/fileAudioHost';
 import { systemLifecycle } from './src/services/lifecycle';
+import { localNotifier } from './src/services/localNotifier';
 import type { Services } from './src/services/services';
 import { createStoreBilling } from './src/services/storeBilling';
-import { shareConnection } from './src/sqlite/sharedConnection';
+import { createUserDatabaseFile } from './src/services/userDatabaseFile';
 
 const audioHostUrl = process.env.EXPO_PUBLIC_AUDIO_HOST;
 const clock = createSystemClock(systemLifecycle);
@@ -26,10 +26,11 @@ const services: Services = {
   lifecycle: systemLifecycle,
   shield: nativeShield,
   locator: createDeviceLocator(clock),
+  notifier: localNotifier,
   billing: createStoreBilling(process.env.EXPO_PUBLIC_PREMIUM_PRODUCT_IDS),
   audioHost: audioHostUrl ? createFileAudioHost(audioHostUrl) : undefined,
   preferenceStorage: AsyncStorage,
-  openUserDatabase: shareConnection(() => openDatabaseAsync('mawqut.db')),
+  ...createUserDatabaseFile(),
   getContentDatabase: createContentOpener(CONTENT_ASSET),
   AppLabel,
   TimeInput: SystemTimeInput,

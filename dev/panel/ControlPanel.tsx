@@ -13,6 +13,7 @@ import { INSTALLED_APPS } from '../standIns/installedApps';
 import { AudioNotice } from './AudioNotice';
 import { ClockControls } from './ClockControls';
 import { ControlGroup } from './ControlGroup';
+import { ReminderControls } from './ReminderControls';
 import { SwitchControls } from './SwitchControls';
 
 /** The width from which public/index.html places the panel beside the phone. */
@@ -63,6 +64,7 @@ export function ControlPanel({ phone }: Props): ReactNode {
       {isExpanded ? (
         <>
           <ClockControls phone={phone} />
+          <ReminderControls phone={phone} />
           <SwitchControls phone={phone} />
           <ControlGroup title="Scenario (replaces all stored data)">
             {SCENARIO_NAMES.map((scenario) => (

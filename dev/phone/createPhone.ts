@@ -9,6 +9,7 @@ import { applyScenario, getRealClockOptions } from '../scenarios/applyScenario';
 import { parseScenarioQuery, type ScenarioQuery } from '../scenarios/scenarioOptions';
 import { createHttpAudioSource, type HttpAudioSource } from '../standIns/httpAudioSource';
 import type { InstalledApp } from '../standIns/installedApps';
+import { createSimulatedNotifier, type SimulatedNotifier } from '../standIns/notifier';
 import { createObservableState, type ObservableState } from '../standIns/observableState';
 import { createStandIns, type StandIns } from '../standIns/standIns';
 import { openBrowserPath } from './browserPage';
@@ -21,6 +22,7 @@ import { openUserDatabaseFile } from './userDatabaseFile';
 export interface Phone extends StandIns {
   state: ObservableState<PhoneState>;
   services: Services;
+  notifier: SimulatedNotifier;
   audioSource: HttpAudioSource;
   /** Launches Mawqut. With a query, that scenario first replaces all stored state. */
   startPhone(scenarioQuery: ScenarioQuery | null): Promise<void>;
@@ -51,9 +53,11 @@ export function createPhone(): Phone {
   const audioSource = createHttpAudioSource(getServerOrigin());
   const standIns = createStandIns(getRealClockOptions(), createShieldDialogs(state), audioSource);
   const { clock, lifecycle } = standIns;
-  const services = createDevServices(standIns, () =>
-    databaseFile.getConnection().catch(haltStartup),
-  );
+  const notifier = createSimulatedNotifier();
+  const services = createDevServices(standIns, notifier, {
+    ...databaseFile,
+    getConnection: () => databaseFile.getConnection().catch(haltStartup),
+  });
   const storedStateLoaded = persistStandIns(standIns);
   let isHostForeground = true;
 
@@ -103,6 +107,7 @@ export function createPhone(): Phone {
     ...standIns,
     state,
     services,
+    notifier,
     audioSource,
     startPhone,
     openApp: (app) => state.updateFields({ foreground: app }),

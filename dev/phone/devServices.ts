@@ -4,29 +4,36 @@ import { Platform } from 'react-native';
 
 import { SystemTimeInput } from '../../src/components/time/SystemTimeInput';
 import { createContentOpener } from '../../src/quran/contentOpener';
+import type { Notifier } from '../../src/services/notifier';
 import type { Services } from '../../src/services/services';
-import type { Database } from '../../src/sqlite/database';
 import { DEV_CONTENT_ASSET } from '../content/asset';
 import { AppLabel } from '../standIns/AppLabel';
 import { BrowserTimeInput } from '../standIns/BrowserTimeInput';
 import type { StandIns } from '../standIns/standIns';
+import type { SimulatedDatabaseFile } from './userDatabaseFile';
 
 export function createDevServices(
   { disk, ...standIns }: StandIns,
-  getUserConnection: () => Promise<Database>,
+  notifier: Notifier,
+  databaseFile: SimulatedDatabaseFile,
 ): Services {
   const openContentDatabase = createContentOpener(DEV_CONTENT_ASSET);
 
   return {
     ...standIns,
+    notifier,
     preferenceStorage: AsyncStorage,
     openUserDatabase: async () => ({
-      ...disk.wrapDatabase(await getUserConnection()),
+      ...disk.wrapDatabase(await databaseFile.getConnection()),
       // The phone owns the connection.
       closeAsync: async () => {},
     }),
+    async replaceUserDatabase(fillDatabase) {
+      await databaseFile.replaceFile(fillDatabase);
+      disk.state.updateFields({ mode: 'working' });
+    },
     // SQLite's web worker initialises twice if its first two opens are concurrent.
-    getContentDatabase: () => getUserConnection().then(openContentDatabase),
+    getContentDatabase: () => databaseFile.getConnection().then(openContentDatabase),
     AppLabel,
     TimeInput: Platform.OS === 'web' ? BrowserTimeInput : SystemTimeInput,
   };

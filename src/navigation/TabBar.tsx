@@ -24,15 +24,19 @@ const TABS: { routeName: keyof RouteParams; labelKey: MessageKey; icon: IconName
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const colors = useColors();
   const { t } = useTranslator();
-  const { shield } = useServices();
+  const { shield, notifier } = useServices();
   const activeRouteName = state.routes[state.index]?.name;
 
   // The tab bar is mounted exactly while the navigator is ready, on every route.
-  useEffect(
-    () =>
-      shield.subscribeToReaderRequests?.(() => navigation.navigate('Reels', { source: 'shield' })),
-    [shield, navigation],
-  );
+  useEffect(() => {
+    const openReader = () => navigation.navigate('Reels', { source: 'shield' });
+    const removeShieldListener = shield.subscribeToReaderRequests?.(openReader);
+    const removeTapListener = notifier.addTapListener(openReader);
+    return () => {
+      removeShieldListener?.();
+      removeTapListener();
+    };
+  }, [shield, notifier, navigation]);
 
   if (!TABS.some((tab) => tab.routeName === activeRouteName)) {
     return <View style={{ height: insets.bottom, backgroundColor: colors.sheet }} />;

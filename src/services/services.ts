@@ -8,8 +8,10 @@ import type { Billing } from './billing';
 import type { Clock } from './clock';
 import type { Lifecycle } from './lifecycle';
 import type { Locator } from './locator';
+import type { Notifier } from './notifier';
 import type { PickedApp, Shield } from './shield';
 import type { Telemetry } from './telemetry';
+import type { UserDatabaseFile } from './userDatabaseFile';
 
 export interface AppLabelProps {
   app: PickedApp;
@@ -23,19 +25,18 @@ export interface TimeInputProps {
   onChange: (minuteOfDay: number) => void;
 }
 
-export interface Services {
+export interface Services extends UserDatabaseFile {
   clock: Clock;
   lifecycle: Lifecycle;
   shield: Shield;
   locator: Locator;
+  notifier: Notifier;
   /** Absent in a build with no product ids. */
   billing?: Billing;
   /** Absent in a build with no audio host URL. */
   audioHost?: AudioHost;
   telemetry?: Telemetry;
   preferenceStorage: Storage;
-  /** Returns one connection per process, however often the app is mounted. */
-  openUserDatabase: () => Promise<Database>;
   /** Opens the bundled read-only content on the first call, then returns the same connection. */
   getContentDatabase: () => Promise<Database>;
   /** Draws a blocked app's icon and name. */

@@ -19,11 +19,13 @@ import { addAppListener, matchChange } from './listeners';
 import { selectIsRehydrated } from './lock/lockSelectors';
 import { lockSlice } from './lock/lockSlice';
 import { startTickListener } from './lock/tickListener';
+import { ONBOARDING_FORMAT, onboardingSlice } from './onboarding/onboardingSlice';
 import { startDatabaseListener } from './persistence/databaseListener';
 import { createSlicePersistence, type PersistSlice } from './persistence/slicePersistence';
 import { PREFERENCES_FORMAT } from './preferences/preferencesFormat';
 import { preferencesSlice } from './preferences/preferencesSlice';
 import { READING_POSITION_FORMAT, readingPositionSlice } from './reading/readingPositionSlice';
+import { REMINDERS_FORMAT, remindersSlice } from './reminders/remindersSlice';
 import { startShieldListener } from './shield/shieldListener';
 import { createStoreScope, type StoreScope } from './storeScope';
 import { loadSurahs, surahsSlice } from './surahs/surahsSlice';
@@ -34,6 +36,8 @@ function createRootReducer(persistSlice: PersistSlice) {
     entitlement: persistSlice(entitlementSlice, ENTITLEMENT_FORMAT),
     azkar: persistSlice(azkarSlice, AZKAR_FORMAT),
     readingPosition: persistSlice(readingPositionSlice, READING_POSITION_FORMAT),
+    onboarding: persistSlice(onboardingSlice, ONBOARDING_FORMAT),
+    reminders: persistSlice(remindersSlice, REMINDERS_FORMAT),
     surahs: surahsSlice.reducer,
     lock: lockSlice.reducer,
     errors: errorsSlice.reducer,

@@ -9,6 +9,7 @@ import { getBlockReason } from '../../dev/standIns/blockReason';
 import { createSimulatedClock } from '../../dev/standIns/clock';
 import { createSimulatedDisk } from '../../dev/standIns/disk';
 import { createSimulatedLifecycle } from '../../dev/standIns/lifecycle';
+import { createSimulatedNotifier } from '../../dev/standIns/notifier';
 import { createSimulatedShield } from '../../dev/standIns/shield';
 import { createSimulatedTelemetry } from '../../dev/standIns/telemetry';
 import type { AppSelection } from '../../src/services/shield';
@@ -31,6 +32,7 @@ export class TestPhone {
   billing = createSimulatedBilling(this.clock);
   disk = createSimulatedDisk();
   telemetry = createSimulatedTelemetry();
+  notifier = createSimulatedNotifier();
   /** What the app picker returns. */
   selection: AppSelection | null = null;
   shield = createSimulatedShield(this.clock, {
@@ -95,15 +97,22 @@ export class TestPhone {
   async launchApp(): Promise<void> {
     // SQLite rolls back the open transaction of a killed process.
     await this.database.execAsync('ROLLBACK').catch(() => undefined);
-    const database = this.disk.wrapDatabase(this.database);
+    let database = this.disk.wrapDatabase(this.database);
     const { store, startStore } = createAppStore({
       clock: this.clock,
       lifecycle: this.lifecycle,
       billing: this.billing,
       telemetry: this.telemetry,
+      notifier: this.notifier,
       shield: this.interceptWrites(this.shield, ['schedulePlan', 'applyTokens', 'clearBlocks']),
       preferenceStorage: this.interceptWrites(this.preferenceStorage, ['setItem']),
       openUserDatabase: async () => this.interceptWrites(database, ['execAsync', 'runAsync']),
+      replaceUserDatabase: async (fillDatabase) => {
+        const replacement = await openSqlJsDatabase();
+        await fillDatabase(replacement);
+        this.database = replacement;
+        database = this.disk.wrapDatabase(replacement);
+      },
       getContentDatabase: () => Promise.reject(new Error('TestPhone has no content database.')),
     });
     this.store = store;

@@ -1,22 +1,51 @@
 // One banner for each storage or shield error.
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 
-import { retryAfterError, selectErrors } from '../../store/errors/errorsSlice';
+import { useTranslator } from '../../i18n/TranslatorContext';
+import { type ErrorKind, retryAfterError, selectErrors } from '../../store/errors/errorsSlice';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { Banner } from '../ui/Banner';
+import { Banner, type BannerAction } from '../ui/Banner';
+import { RecoveryDialog } from './RecoveryDialog';
 
 export function ErrorBanners(): ReactNode {
   const dispatch = useAppDispatch();
+  const { t } = useTranslator();
   const errors = useAppSelector(selectErrors);
-  const repairedKind = useAppSelector((state) => state.errors.bySource.notice);
+  const { notice, database } = useAppSelector((state) => state.errors.bySource);
+  // Whether the offer to replace the database is open.
+  const [isRecoveryOpen, setIsRecoveryOpen] = useState(false);
 
-  return errors.map(({ kind, message, actionLabel }) => (
-    <Banner
-      key={kind}
-      severity={kind === repairedKind ? 'info' : 'error'}
-      message={message}
-      action={{ label: actionLabel, onPress: () => dispatch(retryAfterError()) }}
-      testID={`banner-${kind}`}
-    />
-  ));
+  /** The main action comes first. */
+  function getActions(kind: ErrorKind): BannerAction[] {
+    const onPress = () => dispatch(retryAfterError());
+    if (kind === notice) return [{ label: t('common.close'), onPress }];
+
+    const retryAction = { label: t('common.retry'), onPress };
+    const isRecoverable =
+      kind === database && (kind === 'dataUnreadable' || kind === 'dataDamaged');
+    if (!isRecoverable) return [retryAction];
+    return [
+      retryAction,
+      { label: t('recovery.startAgain'), onPress: () => setIsRecoveryOpen(true) },
+    ];
+  }
+
+  return (
+    <>
+      {errors.map(({ kind, message }) => {
+        const [action, secondaryAction] = getActions(kind);
+        return (
+          <Banner
+            key={kind}
+            severity={kind === notice ? 'info' : 'error'}
+            message={message}
+            action={action}
+            secondaryAction={secondaryAction}
+            testID={`banner-${kind}`}
+          />
+        );
+      })}
+      {isRecoveryOpen && <RecoveryDialog onClose={() => setIsRecoveryOpen(false)} />}
+    </>
+  );
 }

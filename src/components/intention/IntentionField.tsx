@@ -2,11 +2,14 @@
 import type { ReactNode } from 'react';
 
 import { useTranslator } from '../../i18n/TranslatorContext';
+import { MAX_INTENTION_LENGTH } from '../../lock/intention';
 import { Card } from '../ui/Card';
 import { Intro } from '../ui/Intro';
 import { TextField } from '../ui/TextField';
-import { MAX_INTENTION_LENGTH } from './intention';
 import type { IntentionDraft } from './useIntentionDraft';
+
+/** In UTF-16 code units. It bounds a paste, which is persisted as typed during onboarding. */
+const MAX_INPUT_LENGTH = 10_000;
 
 interface Props {
   label: string;
@@ -29,6 +32,7 @@ export function IntentionField({ label, draft }: Props): ReactNode {
           hint={t('setup.intention.length', lengths)}
           error={draft.error ? t(`setup.intention.${draft.error}`, lengths) : undefined}
           multiline
+          maxLength={MAX_INPUT_LENGTH}
           testID="intention-input"
         />
       </Card>

@@ -1,10 +1,10 @@
 // The unsaved text of the intention field.
 import { useState } from 'react';
 
+import { type ParsedIntention, parseIntention } from '../../lock/intention';
 import { useServices } from '../../services/ServicesContext';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { updatePreferences } from '../../store/preferences/preferencesSlice';
-import { type ParsedIntention, parseIntention } from './intention';
 
 export interface IntentionDraft extends ParsedIntention {
   /** The text as typed. */
@@ -16,12 +16,14 @@ export interface IntentionDraft extends ParsedIntention {
   discardDraft: () => void;
 }
 
-export function useIntentionDraft(): IntentionDraft {
+/** `editedText` is null until the user edits the saved text. */
+export function useIntentionDraft(
+  editedText: string | null,
+  setEditedText: (text: string | null) => void,
+): IntentionDraft {
   const dispatch = useAppDispatch();
   const { clock } = useServices();
   const savedText = useAppSelector((state) => state.preferences.intention?.text ?? '');
-  // Null until the user edits the saved text.
-  const [editedText, setEditedText] = useState<string | null>(null);
   // An empty field is reported as an error only after an attempt to save it.
   const [showEmptyError, setShowEmptyError] = useState(false);
   const input = editedText ?? savedText;

@@ -9,11 +9,16 @@ import { Icon } from './Icon';
 import { Text } from './Text';
 import { useIsLargeText } from './useIsLargeText';
 
+export interface BannerAction {
+  label: string;
+  onPress: () => void;
+}
+
 interface Props {
   severity: 'error' | 'info';
   message: string;
-  action?: { label: string; onPress: () => void };
-  secondaryAction?: Props['action'];
+  action?: BannerAction;
+  secondaryAction?: BannerAction;
   testID?: string;
 }
 

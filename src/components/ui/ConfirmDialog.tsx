@@ -10,6 +10,8 @@ interface Props {
   title: string;
   message: string;
   confirmLabel: string;
+  /** True while the confirmed action runs. */
+  isBusy?: boolean;
   onConfirm: () => void;
   onCancel: () => void;
 }
@@ -18,13 +20,14 @@ export function ConfirmDialog({
   title,
   message,
   confirmLabel,
+  isBusy,
   onConfirm,
   onCancel,
 }: Props): ReactNode {
   const { t } = useTranslator();
   const buttons = (
     <>
-      <Button label={confirmLabel} onPress={onConfirm} />
+      <Button label={confirmLabel} isBusy={isBusy} onPress={onConfirm} testID="confirm" />
       <Button variant="plain" label={t('common.cancel')} onPress={onCancel} />
     </>
   );

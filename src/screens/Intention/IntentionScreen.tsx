@@ -21,7 +21,9 @@ export function IntentionScreen(): ReactNode {
   const goBack = useGoBack();
   const isFocused = useIsFocused();
   const { t } = useTranslator();
-  const draft = useIntentionDraft();
+  // The unsaved text, if any.
+  const [editedText, setEditedText] = useState<string | null>(null);
+  const draft = useIntentionDraft(editedText, setEditedText);
   const hasIntention = useAppSelector((state) => state.preferences.intention !== null);
   // The confirmation that is open, if any.
   const [dialog, setDialog] = useState<'discard' | 'delete' | null>(null);
@@ -58,6 +60,7 @@ export function IntentionScreen(): ReactNode {
       headerAction={
         hasIntention && (
           <IconButton
+            ignoresDoubleTap
             icon="trash-outline"
             label={t('common.delete')}
             onPress={() => setDialog('delete')}

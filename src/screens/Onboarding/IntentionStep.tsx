@@ -2,16 +2,19 @@
 import type { ReactNode } from 'react';
 
 import { IntentionField } from '../../components/intention/IntentionField';
-import type { IntentionDraft } from '../../components/intention/useIntentionDraft';
+import { useIntentionDraft } from '../../components/intention/useIntentionDraft';
 import { useTranslator } from '../../i18n/TranslatorContext';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { updateOnboarding } from '../../store/onboarding/onboardingSlice';
 import { StepLayout, type StepProps } from './StepLayout';
 
-interface Props extends StepProps {
-  draft: IntentionDraft;
-}
-
-export function IntentionStep({ flow, draft }: Props): ReactNode {
+export function IntentionStep({ flow }: StepProps): ReactNode {
+  const dispatch = useAppDispatch();
   const { t } = useTranslator();
+  const draft = useIntentionDraft(
+    useAppSelector((state) => state.onboarding.intentionInput),
+    (intentionInput) => dispatch(updateOnboarding({ intentionInput })),
+  );
 
   function submitStep(): void {
     const isSkipped = draft.length === 0;

@@ -1,40 +1,50 @@
 // The first-launch flow. It is rendered outside the navigator, and saves each choice as it is made.
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useIntentionDraft } from '../../components/intention/useIntentionDraft';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { finishOnboarding } from '../../store/lock/lockThunks';
+import {
+  ONBOARDING_STEPS,
+  resetOnboarding,
+  updateOnboarding,
+} from '../../store/onboarding/onboardingSlice';
 import { AppsStep } from './AppsStep';
 import { IntentionStep } from './IntentionStep';
 import { MethodStep } from './MethodStep';
 import { PermissionStep } from './PermissionStep';
 import { PlaceStep } from './PlaceStep';
 import { PrayersStep } from './PrayersStep';
+import { RemindersStep } from './RemindersStep';
 import type { StepFlow } from './StepLayout';
 import { WelcomeStep } from './WelcomeStep';
-
-const STEPS = ['welcome', 'place', 'method', 'permission', 'apps', 'prayers', 'intention'] as const;
-type Step = (typeof STEPS)[number];
 
 export function OnboardingScreen(): ReactNode {
   const dispatch = useAppDispatch();
   const insets = useSafeAreaInsets();
   const hasLocation = useAppSelector((state) => state.preferences.location !== null);
-  // Held here, so that typed text survives going back to an earlier step.
-  const intentionDraft = useIntentionDraft();
-  // The step on screen.
-  const [step, setStep] = useState<Step>('welcome');
+  const step = useAppSelector((state) => state.onboarding.step);
 
-  const steps = STEPS.filter((name) => name !== 'method' || hasLocation);
-  const previousStep = steps[steps.indexOf(step) - 1];
-  const nextStep = steps[steps.indexOf(step) + 1];
+  const stepIndex = ONBOARDING_STEPS.indexOf(step);
+  const isApplicable = (name: string) => name !== 'method' || hasLocation;
+  const previousStep = ONBOARDING_STEPS.slice(0, stepIndex).findLast(isApplicable);
+  const nextStep = ONBOARDING_STEPS.slice(stepIndex + 1).find(isApplicable);
+
+  function goForward(): void {
+    if (nextStep) {
+      dispatch(updateOnboarding({ step: nextStep }));
+      return;
+    }
+    dispatch(finishOnboarding());
+    dispatch(resetOnboarding());
+  }
+
   const flow: StepFlow = {
-    stepNumber: STEPS.indexOf(step) + 1,
-    stepCount: STEPS.length,
-    goBack: previousStep && (() => setStep(previousStep)),
-    goForward: () => (nextStep ? setStep(nextStep) : dispatch(finishOnboarding())),
+    stepNumber: stepIndex + 1,
+    stepCount: ONBOARDING_STEPS.length,
+    goBack: previousStep && (() => dispatch(updateOnboarding({ step: previousStep }))),
+    goForward,
   };
 
   return (
@@ -45,7 +55,8 @@ export function OnboardingScreen(): ReactNode {
       {step === 'permission' && <PermissionStep flow={flow} />}
       {step === 'apps' && <AppsStep flow={flow} />}
       {step === 'prayers' && <PrayersStep flow={flow} />}
-      {step === 'intention' && <IntentionStep flow={flow} draft={intentionDraft} />}
+      {step === 'reminders' && <RemindersStep flow={flow} />}
+      {step === 'intention' && <IntentionStep flow={flow} />}
     </View>
   );
 }

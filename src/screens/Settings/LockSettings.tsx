@@ -1,9 +1,11 @@
 // The rows that open each lock setting, with its current value.
 import type { ReactNode } from 'react';
 
+import { ReminderSwitch } from '../../components/reminders/ReminderSwitch';
 import { Card } from '../../components/ui/Card';
 import { ListRow } from '../../components/ui/ListRow';
 import { useTranslator } from '../../i18n/TranslatorContext';
+import { sanitizeIntention } from '../../lock/intention';
 import { useAppNavigation } from '../../navigation/routes';
 import { useAppSelector } from '../../store/hooks';
 import { selectBlockedApps } from '../../store/lock/lockSlice';
@@ -49,12 +51,15 @@ export function LockSettings(): ReactNode {
         title={t('setup.intention.title')}
         description={
           intention
-            ? t('settings.intentionQuote', { text: intention.text.replace(/\s+/g, ' ') })
+            ? t('settings.intentionQuote', {
+                text: sanitizeIntention(intention.text).replace(/\s+/g, ' '),
+              })
             : t('settings.notSet')
         }
         onPress={() => navigation.navigate('Intention')}
         testID="open-Intention"
       />
+      <ReminderSwitch />
     </Card>
   );
 }

@@ -15,7 +15,7 @@ interface ErrorsState {
   /** The last shield update rejected or timed out. */
   shield: 'shieldFailed' | null;
   /** An error that has already been repaired, shown until the user dismisses it. */
-  notice: 'settingsReset' | 'serviceRestarted' | null;
+  notice: 'settingsReset' | 'serviceRestarted' | 'dataRecovered' | null;
 }
 
 export type ErrorKind = NonNullable<ErrorsState[keyof ErrorsState]>;
@@ -23,14 +23,13 @@ export type ErrorKind = NonNullable<ErrorsState[keyof ErrorsState]>;
 export interface ErrorView {
   kind: ErrorKind;
   message: string;
-  /** The label of the button that dispatches `retryAfterError`. */
-  actionLabel: string;
 }
 
 const TELEMETRY_FLAGS: Partial<Record<ErrorKind, TelemetryFlag>> = {
   writeFailed: 'writeFailed',
   diskFull: 'diskFull',
   dataUnreadable: 'databaseUnreadable',
+  dataDamaged: 'databaseUnreadable',
   dataTooNew: 'databaseTooNew',
   shieldFailed: 'shieldFailed',
 };
@@ -53,10 +52,15 @@ export const errorsSlice = createSlice({
       state.bySource.notice = null;
       state.retryCount += 1;
     },
+    /** The user database has been replaced. */
+    finishRecovery(state) {
+      state.bySource.notice = 'dataRecovered';
+      state.retryCount += 1;
+    },
   },
 });
 
-export const { retryAfterError } = errorsSlice.actions;
+export const { retryAfterError, finishRecovery } = errorsSlice.actions;
 
 /** Sets or clears the error of `source`. An error that repeats reaches telemetry once. */
 export function recordError<Source extends keyof ErrorsState>(
@@ -91,7 +95,6 @@ export const selectErrors = createSelector(
     return [...kinds].map((kind) => ({
       kind,
       message: t(`lock.errors.${kind}`),
-      actionLabel: t(kind === notice ? 'common.close' : 'common.retry'),
     }));
   },
 );

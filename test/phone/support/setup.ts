@@ -24,6 +24,7 @@ jest.mock('expo', () => {
 jest.mock('expo-sqlite', () => jest.requireActual('./sqliteModule'));
 jest.mock('expo-localization', () => jest.requireActual('./localizationModule'));
 jest.mock('expo-location', () => jest.requireActual('./locationModule'));
+jest.mock('expo-notifications', () => jest.requireActual('./notificationsModule'));
 jest.mock('expo-keep-awake', () => jest.requireActual('./keepAwakeModule'));
 jest.mock('expo-font', () => ({ useFonts: () => [true, null], isLoaded: () => true }));
 jest.mock('@react-native-async-storage/async-storage', () =>
