@@ -89,6 +89,7 @@ export function createSimulatedShield(clock: Clock, dialogs: ShieldDialogs): Sim
       handleCall('schedulePlan', () =>
         state.updateFields({ plan, override: null, isServiceStopped: false }),
       ),
+    openBackgroundGuide: () => handleCall('openBackgroundGuide', () => {}),
     getBlockedTokens() {
       const { permission, isServiceStopped, plan, override } = state.getSnapshot();
       const nowMs = clock.getEpochMs();

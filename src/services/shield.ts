@@ -8,7 +8,7 @@ export type PermissionFailure = 'noPasscode' | 'noAccount' | 'otherApp' | 'restr
 
 export interface ShieldStatus {
   permission: ShieldPermission;
-  /** Android: a plan exists, but its service was force-stopped or refused a start. */
+  /** Android: a plan exists, and its service is or was found stopped since the last plan. */
   isServiceStopped: boolean;
 }
 
@@ -43,6 +43,11 @@ export interface Shield {
   getStatus(): Promise<ShieldStatus>;
   /** Stores `plan` atomically, applies its current interval and restarts a stopped service. */
   schedulePlan(plan: LockPlan): Promise<void>;
+  /**
+   * Present on Android. Opens the guide to the settings that keep the service running:
+   * notifications, battery use and the maker's own pages. Resolves when the guide closes.
+   */
+  openBackgroundGuide?(appearance: ShieldAppearance): Promise<void>;
   /** Present on iOS, which reissues tokens. Resolves to each token's current value, in order. */
   refreshTokens?(tokens: string[]): Promise<string[]>;
   /**

@@ -54,6 +54,14 @@ export function requestShieldPermission(): AppThunk<Promise<ShieldPermission>> {
   };
 }
 
+export function openBackgroundGuide(): AppThunk<Promise<void>> {
+  return async (dispatch, getState, { shield }) => {
+    await shield
+      .openBackgroundGuide?.(selectShieldAppearance(getState()))
+      .catch(() => dispatch(recordError('shield', 'shieldFailed')));
+  };
+}
+
 /** A selection that would pass the free limit changes nothing. */
 function applySelection(selection: AppSelection, mode: PickMode): AppThunk<PickOutcome> {
   return (dispatch, getState, { clock }) => {
