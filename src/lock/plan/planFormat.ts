@@ -2,7 +2,10 @@
 
 export const LOCK_PLAN_VERSION = 1;
 
-/** Translated text for the screens and notifications that native code draws. */
+/**
+ * Translated text for the screens and notifications that native code draws. After an app update,
+ * native code reads the stored plan before JavaScript runs, so it must tolerate a missing new label.
+ */
 export interface ShieldLabels {
   openReader: string;
   close: string;
@@ -12,12 +15,34 @@ export interface ShieldLabels {
   /** Android: the foreground service's notification. */
   serviceTitle: string;
   serviceBody: string;
-  /** Android: the two steps of the permission guide. */
+  /** Android: the name of the notification channel for problems that need the user. */
+  alertChannel: string;
+  /** Android: the notification for a service that could not be restarted. */
+  stoppedTitle: string;
+  stoppedBody: string;
+  /** Android: on the block screen, when the system drops the activity start of a button. */
+  exitFailed: string;
+  /** Android: the steps and buttons of the permission guide. */
   usageAccessTitle: string;
   usageAccessBody: string;
   overlayTitle: string;
   overlayBody: string;
+  popUpsTitle: string;
+  popUpsBody: string;
+  popUpsOption: string;
+  notificationsTitle: string;
+  notificationsBody: string;
+  batteryTitle: string;
+  batteryBody: string;
+  batteryOption: string;
+  autostartTitle: string;
+  autostartBody: string;
+  guideDoneTitle: string;
+  guideDoneBody: string;
   openSettings: string;
+  allow: string;
+  next: string;
+  skip: string;
   cancel: string;
   pickerTitle: string;
   pickerSearch: string;
@@ -64,7 +89,7 @@ export interface PlanInterval {
 
 /**
  * During an interval, the union of its reasons' token sets is blocked, and an app's block screen
- * shows the first reason that contains its token. Outside every interval nothing is blocked.
+ * names every reason that contains its token. Outside every interval nothing is blocked.
  */
 export interface LockPlan {
   version: typeof LOCK_PLAN_VERSION;
