@@ -8,6 +8,7 @@ import type { Services } from '../../services/services';
 import { useServices } from '../../services/ServicesContext';
 import type { RootState } from '../../store/createAppStore';
 import { useAppSelector } from '../../store/hooks';
+import { selectCurrentAyah } from '../../store/reading/readingPositionSlice';
 import { PlayerContext } from './PlayerContext';
 
 interface Props {
@@ -26,7 +27,7 @@ function createLazyPlayer(services: Services, getAppState: () => RootState): Laz
     getExistingPlayer: () => player,
     getPlayer() {
       player ??= createPlayer({
-        initialAyah: getAppState().readingPosition.reelsAyah,
+        initialAyah: selectCurrentAyah(getAppState()),
         reciterId: getAppState().preferences.reciterId,
         speed: getAppState().preferences.speed,
         audioHost: services.audioHost,
