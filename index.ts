@@ -5,13 +5,16 @@ import { preventAutoHideAsync } from 'expo-splash-screen';
 import { createElement } from 'react';
 
 import { CONTENT_ASSET } from './content/asset';
+import { excludeFromBackup } from './modules/backup';
 import { AppLabel, nativeShield } from './modules/shield';
 import { App } from './src/App';
 import { SystemTimeInput } from './src/components/time/SystemTimeInput';
 import { createContentOpener } from './src/quran/contentOpener';
 import { createSystemClock } from './src/services/clock';
 import { createDeviceLocator } from './src/services/deviceLocator';
-import { createFileAudioHost } from './src/services/fileAudioHost';
+import { createExpoAudioPlayer } from './src/services/expoAudioPlayer';
+import { createFileAudioStore } from './src/services/fileAudioStore';
+import { createHttpAudioHost } from './src/services/httpAudioHost';
 import { systemLifecycle } from './src/services/lifecycle';
 import { localNotifier } from './src/services/localNotifier';
 import type { Services } from './src/services/services';
@@ -28,7 +31,9 @@ const services: Services = {
   locator: createDeviceLocator(clock),
   notifier: localNotifier,
   billing: createStoreBilling(process.env.EXPO_PUBLIC_PREMIUM_PRODUCT_IDS),
-  audioHost: audioHostUrl ? createFileAudioHost(audioHostUrl) : undefined,
+  audioHost: audioHostUrl ? createHttpAudioHost(audioHostUrl) : undefined,
+  audioStore: createFileAudioStore(excludeFromBackup),
+  audioPlayer: createExpoAudioPlayer(),
   preferenceStorage: AsyncStorage,
   ...createUserDatabaseFile(),
   getContentDatabase: createContentOpener(CONTENT_ASSET),

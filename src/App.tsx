@@ -10,6 +10,7 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import { Provider } from 'react-redux';
 
 import { CrashBoundary } from './components/errors/CrashBoundary';
+import { PremiumAnnouncer } from './components/paywall/PremiumAnnouncer';
 import { PlayerProvider } from './components/player/PlayerProvider';
 import { DirectionView } from './components/ui/DirectionView';
 import { ToastHost } from './components/ui/ToastHost';
@@ -78,6 +79,7 @@ function ThemedApp(): ReactNode {
             <PlayerProvider>{isOnboarded ? <Tabs /> : <OnboardingScreen />}</PlayerProvider>
           </CrashBoundary>
           <ToastHost />
+          <PremiumAnnouncer />
         </DirectionView>
       </TranslatorContext>
     </ColorsContext>

@@ -88,7 +88,7 @@ export function createPhone(): Phone {
       await storedStateLoaded;
       if (scenarioQuery) {
         const options = parseScenarioQuery(scenarioQuery);
-        await databaseFile.eraseFile();
+        await Promise.all([databaseFile.eraseFile(), services.audioStore.deleteAllPieces()]);
         await applyScenario(options, standIns, services);
       }
       state.updateFields({ isMawqutRunning: true });

@@ -8,6 +8,7 @@ import type { Notifier } from '../../src/services/notifier';
 import type { Services } from '../../src/services/services';
 import { DEV_CONTENT_ASSET } from '../content/asset';
 import { AppLabel } from '../standIns/AppLabel';
+import { createAudioServices } from '../standIns/audioServices';
 import { BrowserTimeInput } from '../standIns/BrowserTimeInput';
 import type { StandIns } from '../standIns/standIns';
 import type { SimulatedDatabaseFile } from './userDatabaseFile';
@@ -21,6 +22,7 @@ export function createDevServices(
 
   return {
     ...standIns,
+    ...createAudioServices(),
     notifier,
     preferenceStorage: AsyncStorage,
     openUserDatabase: async () => ({

@@ -99,6 +99,7 @@ export function createSimulatedClock({ epochMs, ...options }: ClockOptions): Sim
     state,
     getEpochMs,
     getMonotonicMs,
+    getTimeZone: () => state.getSnapshot().timeZone,
     getUtcOffsetMinutes: (instantMs) =>
       getZoneOffsetMinutes(instantMs, state.getSnapshot().timeZone),
     startTimer(callback, delayMs) {

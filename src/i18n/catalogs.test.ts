@@ -23,6 +23,7 @@ const PROPER_NAME_PREFIXES = [
   'common.premium',
   'common.tabs.mushaf',
   'paywall.title',
+  'settings.adjustment.minutes',
   'settings.audio.size',
   'setup.method.hanafi',
   'setup.methods.',

@@ -9,6 +9,8 @@ export interface Clock {
   getEpochMs(): number;
   /** Milliseconds from an arbitrary origin, unaffected by wall-clock changes. */
   getMonotonicMs(): number;
+  /** The device's IANA time zone id. */
+  getTimeZone(): string;
   /** The device's offset east of UTC at `epochMs`. */
   getUtcOffsetMinutes(epochMs: number): number;
   /** Runs `callback` once after `delayMs`. Returns a function that cancels the timer. */
@@ -34,6 +36,7 @@ export function createSystemClock(lifecycle: Lifecycle): Clock {
   return {
     getEpochMs: () => Date.now(),
     getMonotonicMs: () => performance.now(),
+    getTimeZone: () => timeZone,
     // Hermes caches Date's offset, so getTimezoneOffset() is stale after the device changes zone.
     getUtcOffsetMinutes: (epochMs) => getZoneOffsetMinutes(epochMs, timeZone),
     startTimer: startSystemTimer,

@@ -4,6 +4,8 @@ import type { Storage } from 'redux-persist';
 
 import type { Database } from '../sqlite/database';
 import type { AudioHost } from './audioHost';
+import type { AudioPlayer } from './audioPlayer';
+import type { AudioStore } from './audioStore';
 import type { Billing } from './billing';
 import type { Clock } from './clock';
 import type { Lifecycle } from './lifecycle';
@@ -35,6 +37,8 @@ export interface Services extends UserDatabaseFile {
   billing?: Billing;
   /** Absent in a build with no audio host URL. */
   audioHost?: AudioHost;
+  audioStore: AudioStore;
+  audioPlayer: AudioPlayer;
   telemetry?: Telemetry;
   preferenceStorage: Storage;
   /** Opens the bundled read-only content on the first call, then returns the same connection. */

@@ -48,4 +48,6 @@ export async function salvageDatabase(damaged: Database, replacement: Database):
       await runTransaction(replacement, () => upsertRows(replacement, name, rows));
     }
   }
+  // The next tick then regenerates lost windows, and skips the prayers that could not lock.
+  await replacement.execAsync('UPDATE summary SET settings_key = NULL');
 }

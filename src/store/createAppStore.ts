@@ -12,6 +12,8 @@ import {
 
 import type { Services } from '../services/services';
 import { AZKAR_FORMAT, azkarSlice } from './azkar/azkarSlice';
+import { startBlockedAppsListener } from './blockedApps/blockedAppsListener';
+import { blockedAppsSlice } from './blockedApps/blockedAppsSlice';
 import { ENTITLEMENT_FORMAT, entitlementSlice } from './entitlement/entitlementSlice';
 import { startEntitlementSync } from './entitlement/entitlementThunks';
 import { errorsSlice, selectHasReadError } from './errors/errorsSlice';
@@ -40,6 +42,7 @@ function createRootReducer(persistSlice: PersistSlice) {
     reminders: persistSlice(remindersSlice, REMINDERS_FORMAT),
     surahs: surahsSlice.reducer,
     lock: lockSlice.reducer,
+    blockedApps: blockedAppsSlice.reducer,
     errors: errorsSlice.reducer,
   });
 }
@@ -91,6 +94,7 @@ export function createAppStore(services: Services): StoreHandle {
     startTickListener(store, scope);
     const syncDatabase = startDatabaseListener(store, scope);
     startShieldListener(store, scope, syncDatabase);
+    startBlockedAppsListener(store, scope);
     store.dispatch(
       addAppListener({
         predicate: matchChange(selectIsRehydrated),

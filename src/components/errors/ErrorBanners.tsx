@@ -2,6 +2,7 @@
 import { type ReactNode, useState } from 'react';
 
 import { useTranslator } from '../../i18n/TranslatorContext';
+import { openBackgroundGuide } from '../../store/blockedApps/blockedAppThunks';
 import { type ErrorKind, retryAfterError, selectErrors } from '../../store/errors/errorsSlice';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { Banner, type BannerAction } from '../ui/Banner';
@@ -15,10 +16,19 @@ export function ErrorBanners(): ReactNode {
   // Whether the offer to replace the database is open.
   const [isRecoveryOpen, setIsRecoveryOpen] = useState(false);
 
+  function openGuide(): void {
+    dispatch(retryAfterError());
+    void dispatch(openBackgroundGuide());
+  }
+
   /** The main action comes first. */
   function getActions(kind: ErrorKind): BannerAction[] {
     const onPress = () => dispatch(retryAfterError());
-    if (kind === notice) return [{ label: t('common.close'), onPress }];
+    const closeAction = { label: t('common.close'), onPress };
+    if (kind === 'serviceRestarted') {
+      return [{ label: t('shield.keepRunning'), onPress: openGuide }, closeAction];
+    }
+    if (kind === notice) return [closeAction];
 
     const retryAction = { label: t('common.retry'), onPress };
     const isRecoverable =

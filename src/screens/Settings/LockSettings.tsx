@@ -7,10 +7,14 @@ import { ListRow } from '../../components/ui/ListRow';
 import { useTranslator } from '../../i18n/TranslatorContext';
 import { sanitizeIntention } from '../../lock/intention';
 import { useAppNavigation } from '../../navigation/routes';
-import { useAppSelector } from '../../store/hooks';
+import { useServices } from '../../services/ServicesContext';
+import { openBackgroundGuide } from '../../store/blockedApps/blockedAppThunks';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectBlockedApps } from '../../store/lock/lockSlice';
 
 export function LockSettings(): ReactNode {
+  const dispatch = useAppDispatch();
+  const { shield } = useServices();
   const navigation = useAppNavigation();
   const { t } = useTranslator();
   const appCount = useAppSelector((state) => selectBlockedApps(state).length);
@@ -60,6 +64,14 @@ export function LockSettings(): ReactNode {
         testID="open-Intention"
       />
       <ReminderSwitch />
+      {shield.openBackgroundGuide && (
+        <ListRow
+          icon="battery-charging-outline"
+          title={t('shield.keepRunning')}
+          onPress={() => dispatch(openBackgroundGuide())}
+          testID="open-background-guide"
+        />
+      )}
     </Card>
   );
 }

@@ -53,7 +53,7 @@ describe.each([
 
 test("SQLite's own SQLITE_FULL is reported as a full disk", async () => {
   await phone.database.execAsync('PRAGMA max_page_count = 1');
-  phone.selection = { apps: [{ token: 'x'.repeat(50_000), label: '' }], hasWholeCategory: false };
+  phone.selection = { apps: [{ token: 'x'.repeat(50_000), label: '' }] };
   await phone.dispatchAction(pickAndAddApps());
   expect(getErrorKinds()).toEqual(['diskFull']);
 });
