@@ -19,13 +19,23 @@ import {
   type PrayerTimes,
 } from './types';
 
-/** Beyond this latitude, the twilight-angle rule bounds Fajr and Isha. */
+/**
+ * Beyond this latitude, the twilight-angle rule bounds Fajr and Isha. It is the threshold of adhan's
+ * `HighLatitudeRule.recommended`, applied to both hemispheres.
+ */
 const TWILIGHT_RULE_LATITUDE = 48;
-/** Up to this latitude, the sun reaches every method's angles on every night. */
+/**
+ * Up to this latitude, the sun reaches every method's angles on every night: 90°, less the Earth's
+ * axial tilt of 23.44°, less the largest angle, 20°.
+ */
 const FULL_NIGHT_LATITUDE = 46;
-/** From this northern latitude, the Moonsighting Committee bounds twilight to 1/7 of the night. */
+/**
+ * From this northern latitude, the Moonsighting Committee bounds twilight to 1/7 of the night. It
+ * is `HIGH_LATITUDE_THRESHOLD` in adhan's PrayerTimes.ts.
+ */
 const MOONSIGHTING_RULE_LATITUDE = 55;
 const UNREACHABLE_ANGLE = 90;
+const NO_ESTIMATES = mapPrayers(() => false);
 
 /** Parameters with no high-latitude rule: an angle that the sun never reaches gives NaN. */
 class UnboundedParameters extends CalculationParameters {
@@ -33,6 +43,8 @@ class UnboundedParameters extends CalculationParameters {
     return { fajr: NaN, isha: NaN };
   }
 }
+
+export type SolarTimes = PrayerTimes & { sunrise: number };
 
 interface ParameterPair {
   bounded: CalculationParameters;
@@ -78,29 +90,49 @@ function findBoundedTwilights(result: AdhanTimes, place: Place): { fajr: boolean
   // Without a sunset, there is no night to take a fraction of.
   if (Number.isNaN(maghrib)) return { fajr: false, isha: false };
 
-  if (place.method === 'MoonsightingCommittee') {
+  const { method, ishaInterval } = result.calculationParameters;
+  if (method === 'MoonsightingCommittee') {
     if (place.lat < MOONSIGHTING_RULE_LATITUDE) return { fajr: false, isha: false };
     const bounds = recalculateTimes(result, seventhOfNightParameters);
-    return { fajr: fajr === bounds.fajr, isha: isha === bounds.isha };
+    return { fajr: fajr === bounds.fajr, isha: ishaInterval === 0 && isha === bounds.isha };
   }
   const unbounded = recalculateTimes(result, getParameters(place).unbounded);
   return { fajr: fajr !== unbounded.fajr, isha: isha !== unbounded.isha };
 }
 
+function runAdhan(
+  solarDate: CalendarDate,
+  { lat, lng }: Place,
+  parameters: CalculationParameters,
+): AdhanTimes {
+  return new AdhanTimes(new Coordinates(lat, lng), toLocalNoon(solarDate), parameters);
+}
+
+function removeOutliers(result: AdhanTimes, isEstimated: PrayerDay['isEstimated']): PrayerTimes {
+  const times = toWholeMinutes(result);
+  const isOutlier = findOutliers(result, isEstimated);
+  return mapPrayers((prayer) => (isOutlier[prayer] ? NaN : times[prayer]));
+}
+
+/** The times with no high-latitude rule. One that does not exist, or is an outlier, is NaN. */
+export function calculateSolarTimes(solarDate: CalendarDate, place: Place): SolarTimes {
+  const result = runAdhan(solarDate, place, getParameters(place).unbounded);
+  return { ...removeOutliers(result, NO_ESTIMATES), sunrise: result.sunrise.getTime() };
+}
+
 /** A time that does not exist on `solarDate`, or is an outlier, is NaN. */
 export function calculateAdhanDay(solarDate: CalendarDate, place: Place): PrayerDay {
   const parameters = getParameters(place).bounded;
-  const coordinates = new Coordinates(place.lat, place.lng);
-  const result = new AdhanTimes(coordinates, toLocalNoon(solarDate), parameters);
+  const result = runAdhan(solarDate, place, parameters);
   const times = toWholeMinutes(result);
-  if (Math.abs(place.lat) <= FULL_NIGHT_LATITUDE) {
-    return { times, isEstimated: mapPrayers(() => false) };
+  const hasTwilightRule = parameters.highLatitudeRule === HighLatitudeRule.TwilightAngle;
+  if (Math.abs(place.lat) <= FULL_NIGHT_LATITUDE && !hasTwilightRule) {
+    return { times, isEstimated: NO_ESTIMATES };
   }
 
   const { fajr, isha } = findBoundedTwilights(result, place);
   // For a method with a Maghrib angle, adhan falls back to sunset.
   const maghrib = parameters.maghribAngle > 0 && times.maghrib === result.sunset.getTime();
-  const isEstimated = { fajr, dhuhr: false, asr: false, maghrib, isha };
-  const isOutlier = findOutliers(result, isEstimated);
-  return { times: mapPrayers((prayer) => (isOutlier[prayer] ? NaN : times[prayer])), isEstimated };
+  const isEstimated = { ...NO_ESTIMATES, fajr, maghrib, isha };
+  return { times: removeOutliers(result, isEstimated), isEstimated };
 }

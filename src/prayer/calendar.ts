@@ -1,9 +1,6 @@
 // Calendar date arithmetic and conversions between dates and instants.
 import { tzOffset } from '@date-fns/tz/tzOffset';
-import { addDays } from 'date-fns/addDays';
 import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
-import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
-import { formatISO } from 'date-fns/formatISO';
 
 import { createBoundedCache } from './boundedCache';
 import type { CalendarDate } from './types';
@@ -16,23 +13,28 @@ export function toLocalNoon(date: CalendarDate): Date {
   return new Date(`${date}T12:00:00`);
 }
 
+function formatUtcDate(epochMs: number): CalendarDate {
+  return new Date(epochMs).toISOString().slice(0, 10);
+}
+
+/** A date parses as midnight in UTC, where every day has the same length. */
 export function addCalendarDays(date: CalendarDate, dayCount: number): CalendarDate {
-  return formatISO(addDays(toLocalNoon(date), dayCount), { representation: 'date' });
+  return formatUtcDate(Date.parse(date) + dayCount * millisecondsInDay);
 }
 
 /** False for another format, and for a day that its month does not have. */
 export function isCalendarDate(text: string): boolean {
-  return !Number.isNaN(toLocalNoon(text).getTime()) && addCalendarDays(text, 0) === text;
+  return !Number.isNaN(Date.parse(text)) && addCalendarDays(text, 0) === text;
 }
 
 /** Negative when `endDate` is before `startDate`. */
 export function countDaysBetween(startDate: CalendarDate, endDate: CalendarDate): number {
-  return differenceInCalendarDays(toLocalNoon(endDate), toLocalNoon(startDate));
+  return (Date.parse(endDate) - Date.parse(startDate)) / millisecondsInDay;
 }
 
 /** 0 is Sunday and 6 is Saturday. */
 export function getWeekday(date: CalendarDate): number {
-  return toLocalNoon(date).getDay();
+  return new Date(date).getUTCDay();
 }
 
 /** False for a zone that is newer than the device's time zone data. */
@@ -69,7 +71,7 @@ export function getZoneOffsetMinutes(epochMs: number, timeZone: string): number 
 /** The date that a calendar in `timeZone` shows at `epochMs`. */
 export function getCalendarDate(epochMs: number, timeZone: string): CalendarDate {
   const wallTimeMs = epochMs + getZoneOffsetMinutes(epochMs, timeZone) * millisecondsInMinute;
-  return new Date(wallTimeMs).toISOString().slice(0, 10);
+  return formatUtcDate(wallTimeMs);
 }
 
 /**

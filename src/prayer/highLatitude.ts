@@ -2,6 +2,7 @@
 import { millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
 
 import { calculateAdhanDay } from './adhanDay';
+import { calculateDiyanetDay, hasDiyanetSummerRule } from './diyanetEurope';
 import {
   type CalendarDate,
   mapPrayers,
@@ -12,7 +13,9 @@ import {
   type PrayerTimes,
 } from './types';
 
+/** Mawqut's own bound, not an authority's. Times are closer only in or near the polar circles. */
 const MIN_GAP_MS = 15 * millisecondsInMinute;
+/** In degrees. The step of Aqrab al-Bilad in adhan's PolarCircleResolution.ts. */
 const LATITUDE_STEP = 0.5;
 /** Half a day, plus room for a night fraction or a fixed Isha interval. */
 const MAX_DISTANCE_FROM_DHUHR_MS = 14 * millisecondsInHour;
@@ -41,7 +44,9 @@ function findNearestCompleteTimes(solarDate: CalendarDate, place: Place): Prayer
 
 /** Five valid times. Only those missing at the place come from another latitude. */
 export function calculateCompleteDay(solarDate: CalendarDate, place: Place): PrayerDay {
-  const localDay = calculateAdhanDay(solarDate, place);
+  const localDay = hasDiyanetSummerRule(place)
+    ? calculateDiyanetDay(solarDate, place)
+    : calculateAdhanDay(solarDate, place);
   if (isCompleteDay(localDay.times)) return localDay;
 
   const nearestTimes = findNearestCompleteTimes(solarDate, place);

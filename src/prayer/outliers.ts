@@ -6,6 +6,7 @@ import type { Prayer } from './types';
 
 const J2000_EPOCH_MS = Date.UTC(2000, 0, 1, 12);
 const RADIANS_PER_DEGREE = Math.PI / 180;
+/** 34′ of refraction and the sun's radius of 16′, as in adhan's SolarTime.ts. */
 const SUNSET_ALTITUDE = -50 / 60;
 /** In degrees. Covers rounding to a minute, and the declination that adhan fixes per day for Asr. */
 const MAX_ALTITUDE_ERROR = 0.5;
@@ -15,7 +16,10 @@ const cos = (degrees: number) => Math.cos(degrees * RADIANS_PER_DEGREE);
 const asin = (sine: number) => Math.asin(sine) / RADIANS_PER_DEGREE;
 const atan2 = (y: number, x: number) => Math.atan2(y, x) / RADIANS_PER_DEGREE;
 
-/** Degrees above the horizon, from the standard low-precision solar coordinates. */
+/**
+ * Degrees above the horizon. The solar coordinates are the Astronomical Almanac's low-precision
+ * formulas, and the sidereal time is the linear part of adhan's `Astronomical.meanSiderealTime`.
+ */
 function getSunAltitude(epochMs: number, { latitude, longitude }: Coordinates): number {
   const days = (epochMs - J2000_EPOCH_MS) / millisecondsInDay;
   const meanAnomaly = 357.528 + 0.9856003 * days;

@@ -8,7 +8,7 @@ import { calculateCompleteDay, separateTimes } from './highLatitude';
 import { isRamadan } from './ramadan';
 import type { CalendarDate, Place, PrayerDay, PrayerTimes } from './types';
 
-/** Umm al-Qura's Isha is 120 minutes after Maghrib in Ramadan, instead of 90. */
+/** Umm al-Qura's Isha is 120 minutes after Maghrib in Ramadan, not 90 (adhan's METHODS.md). */
 const RAMADAN_ISHA_DELAY_MS = 30 * millisecondsInMinute;
 
 /** Each day is also read as a neighbour of the days around it. */

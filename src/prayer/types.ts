@@ -11,7 +11,7 @@ export type PrayerTimes = Record<Prayer, number>;
 
 export type AsrSchool = 'standard' | 'hanafi';
 
-/** The ids of adhan's methods are adhan's own names. */
+/** These ids are stored. Those of adhan's methods are adhan's own names. */
 export type MethodId =
   | 'MuslimWorldLeague'
   | 'Egyptian'
@@ -31,7 +31,17 @@ export type MethodId =
   | 'Algeria'
   | 'Tunisia'
   | 'France'
-  | 'Russia';
+  | 'FranceGrandeMosquee'
+  | 'Russia'
+  | 'RussiaDum'
+  | 'Bangladesh'
+  | 'DiyanetEurope'
+  | 'Iraq'
+  | 'Jordan'
+  | 'Kazakhstan'
+  | 'Kyrgyzstan'
+  | 'Oman'
+  | 'Uzbekistan';
 
 export interface Coordinates {
   lat: number;
@@ -47,9 +57,12 @@ export interface Location extends Coordinates {
   timeZone: string;
 }
 
-export interface Calculation {
+export interface MethodChoice {
   method: MethodId;
   asrSchool: AsrSchool;
+}
+
+export interface Calculation extends MethodChoice {
   /** Offset per prayer, from -60 to 60. An absent prayer is not adjusted. */
   adjustmentMinutes?: Partial<Record<Prayer, number>>;
 }
