@@ -48,7 +48,11 @@ function getNightMs({ sunrise, maghrib }: SolarTimes): number {
   return sunrise - SUNRISE_MARGIN_MS + millisecondsInDay - maghrib;
 }
 
-function estimateFromNight(prayer: TwilightPrayer, times: SolarTimes, ishaFraction: number): number {
+function estimateFromNight(
+  prayer: TwilightPrayer,
+  times: SolarTimes,
+  ishaFraction: number,
+): number {
   const ishaDelayMs = ishaFraction * getNightMs(times);
   return prayer === 'isha'
     ? times.maghrib + ishaDelayMs

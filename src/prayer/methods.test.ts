@@ -1,6 +1,12 @@
 import { CalculationMethod } from 'adhan';
 
-import { createMethodParameters, METHOD_IDS, methodForCountry } from './methods';
+import {
+  createMethodParameters,
+  getSuggestedCalculation,
+  listCountryMethods,
+  METHOD_IDS,
+  methodForCountry,
+} from './methods';
 import type { MethodId } from './types';
 
 test('includes every named method of adhan', () => {
@@ -13,6 +19,7 @@ test.each<[MethodId, number, number]>([
   ['Tunisia', 18, 18],
   ['France', 12, 12],
   ['Russia', 16, 15],
+  ['Iraq', 18, 17],
 ])('%s uses %i° for Fajr and %i° for Isha', (method, fajrAngle, ishaAngle) => {
   expect(createMethodParameters(method)).toMatchObject({ fajrAngle, ishaAngle });
 });
@@ -24,4 +31,31 @@ test.each([
   ['', 'MuslimWorldLeague'],
 ])('country code "%s" suggests %s', (isoCode, expectedMethod) => {
   expect(methodForCountry(isoCode)).toBe(expectedMethod);
+});
+
+test.each<[MethodId, object]>([
+  ['Iraq', { fajr: 0, dhuhr: 5, asr: 3, maghrib: 3, isha: 0 }],
+  ['France', { fajr: 0, dhuhr: 5, asr: 0, maghrib: 3, isha: 0 }],
+])('%s, which has no sample timetable, adds its margins', (method, expectedMinutes) => {
+  expect(createMethodParameters(method).methodAdjustments).toMatchObject(expectedMinutes);
+});
+
+test.each([
+  ['PK', 'Karachi', 'hanafi'],
+  [' in ', 'Karachi', 'hanafi'],
+  ['TJ', 'MuslimWorldLeague', 'hanafi'],
+  ['TM', 'MuslimWorldLeague', 'hanafi'],
+  ['IQ', 'Iraq', 'standard'],
+  ['DE', 'DiyanetEurope', 'standard'],
+  ['BR', 'MuslimWorldLeague', 'standard'],
+])('country code "%s" suggests %s with the %s Asr', (isoCode, method, asrSchool) => {
+  expect(getSuggestedCalculation(isoCode)).toEqual({ method, asrSchool });
+});
+
+test.each([
+  ['FR', ['France', 'FranceGrandeMosquee']],
+  ['RU', ['RussiaDum', 'Russia']],
+  ['BR', []],
+])('country code "%s" lists the methods %j', (isoCode, expectedMethods) => {
+  expect(listCountryMethods(isoCode)).toEqual(expectedMethods);
 });

@@ -1,7 +1,8 @@
-import { CalculationMethod, Coordinates, PrayerTimes as AdhanTimes } from 'adhan';
+import { CalculationMethod, Coordinates, HighLatitudeRule, PrayerTimes as AdhanTimes } from 'adhan';
+import { startOfMinute } from 'date-fns/startOfMinute';
 
 import { addCalendarDays, getCalendarDate, toLocalNoon } from './calendar';
-import { METHOD_IDS } from './methods';
+import { getSuggestedCalculation, METHOD_IDS } from './methods';
 import { getPrayerDay, prayerTimesOn } from './prayerTimes';
 import { type Place, type Prayer, PRAYERS } from './types';
 
@@ -18,6 +19,8 @@ const OSLO = createPlace(59.9139, 10.7522, 'Europe/Oslo');
 const TROMSO = createPlace(69.6492, 18.9553, 'Europe/Oslo');
 const ZURICH = createPlace(47.3769, 8.5417, 'Europe/Zurich');
 const REYKJAVIK = createPlace(64.1466, -21.9426, 'Atlantic/Reykjavik');
+const ATYRAU = createPlace(47.1167, 51.8833, 'Asia/Atyrau');
+const PARIS = createPlace(48.8534, 2.3488, 'Europe/Paris');
 const USHUAIA = createPlace(-54.8019, -68.303, 'America/Argentina/Ushuaia');
 
 function listEstimatedPrayers(date: string, place: Place): Prayer[] {
@@ -43,6 +46,31 @@ test.each([
 ])('with Umm al-Qura, Isha on %s is %i minutes after Maghrib', (date, expectedMinutes) => {
   const { maghrib, isha } = prayerTimesOn(date, MAKKAH);
   expect((isha - maghrib) / MINUTE_MS).toBe(expectedMinutes);
+});
+
+test('with the suggested settings, Asr in Karachi on 22 June is within a minute of 17:17', () => {
+  const place = {
+    ...createPlace(24.8608, 67.0104, 'Asia/Karachi'),
+    ...getSuggestedCalculation('PK'),
+  };
+  const errorMs = prayerTimesOn('2027-06-22', place).asr - Date.parse('2027-06-22T17:17+05:00');
+  expect(Math.abs(errorMs)).toBeLessThanOrEqual(MINUTE_MS);
+});
+
+test('with the Grande Mosquée, Isha is 90 minutes after Maghrib', () => {
+  const times = prayerTimesOn('2027-06-21', { ...PARIS, method: 'FranceGrandeMosquee' });
+  expect((times.isha - times.maghrib) / MINUTE_MS).toBe(90);
+});
+
+test.each([
+  ['north', '2027-06-21', LONDON],
+  ['south', '2027-12-21', USHUAIA],
+])('beyond 48° %s, the twilight-angle rule gives Fajr and Isha', (_hemisphere, date, place) => {
+  const parameters = CalculationMethod.MuslimWorldLeague();
+  parameters.highLatitudeRule = HighLatitudeRule.TwilightAngle;
+  const coordinates = new Coordinates(place.lat, place.lng);
+  const { fajr, isha } = new AdhanTimes(coordinates, toLocalNoon(date), parameters);
+  expect(prayerTimesOn(date, place)).toMatchObject({ fajr: startOfMinute(fajr).getTime(), isha: startOfMinute(isha).getTime() });
 });
 
 test('the Hanafi school delays Asr only', () => {
@@ -96,6 +124,19 @@ describe('estimated times', () => {
       ['fajr', 'maghrib', 'isha'],
     ],
     ['Zurich with a 20° Fajr', '2027-06-21', { ...ZURICH, method: 'Singapore' }, ['fajr']],
+    ['Atyrau in June', '2027-06-21', ATYRAU, []],
+    [
+      "Atyrau with Kazakhstan's rule",
+      '2027-06-21',
+      { ...ATYRAU, method: 'Kazakhstan' },
+      ['fajr', 'isha'],
+    ],
+    [
+      'Oslo with the Grande Mosquée',
+      '2027-06-21',
+      { ...OSLO, method: 'FranceGrandeMosquee' },
+      ['fajr'],
+    ],
     ['Ushuaia in December', '2027-12-21', USHUAIA, ['fajr', 'isha']],
     ['Tromsø under the midnight sun', '2027-06-21', TROMSO, ['fajr', 'maghrib', 'isha']],
     ['Tromsø in the polar night', '2027-12-21', TROMSO, ['asr', 'maghrib']],
