@@ -13,6 +13,7 @@ import { openContentDatabase } from '../../support/contentDatabase';
 import { ACTIVE_SUBSCRIPTION } from '../../support/iapFixtures';
 import { iapNativeModule, resetIapNativeModule } from '../../support/iapNativeModule';
 import { CAIRO, createApps, getPrayerMs, MONDAY } from '../../support/lockFixtures';
+import { resetNotificationsModule } from './notificationsModule';
 import { resetShieldModule, shield } from './shieldModule';
 import { getDatabase, userDatabases } from './sqliteModule';
 import { emitAppState, emitBackPress, emitLink } from './systemEvents';
@@ -27,11 +28,15 @@ const measuredViews = new WeakSet();
 beforeAll(openContentDatabase);
 
 beforeEach(async () => {
+  const monotonicMs = performance.now();
   jest.clearAllTimers();
+  // clearAllTimers resets performance.now(), which never goes back on a phone.
+  jest.advanceTimersByTime(monotonicMs + ACTION_DURATION_MS);
   jest.setSystemTime(getPrayerMs(MONDAY, 'dhuhr'));
   emitAppState('active');
   resetShieldModule();
   resetIapNativeModule();
+  resetNotificationsModule();
   userDatabases.clear();
   await AsyncStorage.clear();
 });
