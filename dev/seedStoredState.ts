@@ -3,6 +3,7 @@ import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 import { createPersistoid } from 'redux-persist';
 
 import { advanceLockData } from '../src/lock/advance';
+import { updateSummary } from '../src/lock/records';
 import { upsertRule } from '../src/lock/rules/ruleEdits';
 import { SCHEDULED_DAY_COUNT, updateSchedule } from '../src/lock/schedule/schedule';
 import { getPrayerLocks, GOAL_MS } from '../src/lock/schedule/windows';
@@ -15,7 +16,7 @@ import type { Services } from '../src/services/services';
 import type { PickedApp } from '../src/services/shield';
 import { loadLockData } from '../src/storage/loadLockData';
 import { migrateDatabase } from '../src/storage/migrations';
-import { saveLockData } from '../src/storage/saveLockData';
+import { saveLockData, saveSessions } from '../src/storage/saveLockData';
 import { SLICE_FORMAT_VERSION } from '../src/storage/sliceFormat';
 import {
   createDefaultPreferences,
@@ -57,7 +58,8 @@ function addHistory(
   for (let nowMs = onboardedAtMs; nowMs < context.nowMs; nowMs += stepMs) {
     data = updateSchedule(data, { ...context, nowMs });
   }
-  data = updateSchedule(data, context);
+  // The steps above stand for daily use, not for jumps of the clock.
+  data = updateSummary(updateSchedule(data, context), { clockJump: null });
 
   const metLocks = getPrayerLocks(data.days).filter(
     ({ window, endMs }) => (isCurrentPrayerMet ? window.startMs : endMs) <= context.nowMs,
@@ -128,6 +130,7 @@ export async function seedStoredState(
     data = upsertRule(data, `rule-${index}`, rule, context);
   });
   await saveLockData(database, emptyData, advanceLockData(data, context).data);
+  await saveSessions(database, [], data.sessions);
 
   // Archives the history, as the launches during it would have.
   const recentData = await loadLockData(database, nowMs);

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { Button } from '../../src/components/ui/Button';
 import { AppIcon } from '../standIns/AppIcon';
 import { getBlockReason } from '../standIns/blockReason';
-import type { InstalledApp } from '../standIns/installedApps';
+import { findBlockingToken, type InstalledApp } from '../standIns/installedApps';
 import { BlockScreen } from './BlockScreen';
 import type { Phone } from './createPhone';
 import { useEpochMs, useObservableState } from './hooks';
@@ -18,8 +18,9 @@ interface Props {
 export function OtherApp({ phone, app }: Props): ReactNode {
   const { plan } = useObservableState(phone.shield.state);
   const nowMs = useEpochMs(phone.clock);
-  const isBlocked = phone.shield.getBlockedTokens().includes(app.token);
-  const reason = getBlockReason(plan, app.token, nowMs);
+  const token = findBlockingToken(app, phone.shield.getBlockedTokens());
+  const isBlocked = token !== undefined;
+  const reason = getBlockReason(plan, token ?? app.token, nowMs);
 
   if (isBlocked && plan && reason) {
     return (

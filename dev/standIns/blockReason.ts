@@ -2,13 +2,17 @@
 import type { LockPlan, PlanReason } from '../../src/lock/plan/planFormat';
 import { getActiveReasons, getReasonTokens } from '../../src/lock/plan/planLookup';
 
-/** The reason that the block screen shows for `token` at `nowMs`, or null if it is not blocked. */
+/** The first reason that blocks `token`, with a line of detail for each other one. Null if none does. */
 export function getBlockReason(
   plan: LockPlan | null,
   token: string,
   nowMs: number,
 ): PlanReason | null {
   if (!plan) return null;
-  const reasons = getActiveReasons(plan, nowMs);
-  return reasons.find((reason) => getReasonTokens(plan, reason).includes(token)) ?? null;
+  const [firstReason, ...otherReasons] = getActiveReasons(plan, nowMs).filter((reason) =>
+    getReasonTokens(plan, reason).includes(token),
+  );
+  if (!firstReason) return null;
+  const otherLines = otherReasons.map(({ title, detail }) => `${title} · ${detail}`);
+  return { ...firstReason, detail: [firstReason.detail, ...otherLines].join('\n') };
 }

@@ -4,7 +4,12 @@ import type { LockData, LockSummary } from './types';
 
 export const INITIAL_SUMMARY: LockSummary = {
   settingsKey: null,
+  scheduledAtMs: null,
+  clockJump: null,
   activatedAtMs: null,
+  restoredAtMs: null,
+  pauseEndedAtMs: null,
+  kahfReading: null,
   archivedBeforeDate: '0000-01-01',
   archivedStreak: NO_STREAK,
   metRuleCount: 0,

@@ -21,6 +21,12 @@ export interface PrayerWindow {
   endMs: number;
   /** False for a skipped window, which locks nothing and does not count toward the streak. */
   isEnabled: boolean;
+  /** True inside a pause. The paused windows of a day always begin with its Fajr. */
+  isPaused: boolean;
+  /** True if it had locked before a change moved its start into the future. */
+  hasLocked: boolean;
+  /** True if it had passed as skipped before the clock moved back. It can't be missed. */
+  isExcused: boolean;
   readMs: number;
   metAtMs: number | null;
 }
@@ -97,11 +103,27 @@ export interface EarnedBadge {
   earnedAtMs: number;
 }
 
+/** Two consecutive readings of the clock that are days apart. Either one can be wrong. */
+export interface ClockJump {
+  fromMs: number;
+  toMs: number;
+}
+
 export interface LockSummary {
-  /** Identifies the place and prayers that future windows were generated from. */
+  /** Identifies the settings that the windows were generated from. Null while locking is off. */
   settingsKey: string | null;
+  /** When the windows were last generated. */
+  scheduledAtMs: number | null;
+  /** Null once the clock has been corrected or is trusted. */
+  clockJump: ClockJump | null;
   /** When the first windows were generated. */
   activatedAtMs: number | null;
+  /** When locking was activated again over existing windows, as after restoring a backup. */
+  restoredAtMs: number | null;
+  /** When the user last ended or undid a running pause. */
+  pauseEndedAtMs: number | null;
+  /** The ayahs of Al-Kahf read on the latest day on which any was read. */
+  kahfReading: { date: CalendarDate; ayahs: number[] } | null;
   /** Earlier days are archived: stored, but not held in `LockData.days`. */
   archivedBeforeDate: CalendarDate;
   /** The streak over the archived days. It is a cache, recomputable from their windows. */
@@ -125,7 +147,7 @@ export interface LockData {
   rules: Rule[];
   /** The occurrences that have armed, and the single occurrence of each `once` rule. */
   occurrences: RuleOccurrence[];
-  /** The sessions started since the app was launched. */
+  /** The recent sessions that started since the app was launched. */
   sessions: ReadingSession[];
   badges: EarnedBadge[];
   summary: LockSummary;

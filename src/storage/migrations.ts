@@ -72,6 +72,18 @@ const MIGRATIONS = [
         accepted_offset_minutes INTEGER NOT NULL
       );`,
   },
+  {
+    version: 2,
+    sql: `
+      ALTER TABLE prayer_windows ADD COLUMN is_paused INTEGER NOT NULL DEFAULT 0;
+      ALTER TABLE prayer_windows ADD COLUMN has_locked INTEGER NOT NULL DEFAULT 0;
+      ALTER TABLE prayer_windows ADD COLUMN is_excused INTEGER NOT NULL DEFAULT 0;
+      ALTER TABLE summary ADD COLUMN scheduled_at_ms INTEGER;
+      ALTER TABLE summary ADD COLUMN clock_jump TEXT NOT NULL DEFAULT 'null';
+      ALTER TABLE summary ADD COLUMN restored_at_ms INTEGER;
+      ALTER TABLE summary ADD COLUMN pause_ended_at_ms INTEGER;
+      ALTER TABLE summary ADD COLUMN kahf_reading TEXT NOT NULL DEFAULT 'null';`,
+  },
 ];
 
 /** Applies each pending migration atomically. Leaves a newer database untouched and rejects. */

@@ -1,29 +1,9 @@
-// Writes the difference between two versions of the lock data in one transaction.
+// Writes the difference between two versions of the lock data.
 import { listWindows } from '../lock/schedule/windows';
-import type { LockData, LockDay, LockSummary } from '../lock/types';
-import type { Database, SqlValue } from '../sqlite/database';
+import type { LockData, LockDay, LockSummary, ReadingSession } from '../lock/types';
+import type { Database } from '../sqlite/database';
 import { runTransaction } from '../sqlite/transaction';
-
-type SqlRow = Record<string, SqlValue>;
-
-/** Keeps a statement below SQLite's limit of 32,766 parameters. */
-const MAX_ROWS_PER_STATEMENT = 500;
-
-/** An upsert keeps the rowid, which orders apps and rules by creation. */
-async function upsertRows(database: Database, table: string, rows: SqlRow[]): Promise<void> {
-  const columns = Object.keys(rows[0] ?? {});
-  const placeholders = `(${columns.map(() => '?').join()})`;
-  const assignments = columns.map((column) => `${column} = excluded.${column}`).join();
-
-  for (let offset = 0; offset < rows.length; offset += MAX_ROWS_PER_STATEMENT) {
-    const batch = rows.slice(offset, offset + MAX_ROWS_PER_STATEMENT);
-    await database.runAsync(
-      `INSERT INTO ${table} (${columns.join()}) VALUES ${batch.map(() => placeholders).join()}
-       ON CONFLICT DO UPDATE SET ${assignments}`,
-      batch.flatMap((row) => Object.values(row)),
-    );
-  }
-}
+import { type SqlRow, upsertRows } from '../sqlite/upsertRows';
 
 /** Records are immutable, so a new reference is a new or changed record. */
 function findChangedRecords<Item>(saved: Item[], current: Item[]): Item[] {
@@ -45,7 +25,6 @@ async function saveRecords<Item extends { id: string }>(
   await upsertRows(database, table, findChangedRecords(saved, current).map(createRow));
 }
 
-/** Writes the windows first, so that a concurrent `loadDays` never finds a day without them. */
 async function saveDays(database: Database, days: LockDay[]): Promise<void> {
   const windowRows = days.flatMap(listWindows).map((window) => ({
     date: window.date,
@@ -53,6 +32,9 @@ async function saveDays(database: Database, days: LockDay[]): Promise<void> {
     start_ms: window.startMs,
     end_ms: window.endMs,
     is_enabled: Number(window.isEnabled),
+    is_paused: Number(window.isPaused),
+    has_locked: Number(window.hasLocked),
+    is_excused: Number(window.isExcused),
     read_ms: window.readMs,
     met_at_ms: window.metAtMs,
   }));
@@ -69,7 +51,12 @@ function saveSummary(database: Database, summary: LockSummary): Promise<void> {
   const row = {
     id: 1,
     settings_key: summary.settingsKey,
+    scheduled_at_ms: summary.scheduledAtMs,
+    clock_jump: JSON.stringify(summary.clockJump),
     activated_at_ms: summary.activatedAtMs,
+    restored_at_ms: summary.restoredAtMs,
+    pause_ended_at_ms: summary.pauseEndedAtMs,
+    kahf_reading: JSON.stringify(summary.kahfReading),
     archived_before_date: summary.archivedBeforeDate,
     archived_streak: JSON.stringify(summary.archivedStreak),
     met_rule_count: summary.metRuleCount,
@@ -80,8 +67,7 @@ function saveSummary(database: Database, summary: LockSummary): Promise<void> {
   return upsertRows(database, 'summary', [row]);
 }
 
-/** `saved` is the version last loaded or saved. Calls must not overlap. */
-export function saveLockData(database: Database, saved: LockData, data: LockData): Promise<void> {
+function saveAllTables(database: Database, saved: LockData, data: LockData): Promise<void> {
   return runTransaction(database, async () => {
     await saveDays(database, findChangedRecords(saved.days, data.days));
     await saveRecords(database, 'blocked_apps', [saved.apps, data.apps], (app) => ({
@@ -113,19 +99,48 @@ export function saveLockData(database: Database, saved: LockData, data: LockData
         met_at_ms: occurrence.metAtMs,
       }),
     );
-    await saveRecords(database, 'reading_sessions', [saved.sessions, data.sessions], (session) => ({
-      id: session.id,
-      window_id: session.windowId,
-      mode: session.mode,
-      started_at_ms: session.startedAtMs,
-      read_ms: session.readMs,
-      ayahs_read: JSON.stringify(session.ayahsRead),
-    }));
     await saveRecords(database, 'badges', [saved.badges, data.badges], (badge) => ({
       id: badge.id,
       earned_at_ms: badge.earnedAtMs,
     }));
-    // Always written: `loadLockData` moves the archive boundary without storing it.
+    // Always written: `archiveHistory` moves the archive boundary without storing it.
     await saveSummary(database, data.summary);
   });
+}
+
+/**
+ * Saves all but the sessions in one transaction. `saved` is the version last loaded or saved, and
+ * calls must not overlap. Before it rejects it tries to save the windows alone, so that a damaged
+ * page in another table does not lose an unlock.
+ */
+export async function saveLockData(
+  database: Database,
+  saved: LockData,
+  data: LockData,
+): Promise<void> {
+  try {
+    await saveAllTables(database, saved, data);
+  } catch (error) {
+    await runTransaction(database, () =>
+      saveDays(database, findChangedRecords(saved.days, data.days)),
+    );
+    throw error;
+  }
+}
+
+/** Sessions are a log that no lock depends on, so they are written outside its transaction. */
+export function saveSessions(
+  database: Database,
+  saved: ReadingSession[],
+  sessions: ReadingSession[],
+): Promise<void> {
+  const rows = findChangedRecords(saved, sessions).map((session) => ({
+    id: session.id,
+    window_id: session.windowId,
+    mode: session.mode,
+    started_at_ms: session.startedAtMs,
+    read_ms: session.readMs,
+    ayahs_read: JSON.stringify(session.ayahsRead),
+  }));
+  return upsertRows(database, 'reading_sessions', rows);
 }

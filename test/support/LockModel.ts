@@ -132,7 +132,11 @@ export class LockModel {
 
   /** The archived streak must not drift from the stored windows. */
   private async checkStreak(): Promise<void> {
-    const results = getDayResults(await this.loadStoredDays(), this.phone.clock.getEpochMs());
+    const results = getDayResults(
+      await this.loadStoredDays(),
+      this.phone.store.getState().lock.data.summary,
+      this.phone.clock.getEpochMs(),
+    );
     expect(this.phone.selectState(selectStreak)).toEqual(extendStreak(NO_STREAK, results));
   }
 }

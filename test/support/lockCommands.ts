@@ -126,7 +126,7 @@ export const lockCommand = oneof(
     phone.billing.state.updateFields({ status }),
   ),
   defineCommand('addApps', 3, subarray(createApps(5)), ({ phone }, apps) => {
-    phone.selection = { apps, hasWholeCategory: false };
+    phone.selection = { apps };
     return phone.dispatchAction(pickAndAddApps());
   }),
   defineCommand('removeApp', 2, nat(4), ({ phone }, appIndex) =>

@@ -1,7 +1,17 @@
 // Blocks: the unmet prayer locks and rule occurrences. The screens and the plan both derive from them.
-import type { PrayerLock } from '../schedule/windows';
-import { compareByStart, hasEnded, type TimeRange } from '../timeRange';
-import type { BlockedApp, PrayerWindow, Rule, RuleOccurrence } from '../types';
+import { listSuspensions } from '../pause/suspensions';
+import { scheduleOccurrences } from '../rules/occurrences';
+import { getActiveRules } from '../rules/rules';
+import { getPrayerLocks } from '../schedule/windows';
+import { compareByStart, hasEnded, subtractRanges, type TimeRange } from '../timeRange';
+import type {
+  LockContext,
+  LockData,
+  LockSettings,
+  PrayerWindow,
+  Rule,
+  RuleOccurrence,
+} from '../types';
 
 /** Blocks `appIds` during its range. An app is open only while no block covers it. */
 export type Block = TimeRange & { id: string; appIds: string[] } & (
@@ -9,30 +19,40 @@ export type Block = TimeRange & { id: string; appIds: string[] } & (
     | { kind: 'rule'; rule: Rule; occurrence: RuleOccurrence }
   );
 
-interface BlockSources {
-  apps: BlockedApp[];
-  locks: PrayerLock[];
-  activeRules: Rule[];
-  occurrences: RuleOccurrence[];
-}
-
-/** The current and future blocks that cover an app: prayers first, then rules in order of arming. */
-export function listBlocks(sources: BlockSources, nowMs: number): Block[] {
-  const allAppIds = sources.apps.map(({ id }) => id);
-  if (allAppIds.length === 0) return [];
-  const rulesById = new Map(sources.activeRules.map((rule) => [rule.id, rule]));
+/**
+ * The current and future blocks of the stored windows and occurrences: prayers first, then rules in
+ * order of arming. A pause can split an occurrence into several blocks.
+ */
+export function listBlocks(data: LockData, settings: LockSettings, nowMs: number): Block[] {
+  const allAppIds = data.apps.map(({ id }) => id);
+  if (allAppIds.length === 0 || !settings.place) return [];
+  const rulesById = new Map(getActiveRules(data.rules, settings).map((rule) => [rule.id, rule]));
+  const suspensions = listSuspensions(data);
   const blocks: Block[] = [];
 
-  for (const { window, startMs, endMs } of sources.locks) {
+  for (const { window, startMs, endMs } of getPrayerLocks(data.days)) {
     if (window.metAtMs !== null) continue;
     blocks.push({ kind: 'prayer', id: window.id, startMs, endMs, appIds: allAppIds, window });
   }
-  for (const occurrence of [...sources.occurrences].sort(compareByStart)) {
-    const { id, ruleId, startMs, endMs, metAtMs } = occurrence;
-    const rule = rulesById.get(ruleId);
-    if (!rule || metAtMs !== null) continue;
+  for (const occurrence of [...data.occurrences].sort(compareByStart)) {
+    const rule = rulesById.get(occurrence.ruleId);
+    if (!rule || occurrence.metAtMs !== null) continue;
     const appIds = rule.isSystem ? allAppIds : rule.appIds;
-    blocks.push({ kind: 'rule', id, startMs, endMs, appIds, rule, occurrence });
+    for (const { startMs, endMs } of subtractRanges(occurrence, suspensions)) {
+      blocks.push({ kind: 'rule', id: occurrence.id, startMs, endMs, appIds, rule, occurrence });
+    }
   }
   return blocks.filter((block) => !hasEnded(block, nowMs));
+}
+
+/** Like `listBlocks`, with the rules that have yet to arm. Each block starts before `untilMs`. */
+export function listComingBlocks(data: LockData, context: LockContext, untilMs: number): Block[] {
+  const storedIds = new Set(data.occurrences.map(({ id }) => id));
+  const unarmed = scheduleOccurrences(data, context, untilMs).filter(
+    ({ id }) => !storedIds.has(id),
+  );
+  const occurrences = [...data.occurrences, ...unarmed];
+  return listBlocks({ ...data, occurrences }, context, context.nowMs).filter(
+    ({ startMs }) => startMs < untilMs,
+  );
 }

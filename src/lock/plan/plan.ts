@@ -1,12 +1,11 @@
 // Builds the lock plan: everything that native code needs to block apps for the next 30 days.
 import { addCalendarDays, getCalendarDate } from '../../prayer/calendar';
-import { scheduleOccurrences } from '../rules/occurrences';
-import { getActiveRules, getGoalProgress } from '../rules/rules';
-import { SCHEDULED_DAY_COUNT } from '../schedule/schedule';
-import { getPrayerLocks } from '../schedule/windows';
+import { getGoalProgress } from '../rules/rules';
+import { getLastScheduledDate } from '../schedule/schedule';
+import { type BoundedRange, mergeRanges } from '../timeRange';
 import type { LockContext, LockData } from '../types';
 import { describeBlock, type LockTranslator } from './blockDescription';
-import { type Block, listBlocks } from './blocks';
+import { type Block, listComingBlocks } from './blocks';
 import {
   LOCK_PLAN_VERSION,
   type LockPlan,
@@ -28,19 +27,22 @@ function getReasonKey(block: Block): string {
   return getGoalProgress(block.rule.goal, block.occurrence) > 0 ? block.id : block.rule.id;
 }
 
-function listPlannedBlocks(data: LockData, context: LockContext, untilMs: number): Block[] {
-  const storedIds = new Set(data.occurrences.map(({ id }) => id));
-  const storedDates = new Set(data.occurrences.map(({ date }) => date));
-  const futureOccurrences = scheduleOccurrences(data, context, untilMs).filter(
-    ({ id, date }) => !(storedDates.has(date) && storedIds.has(id)),
+/**
+ * The scheduled days around `nowMs`. While a clock jump is unresolved, the days on both sides of it
+ * are included, so that locks go on if the clock is corrected while the app is closed.
+ */
+function listPlannedRanges(data: LockData, nowMs: number, timeZone: string): BoundedRange[] {
+  const { clockJump } = data.summary;
+  const instantsMs = clockJump ? [nowMs, clockJump.fromMs, clockJump.toMs] : [nowMs];
+  const plannedDays = instantsMs.flatMap((instantMs) => {
+    const today = getCalendarDate(instantMs, timeZone);
+    const firstDate = addCalendarDays(today, -1);
+    const lastDate = getLastScheduledDate(data.days, today);
+    return data.days.filter(({ date }) => date >= firstDate && date <= lastDate);
+  });
+  return mergeRanges(
+    plannedDays.map(({ windows, endMs }) => ({ startMs: windows.fajr.startMs, endMs })),
   );
-  const sources = {
-    apps: data.apps,
-    locks: getPrayerLocks(data.days),
-    activeRules: getActiveRules(data.rules, context),
-    occurrences: [...data.occurrences, ...futureOccurrences],
-  };
-  return listBlocks(sources, context.nowMs);
 }
 
 /** Returns null if there is no place or no app. `data` must be advanced to `context.nowMs`. */
@@ -50,9 +52,7 @@ export function createLockPlan(
   { translator, appearance, intention }: PlanPresentation,
 ): LockPlan | null {
   if (!context.place || data.apps.length === 0) return null;
-  const today = getCalendarDate(context.nowMs, context.place.timeZone);
-  const lastDate = addCalendarDays(today, SCHEDULED_DAY_COUNT);
-  const expiresAtMs = data.days.findLast(({ date }) => date <= lastDate)?.endMs ?? context.nowMs;
+  const plannedRanges = listPlannedRanges(data, context.nowMs, context.place.timeZone);
 
   const tokenIndexesByAppId = new Map(data.apps.map(({ id }, index) => [id, index]));
   const tokenSets = createPlanTable<number[]>();
@@ -67,18 +67,19 @@ export function createLockPlan(
     return { tokenSetIndex, ...describeBlock(block, translator) };
   }
 
-  const ranges = listPlannedBlocks(data, context, expiresAtMs)
-    .map((block) => ({
-      startMs: block.startMs,
-      endMs: Math.min(block.endMs ?? Infinity, expiresAtMs),
+  const ranges = plannedRanges.flatMap(({ startMs, endMs }) => {
+    const nowMs = data.summary.clockJump ? startMs : context.nowMs;
+    return listComingBlocks(data, { ...context, nowMs }, endMs).map((block) => ({
+      startMs: Math.max(block.startMs, startMs),
+      endMs: Math.min(block.endMs ?? Infinity, endMs),
       isPrayer: block.kind === 'prayer',
       reasonIndex: reasons.getIndex(getReasonKey(block), () => createReason(block)),
-    }))
-    .filter(({ startMs, endMs }) => startMs < endMs);
+    }));
+  });
 
   return {
     version: LOCK_PLAN_VERSION,
-    expiresAtMs,
+    expiresAtMs: plannedRanges.at(-1)?.endMs ?? context.nowMs,
     appearance,
     intention,
     tokens: data.apps.map(({ token }) => token),

@@ -11,12 +11,16 @@ interface ReasonRange {
   reasonIndex: number;
 }
 
-/** A prayer lock covers every app and is shown first, so the rules under it need no entry. */
+/** Bounds the plan's size. It is more lines than a block screen can show. */
+const MAX_REASONS_WITH_PRAYER = 20;
+
+/** A prayer blocks every app, so leaving out a rule under it frees none. */
 function getReasonList(activeRanges: ReasonRange[]): number[] {
-  const prayerRange = activeRanges.find((range) => range.isPrayer);
-  return prayerRange ? [prayerRange.reasonIndex] : activeRanges.map((range) => range.reasonIndex);
+  const maxCount = activeRanges[0]?.isPrayer ? MAX_REASONS_WITH_PRAYER : Infinity;
+  return activeRanges.slice(0, maxCount).map(({ reasonIndex }) => reasonIndex);
 }
 
+/** Each interval lists its prayer first, then its rules in order of arming. */
 export function createIntervals(
   ranges: ReasonRange[],
 ): Pick<LockPlan, 'reasonLists' | 'intervals'> {
@@ -24,9 +28,7 @@ export function createIntervals(
   const intervals: PlanInterval[] = [];
 
   function addInterval(startMs: number, endMs: number, reasonList: number[]): void {
-    // One UTF-16 code unit per index makes a key several times faster than `join` does.
-    const key = String.fromCharCode(...reasonList);
-    const reasonListIndex = reasonLists.getIndex(key, () => reasonList);
+    const reasonListIndex = reasonLists.getIndex(reasonList.join(), () => reasonList);
     const previous = intervals.at(-1);
     if (previous?.endMs === startMs && previous.reasonListIndex === reasonListIndex) {
       previous.endMs = endMs;
@@ -39,7 +41,8 @@ export function createIntervals(
   let activeRanges: ReasonRange[] = [];
   let firstEndMs = Infinity;
   sortedRanges.forEach((range, index) => {
-    activeRanges.push(range);
+    if (range.isPrayer) activeRanges.unshift(range);
+    else activeRanges.push(range);
     firstEndMs = Math.min(firstEndMs, range.endMs);
 
     // Emits the intervals between the start of this range and the start of the next.

@@ -1,5 +1,7 @@
 // Credits one sample of reading to the prayer window, every armed rule and the reading session.
-import { type AyahKey, parseAyahKey } from '../../quran/ayah';
+import type { AyahKey } from '../../quran/ayah';
+import { isSuspendedAt } from '../pause/suspensions';
+import { creditKahfReading } from '../progress/kahfReading';
 import { updateSummary, upsertRecord } from '../records';
 import { getActiveRules, getGoalRemainder, type RuleProgress } from '../rules/rules';
 import {
@@ -11,6 +13,7 @@ import {
 } from '../schedule/windows';
 import { containsInstant, getOverlapMs, type TimeRange } from '../timeRange';
 import type { LockContext, LockData, ReadingMode, RuleGoal, RuleOccurrence } from '../types';
+import { addReadAyahs } from './readAyahs';
 
 /** The reading done since the previous sample. It ends at the current instant. */
 export interface ReadingSample {
@@ -59,14 +62,12 @@ function addProgress(
   }
 
   if (!containsInstant(occurrence, nowMs)) return null;
-  const newAyahs = sample.ayahKeys
-    .flatMap((key) => parseAyahKey(key) ?? [])
-    .filter(({ surah, ayah }) => surah === goal.surah && !ayahs.includes(ayah))
-    .map(({ ayah }) => ayah);
-  return newAyahs.length > 0 ? { readMs, ayahs: [...ayahs, ...new Set(newAyahs)] } : null;
+  const readAyahs = addReadAyahs(ayahs, goal.surah, sample.ayahKeys);
+  return readAyahs === ayahs ? null : { readMs, ayahs: readAyahs };
 }
 
 function creditRules(data: LockData, sample: ReadingSample, context: LockContext): LockData {
+  if (isSuspendedAt(data, context.nowMs)) return data;
   const rulesById = new Map(getActiveRules(data.rules, context).map((rule) => [rule.id, rule]));
   let { occurrences } = data;
   let { metRuleCount } = data.summary;
@@ -110,8 +111,9 @@ export function creditReading(
   sample: ReadingSample,
   context: LockContext,
 ): LockData {
-  const locks = getPrayerLocks(data.days);
+  const locks = context.place ? getPrayerLocks(data.days) : [];
   const withWindows = creditWindows(data, locks, sample, context.nowMs);
   const withRules = creditRules(withWindows, sample, context);
-  return creditSession(withRules, locks, sample, context.nowMs);
+  const withKahf = creditKahfReading(withRules, sample.ayahKeys, context.nowMs);
+  return creditSession(withKahf, locks, sample, context.nowMs);
 }

@@ -1,7 +1,7 @@
 // When each prayer window locks, and its state at an instant.
 import type { Prayer } from '../../prayer/types';
 import { compareByStart, containsInstant } from '../timeRange';
-import type { LockContext, LockData, LockDay, PrayerWindow } from '../types';
+import type { LockData, LockDay, PrayerWindow } from '../types';
 
 export const GOAL_SECONDS = 300;
 export const GOAL_MS = GOAL_SECONDS * 1000;
@@ -23,33 +23,47 @@ export function listWindows({ windows }: LockDay): PrayerWindow[] {
   return [windows.fajr, windows.dhuhr, windows.asr, windows.maghrib, windows.isha];
 }
 
+/** The stored day that runs from the last Fajr to the next. */
+export function findPresentDay(days: LockDay[], nowMs: number): LockDay | undefined {
+  return days.find(({ windows }) => nowMs < windows.isha.endMs);
+}
+
 /**
- * One lock per enabled window, sorted and non-overlapping. Each ends at the next enabled window or
- * the next Fajr, whichever is first.
+ * One lock per enabled window that no pause has lifted, sorted by start. Each ends at the next lock
+ * or the next Fajr, whichever is first.
  */
 export function getPrayerLocks(days: LockDay[]): PrayerLock[] {
   const locks: PrayerLock[] = [];
   for (const day of days) {
     for (const window of listWindows(day)) {
-      if (window.isEnabled) locks.push({ window, startMs: window.startMs, endMs: day.endMs });
+      const isLifted = window.isPaused && window.metAtMs === null;
+      if (window.isEnabled && !isLifted) {
+        locks.push({ window, startMs: window.startMs, endMs: day.endMs });
+      }
     }
   }
-  // After a change of place, started windows keep their old times, so date order is not enough.
   locks.sort(compareByStart);
-  locks.forEach((lock, index) => {
-    lock.endMs = Math.min(lock.endMs, locks[index + 1]?.startMs ?? Infinity);
-  });
+
+  // After travel east, a past day keeps times that are later than the present day's first prayers.
+  // So a lock replaces only the locks of its own date and of earlier dates.
+  let openLocks: PrayerLock[] = [];
+  for (const lock of locks) {
+    for (const open of openLocks) {
+      if (open.window.date <= lock.window.date) open.endMs = Math.min(open.endMs, lock.startMs);
+    }
+    openLocks = [...openLocks.filter(({ endMs }) => endMs > lock.startMs), lock];
+  }
   return locks;
 }
 
-/** The window, met or not, whose lock contains `nowMs`. */
+/** The window, met or not, of the latest lock that contains `nowMs`. */
 export function findCurrentWindow(locks: PrayerLock[], nowMs: number): PrayerWindow | null {
-  return locks.find((lock) => containsInstant(lock, nowMs))?.window ?? null;
+  return locks.findLast((lock) => containsInstant(lock, nowMs))?.window ?? null;
 }
 
 export function getLockState(lock: PrayerLock, nowMs: number): WindowState {
   if (lock.window.metAtMs !== null) return 'done';
-  if (nowMs >= lock.endMs) return 'missed';
+  if (nowMs >= lock.endMs) return lock.window.isExcused ? 'skipped' : 'missed';
   return nowMs >= lock.startMs ? 'locked' : 'upcoming';
 }
 
@@ -60,28 +74,4 @@ export function replaceWindow(data: LockData, window: PrayerWindow): LockData {
       : day,
   );
   return { ...data, days };
-}
-
-/**
- * The window that "Start now" would lock: the prayer under way, if it was skipped because it began
- * before onboarding or before a settings change.
- */
-export function findStartableWindow(
-  data: LockData,
-  enabledPrayers: Prayer[],
-  nowMs: number,
-): PrayerWindow | null {
-  const startedWindows = data.days.flatMap(listWindows).filter(({ startMs }) => startMs <= nowMs);
-  const window = startedWindows.sort(compareByStart).at(-1);
-  if (!window || window.isEnabled || !containsInstant(window, nowMs)) return null;
-
-  const isLockRunning = findCurrentWindow(getPrayerLocks(data.days), nowMs)?.metAtMs === null;
-  const isOnboardingWindow = containsInstant(window, data.summary.activatedAtMs ?? nowMs);
-  const isEligible = isOnboardingWindow || enabledPrayers.includes(window.prayer);
-  return isEligible && !isLockRunning ? window : null;
-}
-
-export function enableStartableWindow(data: LockData, context: LockContext): LockData {
-  const window = findStartableWindow(data, context.enabledPrayers, context.nowMs);
-  return window ? replaceWindow(data, { ...window, isEnabled: true }) : data;
 }

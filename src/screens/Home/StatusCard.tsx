@@ -2,7 +2,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { useTimeFormatter } from '../../components/time/useTimeFormatter';
+import { useNextLockText } from '../../components/lock/useNextLockText';
 import { Button } from '../../components/ui/Button';
 import { Card } from '../../components/ui/Card';
 import { Text } from '../../components/ui/Text';
@@ -11,7 +11,7 @@ import { useAppNavigation } from '../../navigation/routes';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectBlocks } from '../../store/lock/blockSelectors';
 import { startLockNow } from '../../store/lock/lockThunks';
-import { selectNextLock, selectStartablePrayer } from '../../store/lock/prayerSelectors';
+import { selectStartablePrayer } from '../../store/lock/prayerSelectors';
 import { SPACING } from '../../theme/metrics';
 import { selectLockStatus } from './lockStatus';
 import { MinutesRing } from './MinutesRing';
@@ -24,10 +24,9 @@ export function StatusCard(): ReactNode {
   const navigation = useAppNavigation();
   const { t } = useTranslator();
   const { fontScale } = useWindowDimensions();
-  const formatTime = useTimeFormatter();
   const status = useAppSelector(selectLockStatus);
   const [firstBlock] = useAppSelector(selectBlocks);
-  const nextLock = useAppSelector(selectNextLock);
+  const nextLock = useNextLockText();
   const startablePrayer = useAppSelector(selectStartablePrayer);
 
   return (
@@ -46,14 +45,7 @@ export function StatusCard(): ReactNode {
               <Text color="textMuted">{firstBlock.detail}</Text>
             </View>
           )}
-          {status === 'unlocked' && nextLock && (
-            <Text color="textMuted">
-              {t('home.nextLock', {
-                prayer: t(`common.prayers.${nextLock.prayer}`),
-                time: formatTime(nextLock.startMs),
-              })}
-            </Text>
-          )}
+          {status === 'unlocked' && nextLock && <Text color="textMuted">{nextLock}</Text>}
         </View>
       </View>
       <Button

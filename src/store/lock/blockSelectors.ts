@@ -4,12 +4,7 @@ import { type Block, listBlocks } from '../../lock/plan/blocks';
 import { findFirstUnreadAyah } from '../../lock/rules/rules';
 import type { AyahReference } from '../../quran/ayah';
 import { createStableSelector } from '../stableSelector';
-import {
-  selectActiveRules,
-  selectLockData,
-  selectLockTranslator,
-  selectPrayerLocks,
-} from './lockSelectors';
+import { selectLockData, selectLockSettings, selectLockTranslator } from './lockSelectors';
 import { selectNowMs } from './lockSlice';
 
 export interface BlockView extends Description, Pick<Block, 'id' | 'kind' | 'appIds'> {
@@ -19,11 +14,10 @@ export interface BlockView extends Description, Pick<Block, 'id' | 'kind' | 'app
 
 /** The prayer lock comes first. Empty when every app is open. */
 export const selectBlocks = createStableSelector(
-  [selectLockData, selectPrayerLocks, selectActiveRules, selectNowMs, selectLockTranslator],
-  (data, locks, activeRules, nowMs, translator): BlockView[] => {
+  [selectLockData, selectLockSettings, selectNowMs, selectLockTranslator],
+  (data, settings, nowMs, translator): BlockView[] => {
     if (!data) return [];
-    const { apps, occurrences } = data;
-    return listBlocks({ apps, locks, activeRules, occurrences }, nowMs)
+    return listBlocks(data, settings, nowMs)
       .filter(({ startMs }) => startMs <= nowMs)
       .map((block) => ({
         id: block.id,

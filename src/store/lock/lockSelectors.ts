@@ -20,11 +20,16 @@ export function selectNeedsArchivedDays({ lock }: RootState): boolean {
   return lock.data !== null && needsArchivedDays(lock.data, lock.nowMs);
 }
 
+/** The lock data, if it can be advanced to `nowMs`. */
+export function selectLockDataAt(state: RootState, nowMs: number): LockData | null {
+  const { data } = state.lock;
+  const isLoaded = data !== null && selectIsRehydrated(state) && !selectHasReadError(state);
+  return isLoaded && !needsArchivedDays(data, nowMs) ? data : null;
+}
+
 /** Null while stored data is loading or unreadable. Nothing is locked or changed then. */
 export function selectLockData(state: RootState): LockData | null {
-  const isUsable =
-    selectIsRehydrated(state) && !selectHasReadError(state) && !selectNeedsArchivedDays(state);
-  return isUsable ? state.lock.data : null;
+  return selectLockDataAt(state, state.lock.nowMs);
 }
 
 export const selectLockSettings = createSelector(

@@ -1,10 +1,12 @@
 // The lock's data, the instant it has been advanced to, and the status of the shield and reader.
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
+import type { Block } from '../../lock/plan/blocks';
 import type { BlockedApp, LockData } from '../../lock/types';
 import type { ShieldStatus } from '../../services/shield';
 
-export type ReadingStatus = 'stopped' | 'counting' | 'idle';
+/** `expiring` still counts, but the idle timeout is near. */
+export type ReadingStatus = 'stopped' | 'counting' | 'expiring' | 'idle';
 
 interface LockState {
   /** Null until the database has been read. */
@@ -15,15 +17,19 @@ interface LockState {
   revision: number;
   /** Whether the device's UTC offset has come to differ from the place's. */
   hasTimeZoneChanged: boolean;
+  /** The first block that starts after `nowMs`. Finding it needs the device's time zone. */
+  nextBlock: Block | null;
   /** Null until the shield has answered. */
   shieldStatus: ShieldStatus | null;
+  /** True once the shield has accepted an update that blocks nothing at present. */
+  isShieldClear: boolean;
   /** The reader opened last. No other reader's time counts. */
   readerId: string | null;
   /** The status of that reader. */
   readingStatus: ReadingStatus;
 }
 
-interface Tick extends Pick<LockState, 'data' | 'nowMs' | 'hasTimeZoneChanged'> {
+interface Tick extends Pick<LockState, 'data' | 'nowMs' | 'hasTimeZoneChanged' | 'nextBlock'> {
   isRevision: boolean;
 }
 
@@ -32,7 +38,9 @@ const initialState: LockState = {
   nowMs: 0,
   revision: 0,
   hasTimeZoneChanged: false,
+  nextBlock: null,
   shieldStatus: null,
+  isShieldClear: false,
   readerId: null,
   readingStatus: 'stopped',
 };
@@ -47,16 +55,24 @@ export const lockSlice = createSlice({
       state.data = action.payload;
       state.revision += 1;
     },
+    /** Archiving changes no lock, so it is not a revision. */
+    applyArchive(state, action: PayloadAction<LockData>) {
+      state.data = action.payload;
+    },
     applyTick(state, { payload }: PayloadAction<Tick>) {
       // The plan omits the past, so it is stale once the clock has moved back.
       if (payload.isRevision || payload.nowMs < state.nowMs) state.revision += 1;
       state.data = payload.data;
       state.nowMs = payload.nowMs;
       state.hasTimeZoneChanged = payload.hasTimeZoneChanged;
+      state.nextBlock = payload.nextBlock;
     },
     receiveShieldStatus(state, { payload }: PayloadAction<ShieldStatus>) {
       // Assigning field by field keeps the reference of an unchanged status.
       state.shieldStatus = Object.assign(state.shieldStatus ?? {}, payload);
+    },
+    setShieldClear(state, action: PayloadAction<boolean>) {
+      state.isShieldClear = action.payload;
     },
     setReader(state, action: PayloadAction<Pick<LockState, 'readerId' | 'readingStatus'>>) {
       Object.assign(state, action.payload);
@@ -66,10 +82,23 @@ export const lockSlice = createSlice({
     selectNowMs: (state) => state.nowMs,
     selectBlockedApps: (state) => state.data?.apps ?? NO_APPS,
     selectShieldStatus: (state) => state.shieldStatus,
+    selectIsShieldClear: (state) => state.isShieldClear,
     selectReadingStatus: (state) => state.readingStatus,
   },
 });
 
-export const { receiveLockData, applyTick, receiveShieldStatus, setReader } = lockSlice.actions;
-export const { selectNowMs, selectBlockedApps, selectShieldStatus, selectReadingStatus } =
-  lockSlice.selectors;
+export const {
+  receiveLockData,
+  applyArchive,
+  applyTick,
+  receiveShieldStatus,
+  setShieldClear,
+  setReader,
+} = lockSlice.actions;
+export const {
+  selectNowMs,
+  selectBlockedApps,
+  selectShieldStatus,
+  selectIsShieldClear,
+  selectReadingStatus,
+} = lockSlice.selectors;

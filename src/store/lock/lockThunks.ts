@@ -1,5 +1,5 @@
 // The actions of Onboarding and Home that affect the lock.
-import { enableStartableWindow } from '../../lock/schedule/windows';
+import { enableStartableWindow } from '../../lock/schedule/firstLock';
 import { acceptOffsetDifference } from '../../lock/schedule/zoneChange';
 import type { AppThunk } from '../createAppStore';
 import { updatePreferences } from '../preferences/preferencesSlice';
@@ -12,7 +12,7 @@ export function finishOnboarding(): AppThunk {
   };
 }
 
-/** Locks for the prayer that `selectStartablePrayer` returns. */
+/** Locks for the prayer that `selectStartablePrayer` returns, if there is one. */
 export function startLockNow(): AppThunk {
   return runTick({ editData: enableStartableWindow });
 }

@@ -39,7 +39,7 @@ describe('a prayer lock', () => {
     expect(phone.selectState(selectBlocks)).toMatchObject([{ title: 'Asr', appIds: ['app-0'] }]);
   });
 
-  test('holds at 299 seconds and ends at 300', async () => {
+  test('blocks at 299 seconds and ends at 300', async () => {
     const phone = await TestPhone.createOnboarded();
     await phone.playAudio(299);
     expect(phone.getBlockScreen()).toBe('Dhuhr: 1 minute left to read');
@@ -84,7 +84,7 @@ describe('a prayer lock', () => {
     expect(phone.getBlockScreen()).toBeNull();
   });
 
-  test("at 02:00, yesterday's unmet Isha still holds and can be met", async () => {
+  test("at 02:00, yesterday's unmet Isha still blocks and can be met", async () => {
     const phone = await TestPhone.createOnboarded({ nowMs: Date.parse(`${TUESDAY}T02:00+02:00`) });
     expect(phone.getBlockScreen()).toBe('Isha: 5 minutes left to read');
     await phone.playAudio(300);
@@ -102,7 +102,7 @@ describe('onboarding', () => {
   async function onboardAt(nowMs: number, location = CAIRO): Promise<TestPhone> {
     const phone = await TestPhone.createEmpty(nowMs);
     await phone.launchApp();
-    phone.selection = { apps: createApps(1), hasWholeCategory: false };
+    phone.selection = { apps: createApps(1) };
     await phone.dispatchAction(updatePreferences({ location }));
     await phone.dispatchAction(requestShieldPermission());
     await phone.dispatchAction(pickAndAddApps());
@@ -136,7 +136,7 @@ describe('onboarding', () => {
 
 describe('with the app killed', () => {
   test('each prayer of the next 30 days locks under its own name', async () => {
-    const phone = await TestPhone.createOnboarded();
+    const phone = await TestPhone.createOnboarded({ preferences: { isFridayRuleEnabled: false } });
     phone.killApp();
     for (let dayCount = 1; dayCount <= 30; dayCount++) {
       for (const prayer of PRAYERS) {

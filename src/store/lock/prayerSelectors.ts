@@ -1,9 +1,10 @@
 // Today's prayers and the current reading goal.
 import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 
+import { describeBlock } from '../../lock/plan/blockDescription';
+import { findStartableWindow } from '../../lock/schedule/firstLock';
 import {
   findCurrentWindow,
-  findStartableWindow,
   formatWindowId,
   getLockState,
   GOAL_SECONDS,
@@ -16,8 +17,13 @@ import { selectMustPickAppsAgain } from '../blockedApps/blockedAppThunks';
 import type { RootState } from '../createAppStore';
 import { selectPlace } from '../preferences/preferencesSlice';
 import { createStableSelector } from '../stableSelector';
-import { selectLockData, selectLockSettings, selectPrayerLocks } from './lockSelectors';
-import { selectNowMs, selectShieldStatus } from './lockSlice';
+import {
+  selectLockData,
+  selectLockSettings,
+  selectLockTranslator,
+  selectPrayerLocks,
+} from './lockSelectors';
+import { selectBlockedApps, selectNowMs, selectShieldStatus } from './lockSlice';
 
 export interface PrayerTime {
   prayer: Prayer;
@@ -26,7 +32,7 @@ export interface PrayerTime {
 }
 
 export interface TodayPrayer extends PrayerTime {
-  /** `ineffective` is a lock that the shield cannot enforce. */
+  /** `ineffective` is a lock that blocks nothing: the shield can't enforce it, or there is no app. */
   state: WindowState | 'ineffective';
 }
 
@@ -48,23 +54,35 @@ function listPrayerTimes({ times, isEstimated }: PrayerDay): PrayerTime[] {
 }
 
 /** The calendar date at the place, or in UTC if there is no place. */
-export const selectToday = createStableSelector(
+const selectCalendarDate = createStableSelector(
   [selectNowMs, selectPlace],
   (nowMs, place): CalendarDate => getCalendarDate(nowMs, place?.timeZone ?? 'UTC'),
 );
 
-/**
- * Yesterday, today and tomorrow. Shown times always come from the current settings, although a
- * window that has started keeps the time at which it locked.
- */
+/** The times of the calendar date and of the days around it, by the current settings. */
 const selectNearbyDays = createSelector(
-  [selectToday, selectPlace],
-  (today, place) => {
+  [selectCalendarDate, selectPlace],
+  (calendarDate, place) => {
     if (!place) return [];
-    const dates = [addCalendarDays(today, -1), today, addCalendarDays(today, 1)];
+    const dates = [-2, -1, 0, 1].map((dayCount) => addCalendarDays(calendarDate, dayCount));
     return dates.map((date) => ({ date, ...getPrayerDay(date, place) }));
   },
   { memoize: lruMemoize },
+);
+
+/** The day that runs from the last Fajr to the next. */
+export const selectCurrentPrayerDay = createStableSelector(
+  [selectNearbyDays, selectNowMs],
+  (days, nowMs) => days.findLast(({ times }) => times.fajr <= nowMs) ?? null,
+);
+
+/** The date that the screens show: that of the running lock, or else of the last Fajr. */
+export const selectToday = createStableSelector(
+  [selectPrayerLocks, selectCurrentPrayerDay, selectCalendarDate, selectNowMs],
+  (locks, prayerDay, calendarDate, nowMs): CalendarDate => {
+    const window = findCurrentWindow(locks, nowMs);
+    return window?.metAtMs === null ? window.date : (prayerDay?.date ?? calendarDate);
+  },
 );
 
 /** True when a lock blocks nothing: no permission, a stopped service or voided tokens. */
@@ -74,15 +92,19 @@ export function selectIsShieldIneffective(state: RootState): boolean {
   return status !== null && (status.permission !== 'granted' || status.isServiceStopped);
 }
 
+export function selectCanBlockApps(state: RootState): boolean {
+  return selectBlockedApps(state).length > 0 && !selectIsShieldIneffective(state);
+}
+
 export const selectTodayPrayers = createStableSelector(
-  [selectNearbyDays, selectToday, selectPrayerLocks, selectNowMs, selectIsShieldIneffective],
-  (days, today, locks, nowMs, isShieldIneffective): TodayPrayer[] => {
+  [selectNearbyDays, selectToday, selectPrayerLocks, selectNowMs, selectCanBlockApps],
+  (days, today, locks, nowMs, canBlockApps): TodayPrayer[] => {
     const times = days.filter(({ date }) => date === today).flatMap(listPrayerTimes);
     return times.map((time) => {
       const windowId = formatWindowId(today, time.prayer);
       const lock = locks.find(({ window }) => window.id === windowId);
       const state = lock ? getLockState(lock, nowMs) : 'skipped';
-      return { ...time, state: state === 'locked' && isShieldIneffective ? 'ineffective' : state };
+      return { ...time, state: state === 'locked' && !canBlockApps ? 'ineffective' : state };
     });
   },
 );
@@ -93,18 +115,15 @@ export const selectNextPrayer = createStableSelector(
   (days, nowMs) => days.flatMap(listPrayerTimes).find(({ startMs }) => startMs > nowMs) ?? null,
 );
 
+/** The next prayer or rule that will block an app. `prayer` is null for a rule. */
 export const selectNextLock = createStableSelector(
-  [selectPrayerLocks, selectNowMs],
-  (locks, nowMs) => {
-    const lock = locks.find((candidate) => getLockState(candidate, nowMs) === 'upcoming');
-    return lock ? { prayer: lock.window.prayer, startMs: lock.startMs } : null;
-  },
-);
-
-/** The day that runs from the last Fajr to the next. */
-export const selectCurrentPrayerDay = createStableSelector(
-  [selectNearbyDays, selectNowMs],
-  (days, nowMs) => days.findLast(({ times }) => times.fajr <= nowMs) ?? null,
+  [(state: RootState) => selectLockData(state) && state.lock.nextBlock, selectLockTranslator],
+  (block, translator) =>
+    block && {
+      title: describeBlock(block, translator).title,
+      startMs: block.startMs,
+      prayer: block.kind === 'prayer' ? block.window.prayer : null,
+    },
 );
 
 /** The goal of the latest lock, met or not. Null between Fajr and the day's first lock. */

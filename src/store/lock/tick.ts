@@ -2,12 +2,13 @@
 import { millisecondsInMinute } from 'date-fns/constants';
 
 import { advanceLockData } from '../../lock/advance';
+import { findNextBlock } from '../../lock/plan/nextBlock';
 import type { ReadingSample } from '../../lock/reading/readingCredit';
 import { hasZoneChanged } from '../../lock/schedule/zoneChange';
 import type { LockContext, LockData } from '../../lock/types';
 import type { Clock } from '../../services/clock';
 import type { AppThunk, RootState } from '../createAppStore';
-import { selectLockData, selectLockSettings } from './lockSelectors';
+import { selectLockDataAt, selectLockSettings } from './lockSelectors';
 import { applyTick } from './lockSlice';
 
 interface TickInput {
@@ -28,14 +29,14 @@ export function getLockContext(state: RootState, clock: Clock): LockContext {
 export function runTick({ sample, editData }: TickInput = {}): AppThunk {
   return (dispatch, getState, { clock }) => {
     const nowMs = clock.getEpochMs();
-    const state = { ...getState(), lock: { ...getState().lock, nowMs } };
-    const previousData = selectLockData(state);
+    const state = getState();
+    const previousData = selectLockDataAt(state, nowMs);
     if (!previousData) {
-      dispatch(applyTick({ ...state.lock, isRevision: false }));
+      dispatch(applyTick({ ...state.lock, nowMs, isRevision: false }));
       return;
     }
 
-    const context = getLockContext(state, clock);
+    const context = { ...getLockContext(state, clock), nowMs };
     const advanced = advanceLockData(previousData, context, sample);
     const editedData = editData?.(advanced.data, context) ?? advanced.data;
     const isEdited = editedData !== advanced.data;
@@ -46,6 +47,7 @@ export function runTick({ sample, editData }: TickInput = {}): AppThunk {
         data,
         nowMs,
         hasTimeZoneChanged: hasZoneChanged(data, context),
+        nextBlock: findNextBlock(data, context),
         isRevision: isEdited || advanced.hasScheduleChanged,
       }),
     );

@@ -1,15 +1,15 @@
 // Loads the lock data from SQLite and saves each change. Reads and writes never overlap.
-import { prependArchive } from '../../lock/schedule/archive';
-import type { LockData } from '../../lock/types';
+import { archiveHistory, prependArchive } from '../../lock/schedule/archive';
+import type { LockData, ReadingSession } from '../../lock/types';
 import { loadLockData } from '../../storage/loadLockData';
 import { migrateDatabase } from '../../storage/migrations';
-import { saveLockData } from '../../storage/saveLockData';
+import { saveLockData, saveSessions } from '../../storage/saveLockData';
 import { classifyReadError, classifyWriteError } from '../../storage/storageErrors';
 import type { AppStore, RootState } from '../createAppStore';
-import { recordError, selectRetryCount } from '../errors/errorsSlice';
+import { finishRecovery, recordError, selectRetryCount } from '../errors/errorsSlice';
 import { addAppListener, matchChange } from '../listeners';
 import { selectNeedsArchivedDays } from '../lock/lockSelectors';
-import { receiveLockData } from '../lock/lockSlice';
+import { applyArchive, receiveLockData } from '../lock/lockSlice';
 import { createSerialTask } from '../serialTask';
 import type { StoreScope } from '../storeScope';
 
@@ -20,8 +20,11 @@ const RETRY_DELAY_MS = 15_000;
 /** Returns a function that loads missing data and saves pending changes. It never rejects. */
 export function startDatabaseListener(store: AppStore, scope: StoreScope): () => Promise<void> {
   const { clock, lifecycle, openUserDatabase } = scope.services;
-  /** What the database holds. */
+  /** What the database contains, apart from the sessions. */
   let savedData: LockData | null = null;
+  let savedSessions: ReadingSession[] = [];
+  /** True from the replacement of a damaged file until `savedData` has been read from it. */
+  let isReplaced = false;
   let cancelTimer: (() => void) | null = null;
 
   async function loadData(): Promise<void> {
@@ -36,10 +39,28 @@ export function startDatabaseListener(store: AppStore, scope: StoreScope): () =>
   }
 
   async function saveData(): Promise<void> {
-    const { data } = store.getState().lock;
-    if (!savedData || !data || data === savedData) return;
-    await saveLockData(await openUserDatabase(), savedData, data);
+    const { data, nowMs } = store.getState().lock;
+    if (!savedData || !data || (data === savedData && !isReplaced)) return;
+    const database = await openUserDatabase();
+    if (isReplaced) {
+      savedData = await loadLockData(database, nowMs);
+      isReplaced = false;
+    }
+    await saveLockData(database, savedData, data);
     savedData = data;
+    try {
+      await saveSessions(database, savedSessions, data.sessions);
+      savedSessions = data.sessions;
+    } catch {
+      // No screen shows the sessions, so this is no error for the user. The next save retries.
+    }
+  }
+
+  function archiveSavedData(): void {
+    const { data, nowMs } = store.getState().lock;
+    if (!data || data !== savedData) return;
+    savedData = archiveHistory(data, nowMs);
+    if (savedData !== data) store.dispatch(applyArchive(savedData));
   }
 
   const syncDatabase = createSerialTask(async () => {
@@ -55,6 +76,7 @@ export function startDatabaseListener(store: AppStore, scope: StoreScope): () =>
     }
     try {
       if (scope.isActive()) await saveData();
+      archiveSavedData();
       store.dispatch(recordError('database', null));
     } catch (error) {
       store.dispatch(recordError('database', classifyWriteError(error)));
@@ -66,6 +88,11 @@ export function startDatabaseListener(store: AppStore, scope: StoreScope): () =>
     cancelTimer ??= clock.startTimer(syncDatabase, delayMs);
   }
 
+  function markReplaced(): void {
+    isReplaced = true;
+  }
+
+  store.dispatch(addAppListener({ actionCreator: finishRecovery, effect: markReplaced }));
   const selectRevision = (state: RootState) => state.lock.revision;
   const selectData = (state: RootState) => state.lock.data;
   store.dispatch(

@@ -28,7 +28,12 @@ describe('data stored in format version 1', () => {
 
   test('keeps the apps and the running lock', () => {
     expect(phone.shield.getBlockedTokens()).toEqual(['app-0', 'app-1']);
-    expect(phone.getBlockScreen()).toBe('Dhuhr: 3 minutes left to read');
+    expect(phone.getBlockScreen().split('\n')).toEqual([
+      'Dhuhr: 3 minutes left to read',
+      'Friday Al-Kahf · 108 ayahs left',
+      'Read for 10 minutes · 8 minutes left to read',
+      '10 ayahs of Surah 2 · 9 ayahs left',
+    ]);
   });
 
   test('keeps the rules and their progress', () => {
@@ -52,7 +57,6 @@ describe('data stored in format version 1', () => {
       preferences: { seedColor: 'plum', speed: 1.25, intention: { text: 'نيتي 🌙' } },
       entitlement: { premium: true, status: 'active' },
       azkar: { talliesByDate: { [FRIDAY]: { 'morning.ikhlas': 1 } } },
-      readingPosition: { reelsAyah: { surah: 2, ayah: 255 }, mushafPage: 293 },
     });
   });
 });

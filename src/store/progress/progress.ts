@@ -1,13 +1,13 @@
 // The streak, the badges and the calendar of done and missed days.
 import { BADGE_CODES } from '../../lock/progress/badges';
-import { getMonthResults } from '../../lock/progress/month';
-import { type DayResult, getStreak, NO_STREAK } from '../../lock/progress/streak';
+import { fillMonth } from '../../lock/progress/month';
+import { type DayResult, getDayResults, getStreak, NO_STREAK } from '../../lock/progress/streak';
 import type { BadgeCode, Streak } from '../../lock/types';
-import { loadDays } from '../../storage/loadLockData';
+import { loadMonthDays } from '../../storage/loadLockData';
 import type { AppThunk, RootState } from '../createAppStore';
 import { selectLockData } from '../lock/lockSelectors';
 import { selectNowMs } from '../lock/lockSlice';
-import { selectToday } from '../lock/prayerSelectors';
+import { selectTodayPrayers } from '../lock/prayerSelectors';
 import { createStableSelector } from '../stableSelector';
 
 export interface BadgeView {
@@ -19,6 +19,12 @@ export const selectStreak = createStableSelector(
   [selectLockData, selectNowMs],
   (data, nowMs): Streak => (data ? getStreak(data, nowMs) : NO_STREAK),
 );
+
+/** How many of today's `goalCount` prayers are met. */
+export const selectTodayProgress = createStableSelector([selectTodayPrayers], (prayers) => ({
+  doneCount: prayers.filter(({ state }) => state === 'done').length,
+  goalCount: prayers.filter(({ state }) => state !== 'skipped').length,
+}));
 
 export const selectBadges = createStableSelector(
   [(state: RootState) => selectLockData(state)?.badges],
@@ -32,11 +38,12 @@ export const selectBadges = createStableSelector(
 /** Resolves to one result per date of `month`, formatted `YYYY-MM`. Rejects on a read error. */
 export function loadMonth(month: string): AppThunk<Promise<DayResult[]>> {
   return async (_dispatch, getState, { openUserDatabase }) => {
-    const storedDays = await loadDays(await openUserDatabase(), `${month}-01`, `${month}-31`);
+    const storedDays = await loadMonthDays(await openUserDatabase(), month);
     const state = getState();
     const data = selectLockData(state);
     if (!data) throw new Error(`Cannot load month ${month}: the lock data is unavailable.`);
-    const time = { nowMs: selectNowMs(state), today: selectToday(state) };
-    return getMonthResults(month, storedDays, data, time);
+    const archivedDays = storedDays.filter(({ date }) => date < data.summary.archivedBeforeDate);
+    const days = [...archivedDays, ...data.days];
+    return fillMonth(month, getDayResults(days, data.summary, selectNowMs(state)));
   };
 }

@@ -9,6 +9,7 @@ import { recordError, selectHasReadError, selectRetryCount } from '../errors/err
 import { addAppListener, matchChange } from '../listeners';
 import { selectBlocks } from '../lock/blockSelectors';
 import { selectLockData, selectLockSettings } from '../lock/lockSelectors';
+import { setShieldClear } from '../lock/lockSlice';
 import { getLockContext } from '../lock/tick';
 import { createSerialTask } from '../serialTask';
 import type { StoreScope } from '../storeScope';
@@ -53,11 +54,13 @@ export function startShieldListener(
     return result !== null;
   }
 
-  /** Keeps the present moment right when the plan cannot be stored, as on a full disk. */
-  async function sendFallback(plan: LockPlan | null): Promise<void> {
-    const tokens = getBlockedTokens(plan, clock.getEpochMs());
-    const isApplied = await sendCommand(() => shield.applyTokens(tokens));
-    if (!isApplied && plan && tokens.length === 0) await sendCommand(() => shield.clearBlocks());
+  /**
+   * Keeps the present moment right when the plan cannot be stored, as on a full disk. Resolves to
+   * whether the shield accepted that.
+   */
+  async function sendFallback(plan: LockPlan | null, tokens: string[]): Promise<boolean> {
+    if (await sendCommand(() => shield.applyTokens(tokens))) return true;
+    return plan !== null && tokens.length === 0 && sendCommand(() => shield.clearBlocks());
   }
 
   async function sendPlan(plan: LockPlan | null): Promise<void> {
@@ -76,16 +79,18 @@ export function startShieldListener(
     // Without permission a rejection is expected, and Home already shows the permission banner.
     const hasFailed = !status || (!isSent && status.permission === 'granted');
     store.dispatch(recordError('shield', hasFailed ? 'shieldFailed' : null));
-    if (!isSent) await sendFallback(plan);
+    const tokens = getBlockedTokens(plan, clock.getEpochMs());
+    const isAccepted = isSent || (await sendFallback(plan, tokens));
+    store.dispatch(setShieldClear(isAccepted && tokens.length === 0));
     if (hasFailed) cancelRetry = clock.startTimer(syncShield, retryDelayMs);
     retryDelayMs = hasFailed ? Math.min(retryDelayMs * 2, MAX_RETRY_DELAY_MS) : MIN_RETRY_DELAY_MS;
   }
 
   const syncShield = createSerialTask(async () => {
     cancelRetry?.();
-    // Read before saving, so that the plan holds no unlock that the save did not include.
+    // Read before saving, so that the plan contains no unlock that the save did not include.
     const state = store.getState();
-    // A failed save does not hold the update back: reading must always free the apps.
+    // A failed save does not delay the update: reading must always free the apps.
     await saveChanges();
     if (!scope.isActive() || !selectIsPlanKnown(state)) return;
     const data = selectLockData(state);

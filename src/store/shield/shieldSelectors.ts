@@ -1,6 +1,7 @@
 // What the shield needs from the preferences: language, colours and intention.
 import { createSelector } from '@reduxjs/toolkit';
 
+import { sanitizeIntention } from '../../lock/intention';
 import type { PlanPresentation } from '../../lock/plan/plan';
 import { createShieldAppearance } from '../../lock/plan/shieldAppearance';
 import type { RootState } from '../createAppStore';
@@ -18,5 +19,9 @@ export const selectPlanPresentation = createSelector(
     selectShieldAppearance,
     (state: RootState) => state.preferences.intention?.text ?? '',
   ],
-  (translator, appearance, intention): PlanPresentation => ({ translator, appearance, intention }),
+  (translator, appearance, intention): PlanPresentation => ({
+    translator,
+    appearance,
+    intention: sanitizeIntention(intention),
+  }),
 );
