@@ -6,6 +6,7 @@ import { CALCULATION_SCHEMA, LOCATION_SCHEMA } from '../../prayer/schemas';
 import { PRAYERS } from '../../prayer/types';
 import type { SliceFormat } from '../../storage/sliceFormat';
 import { SEED_COLOR_NAMES } from '../../theme/colors';
+import { migrateCalculation } from '../location/calculationMigration';
 import type { Preferences } from './preferencesSlice';
 
 export const PREFERENCES_FORMAT: SliceFormat<Preferences> = {
@@ -22,9 +23,11 @@ export const PREFERENCES_FORMAT: SliceFormat<Preferences> = {
     textSize: v.number(),
     location: v.nullable(LOCATION_SCHEMA),
     calculation: CALCULATION_SCHEMA,
+    isSuggestionPending: v.boolean(),
     enabledPrayers: v.pipe(v.array(v.picklist(PRAYERS)), v.nonEmpty()),
     isFridayRuleEnabled: v.boolean(),
     intention: v.nullable(v.object({ text: v.string(), updatedAtMs: v.number() })),
     onboardedAtMs: v.nullable(v.number()),
   },
+  migrations: { 2: migrateCalculation },
 };

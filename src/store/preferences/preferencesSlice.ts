@@ -42,6 +42,8 @@ export interface Preferences {
   location: Location | null;
   /** How prayer times are calculated at `location`. */
   calculation: Calculation;
+  /** True from choosing `location` until its country's suggested calculation is taken or declined. */
+  isSuggestionPending: boolean;
   /** The prayers that start a lock, in daily order. Never empty. */
   enabledPrayers: Prayer[];
   /** Whether the Al-Kahf rule arms on Fridays. */
@@ -66,6 +68,7 @@ export function createDefaultPreferences(): Preferences {
     textSize: TEXT_SIZE.default,
     location: null,
     calculation: { method: DEFAULT_METHOD, asrSchool: 'standard' },
+    isSuggestionPending: false,
     enabledPrayers: [...PRAYERS],
     isFridayRuleEnabled: true,
     intention: null,
