@@ -14,6 +14,7 @@ import type { LockContext, LockData, LockDay } from '../types';
 const COOLDOWN_MS = 2 * millisecondsInDay;
 
 export interface Pause extends BoundedRange {
+  firstDate: CalendarDate;
   /** Locks resume at the Fajr of this date, which is `endMs`. */
   resumeDate: CalendarDate;
   /** The paused days that have not ended. */
@@ -54,6 +55,7 @@ export function findPause(days: LockDay[], nowMs: number): Pause | null {
   return {
     startMs: firstDay.windows.fajr.startMs,
     endMs: lastDay.endMs,
+    firstDate: firstDay.date,
     resumeDate: addCalendarDays(lastDay.date, 1),
     remainingDayCount: pausedDays.filter(({ windows }) => nowMs < windows.isha.endMs).length,
     phase: getPhase(firstDay, lastDay, nowMs),

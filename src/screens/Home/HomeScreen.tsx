@@ -2,9 +2,13 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { type ReactNode, useCallback } from 'react';
 
+import { ClockDifferenceNote } from '../../components/location/ClockDifferenceNote';
+import { PauseRow } from '../../components/pause/PauseRow';
+import { Card } from '../../components/ui/Card';
 import { Screen } from '../../components/ui/Screen';
 import { useTranslator } from '../../i18n/TranslatorContext';
-import { useAppDispatch } from '../../store/hooks';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { selectPauseOffer } from '../../store/lock/pause';
 import { startMinuteTicks } from '../../store/lock/tick';
 import { ActiveRules } from './ActiveRules';
 import { HomeBanners } from './HomeBanners';
@@ -16,6 +20,7 @@ import { StatusCard } from './StatusCard';
 export function HomeScreen(): ReactNode {
   const dispatch = useAppDispatch();
   const { t } = useTranslator();
+  const canPause = useAppSelector((state) => selectPauseOffer(state) !== null);
   useFocusEffect(useCallback(() => dispatch(startMinuteTicks()), [dispatch]));
 
   return (
@@ -25,6 +30,12 @@ export function HomeScreen(): ReactNode {
       <ActiveRules />
       <Shortcuts />
       <PrayerList />
+      <ClockDifferenceNote />
+      {canPause && (
+        <Card>
+          <PauseRow />
+        </Card>
+      )}
     </Screen>
   );
 }

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { PrayerStar } from '../../components/prayers/PrayerStar';
 import { PrayerTime } from '../../components/prayers/PrayerTime';
 import { Text } from '../../components/ui/Text';
+import { useIsLargeText } from '../../components/ui/useIsLargeText';
 import { useTranslator } from '../../i18n/TranslatorContext';
 import type { TodayPrayer } from '../../store/lock/prayerSelectors';
 import { useColors } from '../../theme/ColorsContext';
@@ -13,6 +14,7 @@ import { RADII, SPACING } from '../../theme/metrics';
 export function PrayerCard({ prayer, startMs, isEstimated, state }: TodayPrayer): ReactNode {
   const colors = useColors();
   const { t } = useTranslator();
+  const isLargeText = useIsLargeText();
   const isLocked = state === 'locked';
   const stateColor = isLocked || state === 'done' ? 'accent' : 'textMuted';
 
@@ -26,7 +28,7 @@ export function PrayerCard({ prayer, startMs, isEstimated, state }: TodayPrayer)
       ]}
     >
       <PrayerStar prayer={prayer} state={state} />
-      <View style={styles.texts}>
+      <View style={[styles.texts, isLargeText && styles.largeTexts]}>
         <Text variant="label">{t(`common.prayers.${prayer}`)}</Text>
         <Text variant="caption" color={stateColor}>
           {t(`home.states.${state}`)}
@@ -40,8 +42,10 @@ export function PrayerCard({ prayer, startMs, isEstimated, state }: TodayPrayer)
 const styles = StyleSheet.create({
   card: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
     alignItems: 'center',
-    gap: SPACING.md,
+    columnGap: SPACING.md,
     borderWidth: 1,
     borderRadius: RADII.pill,
     paddingStart: SPACING.md,
@@ -49,4 +53,6 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.xs,
   },
   texts: { flex: 1 },
+  // The time wraps to a line of its own.
+  largeTexts: { minWidth: '75%' },
 });

@@ -10,6 +10,7 @@ import { useTranslator } from '../../i18n/TranslatorContext';
 import { useAppNavigation } from '../../navigation/routes';
 import { selectAzkarPeriod } from '../../store/azkar/azkarSelectors';
 import { useAppSelector } from '../../store/hooks';
+import { selectHasLockData } from '../../store/lock/lockSelectors';
 import { selectStreak } from '../../store/progress/progress';
 import { useColors } from '../../theme/ColorsContext';
 import { RADII, SPACING } from '../../theme/metrics';
@@ -47,6 +48,7 @@ function Tile({ routeName, icon, title, value }: TileProps): ReactNode {
 export function Shortcuts(): ReactNode {
   const { t } = useTranslator();
   const streakDayCount = useAppSelector((state) => selectStreak(state).current);
+  const isStreakKnown = useAppSelector(selectHasLockData);
   const azkarPeriod = useAppSelector(selectAzkarPeriod);
 
   return (
@@ -55,7 +57,11 @@ export function Shortcuts(): ReactNode {
         routeName="Progress"
         icon="flame-outline"
         title={t('home.streak')}
-        value={t('progress.dayCount', { count: streakDayCount })}
+        value={
+          isStreakKnown
+            ? t('progress.dayCount', { count: streakDayCount })
+            : t('progress.unavailable')
+        }
       />
       <Tile
         routeName="Azkar"

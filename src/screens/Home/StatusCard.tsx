@@ -2,19 +2,21 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { useNextLockText } from '../../components/lock/useNextLockText';
 import { Button } from '../../components/ui/Button';
 import { Card } from '../../components/ui/Card';
-import { Text } from '../../components/ui/Text';
+import { Icon } from '../../components/ui/Icon';
+import { Note } from '../../components/ui/Note';
+import { Star } from '../../components/ui/Star';
 import { useTranslator } from '../../i18n/TranslatorContext';
 import { useAppNavigation } from '../../navigation/routes';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { selectBlocks } from '../../store/lock/blockSelectors';
 import { startLockNow } from '../../store/lock/lockThunks';
-import { selectStartablePrayer } from '../../store/lock/prayerSelectors';
+import { selectIsPaused, selectPause } from '../../store/lock/pause';
+import { selectCanBlockApps, selectStartablePrayer } from '../../store/lock/prayerSelectors';
 import { SPACING } from '../../theme/metrics';
-import { selectLockStatus } from './lockStatus';
 import { MinutesRing } from './MinutesRing';
+import { PauseButton } from './PauseButton';
+import { StatusTexts } from './StatusTexts';
 
 /** With less room than this, at the system's font scale, the texts wrap below the ring. */
 const MIN_TEXT_WIDTH = 128;
@@ -24,50 +26,40 @@ export function StatusCard(): ReactNode {
   const navigation = useAppNavigation();
   const { t } = useTranslator();
   const { fontScale } = useWindowDimensions();
-  const status = useAppSelector(selectLockStatus);
-  const [firstBlock] = useAppSelector(selectBlocks);
-  const nextLock = useNextLockText();
+  const pause = useAppSelector(selectPause);
+  const isPaused = useAppSelector(selectIsPaused);
   const startablePrayer = useAppSelector(selectStartablePrayer);
+  const canBlockApps = useAppSelector(selectCanBlockApps);
+
+  function openReader(): void {
+    dispatch(startLockNow());
+    navigation.navigate('Reels', { source: 'shield' });
+  }
 
   return (
     <Card style={styles.card} testID="lock-status">
       <View style={styles.summary}>
-        <MinutesRing />
+        {isPaused ? (
+          <Star size={96} color="accent">
+            <Icon name="pause" size={34} color="accent" />
+          </Star>
+        ) : (
+          <MinutesRing />
+        )}
         <View style={[styles.texts, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
-          <Text role="heading" variant="heading">
-            {t(`home.status.${status}`)}
-          </Text>
-          {firstBlock && (
-            <View>
-              <Text variant="label" color="accent">
-                {firstBlock.title}
-              </Text>
-              <Text color="textMuted">{firstBlock.detail}</Text>
-            </View>
-          )}
-          {status === 'unlocked' && nextLock && <Text color="textMuted">{nextLock}</Text>}
+          <StatusTexts />
         </View>
       </View>
       <Button
         icon="book-outline"
         label={t('home.readNow')}
-        onPress={() => navigation.navigate('Reels', firstBlock?.firstUnreadAyah ?? undefined)}
+        onPress={openReader}
         testID="read-now"
       />
-      {startablePrayer && (
-        <>
-          <Text variant="caption" color="textMuted" isCentered>
-            {t('home.startNote', { prayer: t(`common.prayers.${startablePrayer}`) })}
-          </Text>
-          <Button
-            variant="secondary"
-            icon="lock-closed-outline"
-            label={t('home.startNow')}
-            onPress={() => dispatch(startLockNow())}
-            testID="start-now"
-          />
-        </>
+      {startablePrayer && canBlockApps && (
+        <Note>{t('home.startNote', { prayer: t(`common.prayers.${startablePrayer}`) })}</Note>
       )}
+      {pause && <PauseButton pause={pause} />}
     </Card>
   );
 }

@@ -1,22 +1,26 @@
 // The six badges. An earned badge is a filled star with the date it was earned.
-import { millisecondsInMinute } from 'date-fns/constants';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { useDateFormatter } from '../../components/time/useDateFormatter';
 import { Card } from '../../components/ui/Card';
 import { Icon, type IconName } from '../../components/ui/Icon';
 import { Star } from '../../components/ui/Star';
 import { Text } from '../../components/ui/Text';
 import { useTranslator } from '../../i18n/TranslatorContext';
 import type { BadgeCode } from '../../lock/types';
-import { useServices } from '../../services/ServicesContext';
 import { useAppSelector } from '../../store/hooks';
 import { selectBadges } from '../../store/progress/progress';
 import { SPACING } from '../../theme/metrics';
 
+/** At the system's default font scale. Larger text gets fewer columns. */
+const MIN_BADGE_WIDTH = 80;
+const DATE_OPTIONS = { year: 'numeric', month: 'short', day: 'numeric' } as const;
+
 export function BadgeGrid(): ReactNode {
-  const { clock } = useServices();
-  const { t, formatUtcInstant } = useTranslator();
+  const { t } = useTranslator();
+  const { fontScale } = useWindowDimensions();
+  const formatDate = useDateFormatter();
   const badges = useAppSelector(selectBadges);
   const appearances: Record<BadgeCode, { icon: IconName; name: string }> = {
     streak3: { icon: 'leaf-outline', name: t('progress.streakBadge', { count: 3 }) },
@@ -27,21 +31,17 @@ export function BadgeGrid(): ReactNode {
     tenRules: { icon: 'shield-checkmark-outline', name: t('progress.badges.tenRules') },
   };
 
-  function formatEarnedDate(epochMs: number): string {
-    const offsetMs = clock.getUtcOffsetMinutes(epochMs) * millisecondsInMinute;
-    return formatUtcInstant(epochMs + offsetMs, {
-      year: 'numeric',
-      month: 'short',
-      day: 'numeric',
-    });
-  }
-
   return (
     <Card style={styles.grid}>
       {badges.map(({ code, earnedAtMs }) => {
         const isEarned = earnedAtMs !== null;
         return (
-          <View key={code} accessible testID={`badge-${code}`} style={styles.badge}>
+          <View
+            key={code}
+            accessible
+            testID={`badge-${code}`}
+            style={[styles.badge, { minWidth: MIN_BADGE_WIDTH * fontScale }]}
+          >
             <Star size={64} color={isEarned ? 'accent' : 'border'} isFilled={isEarned}>
               <Icon
                 name={appearances[code].icon}
@@ -53,7 +53,7 @@ export function BadgeGrid(): ReactNode {
               {appearances[code].name}
             </Text>
             <Text variant="caption" color={isEarned ? 'accent' : 'textMuted'} isCentered>
-              {isEarned ? formatEarnedDate(earnedAtMs) : t('progress.notEarned')}
+              {isEarned ? formatDate(earnedAtMs, DATE_OPTIONS) : t('progress.notEarned')}
             </Text>
           </View>
         );

@@ -2,15 +2,16 @@
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Banner } from '../../components/ui/Banner';
 import { Card } from '../../components/ui/Card';
 import { IconButton } from '../../components/ui/IconButton';
 import { Text } from '../../components/ui/Text';
 import { useTranslator } from '../../i18n/TranslatorContext';
 import { useAppSelector } from '../../store/hooks';
 import { selectToday } from '../../store/lock/prayerSelectors';
+import { selectActivationDate } from '../../store/progress/progress';
 import { SPACING } from '../../theme/metrics';
 import { DayMarker } from './DayMarker';
+import { MonthError } from './MonthError';
 import { MonthGrid } from './MonthGrid';
 import { addCalendarMonths, getMonthOfDate } from './monthLayout';
 import { useMonthOutcomes } from './useMonthOutcomes';
@@ -18,9 +19,10 @@ import { useMonthOutcomes } from './useMonthOutcomes';
 export function Calendar(): ReactNode {
   const { t, formatDate } = useTranslator();
   const today = useAppSelector(selectToday);
+  const firstDate = useAppSelector(selectActivationDate) ?? today;
   // The month on display.
   const [month, setMonth] = useState(getMonthOfDate(today));
-  const { outcomesByDate, hasFailed, loadOutcomes } = useMonthOutcomes(month);
+  const { data: results = [], error, refetch } = useMonthOutcomes(month);
 
   return (
     <Card>
@@ -28,6 +30,7 @@ export function Calendar(): ReactNode {
         <IconButton
           icon="chevron-back"
           label={t('progress.previousMonth')}
+          isDisabled={month <= getMonthOfDate(firstDate)}
           onPress={() => setMonth(addCalendarMonths(month, -1))}
         />
         <Text role="heading" aria-live="polite" variant="heading" isCentered style={styles.title}>
@@ -40,17 +43,13 @@ export function Calendar(): ReactNode {
           onPress={() => setMonth(addCalendarMonths(month, 1))}
         />
       </View>
-      {hasFailed ? (
-        <Banner
-          severity="info"
-          message={t('progress.loadFailed')}
-          action={{ label: t('common.retry'), onPress: loadOutcomes }}
-        />
+      {error ? (
+        <MonthError error={error} onRetry={refetch} />
       ) : (
-        <MonthGrid month={month} today={today} outcomesByDate={outcomesByDate} />
+        <MonthGrid month={month} today={today} results={results} />
       )}
       <View aria-hidden style={styles.legend}>
-        {(['done', 'missed'] as const).map((outcome) => (
+        {(['done', 'missed', 'paused'] as const).map((outcome) => (
           <View key={outcome} style={styles.row}>
             <DayMarker outcome={outcome} size={18} />
             <Text variant="caption" color="textMuted">
@@ -70,7 +69,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'center',
-    columnGap: SPACING.xl,
+    columnGap: SPACING.lg,
     marginTop: SPACING.xs,
   },
 });

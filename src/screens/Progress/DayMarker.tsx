@@ -1,4 +1,4 @@
-// The shape that shows a day's outcome: a filled star when done, a ring when missed.
+// A day's outcome as a shape: a star when done, a ring when missed, a dashed ring when paused.
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -25,7 +25,7 @@ export function DayMarker({ outcome, size, children }: Props): ReactNode {
       </Star>
     );
   }
-  if (outcome !== 'missed') return children;
+  if (outcome !== 'missed' && outcome !== 'paused') return children;
 
   const diameter = size * RING_SCALE;
   return (
@@ -33,7 +33,8 @@ export function DayMarker({ outcome, size, children }: Props): ReactNode {
       style={[
         styles.ring,
         { width: diameter, height: diameter, borderRadius: diameter / 2 },
-        { backgroundColor: colors.sheet, borderColor: colors.border },
+        { borderColor: colors.border },
+        outcome === 'missed' ? { backgroundColor: colors.sheet } : styles.dashed,
       ]}
     >
       {children}
@@ -43,4 +44,5 @@ export function DayMarker({ outcome, size, children }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   ring: { borderWidth: 1, alignItems: 'center', justifyContent: 'center' },
+  dashed: { borderStyle: 'dashed' },
 });

@@ -2,13 +2,19 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { ErrorBanners } from '../../components/errors/ErrorBanners';
 import { Card } from '../../components/ui/Card';
+import { EmptyState } from '../../components/ui/EmptyState';
+import { LoadingState } from '../../components/ui/LoadingState';
 import { Screen } from '../../components/ui/Screen';
 import { SectionTitle } from '../../components/ui/SectionTitle';
 import { Text } from '../../components/ui/Text';
+import { useIsLargeText } from '../../components/ui/useIsLargeText';
 import { useTranslator } from '../../i18n/TranslatorContext';
 import { useGoBack } from '../../navigation/routes';
+import { selectHasReadError } from '../../store/errors/errorsSlice';
 import { useAppSelector } from '../../store/hooks';
+import { selectHasLockData } from '../../store/lock/lockSelectors';
 import { selectStreak } from '../../store/progress/progress';
 import { SPACING } from '../../theme/metrics';
 import { BadgeGrid } from './BadgeGrid';
@@ -35,14 +41,14 @@ function StreakCard({ label, dayCount, testID }: Props): ReactNode {
   );
 }
 
-export function ProgressScreen(): ReactNode {
-  const goBack = useGoBack();
+function ProgressContent(): ReactNode {
   const { t } = useTranslator();
+  const isLargeText = useIsLargeText();
   const { current, best } = useAppSelector(selectStreak);
 
   return (
-    <Screen title={t('progress.title')} onBack={goBack} testID="screen-Progress">
-      <View style={styles.streaks}>
+    <>
+      <View style={[styles.streaks, !isLargeText && styles.row]}>
         <StreakCard
           label={t('progress.currentStreak')}
           dayCount={current}
@@ -56,11 +62,32 @@ export function ProgressScreen(): ReactNode {
       </Text>
       <SectionTitle>{t('progress.badgesTitle')}</SectionTitle>
       <BadgeGrid />
+    </>
+  );
+}
+
+export function ProgressScreen(): ReactNode {
+  const goBack = useGoBack();
+  const { t } = useTranslator();
+  const hasLockData = useAppSelector(selectHasLockData);
+  const hasReadError = useAppSelector(selectHasReadError);
+
+  return (
+    <Screen title={t('progress.title')} onBack={goBack} testID="screen-Progress">
+      {hasLockData && <ProgressContent />}
+      {!hasLockData && !hasReadError && <LoadingState />}
+      {hasReadError && (
+        <>
+          <ErrorBanners />
+          <EmptyState icon="flame-outline" message={t('progress.unreadable')} />
+        </>
+      )}
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  streaks: { flexDirection: 'row', gap: SPACING.md },
-  streakCard: { flex: 1, gap: 0, justifyContent: 'space-between' },
+  streaks: { gap: SPACING.md },
+  row: { flexDirection: 'row' },
+  streakCard: { width: '100%', flexShrink: 1, gap: 0, justifyContent: 'space-between' },
 });

@@ -32,6 +32,10 @@ export function selectLockData(state: RootState): LockData | null {
   return selectLockDataAt(state, state.lock.nowMs);
 }
 
+export function selectHasLockData(state: RootState): boolean {
+  return selectLockData(state) !== null;
+}
+
 export const selectLockSettings = createSelector(
   [
     (state: RootState) => (state.preferences.onboardedAtMs === null ? null : selectPlace(state)),

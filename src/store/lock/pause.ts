@@ -1,6 +1,6 @@
 // The pause's selectors and actions.
 import { addPausedDays, findPause, getPauseOffer, removePause } from '../../lock/pause/pause';
-import type { AppThunk } from '../createAppStore';
+import type { AppThunk, RootState } from '../createAppStore';
 import { createStableSelector } from '../stableSelector';
 import { selectLockData, selectLockSettings } from './lockSelectors';
 import { selectNowMs } from './lockSlice';
@@ -11,6 +11,11 @@ export const selectPause = createStableSelector(
   [selectLockData, selectLockSettings, selectNowMs],
   (data, { place }, nowMs) => data && place && findPause(data.days, nowMs),
 );
+
+export function selectIsPaused(state: RootState): boolean {
+  const pause = selectPause(state);
+  return pause !== null && pause.phase !== 'scheduled';
+}
 
 /** Null while locking is off. */
 export const selectPauseOffer = createStableSelector(

@@ -1,9 +1,9 @@
 // Runs a tick at each boundary, on each settings change and on entering or leaving the foreground.
 import { findNextBoundaryMs } from '../../lock/advance';
-import type { AppStore, RootState } from '../createAppStore';
+import type { AppStore } from '../createAppStore';
 import { addAppListener, matchChange } from '../listeners';
 import type { StoreScope } from '../storeScope';
-import { selectLockData, selectLockSettings } from './lockSelectors';
+import { selectHasLockData, selectLockData, selectLockSettings } from './lockSelectors';
 import { selectNowMs } from './lockSlice';
 import { getLockContext, runTick } from './tick';
 
@@ -24,7 +24,6 @@ export function startTickListener(store: AppStore, scope: StoreScope): void {
     cancelTimer = clock.startTimer(handleTrigger, boundaryMs - selectNowMs(state));
   }
 
-  const selectHasLockData = (state: RootState) => selectLockData(state) !== null;
   store.dispatch(
     addAppListener({
       predicate: matchChange(selectLockSettings, selectHasLockData),

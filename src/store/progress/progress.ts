@@ -3,11 +3,14 @@ import { BADGE_CODES } from '../../lock/progress/badges';
 import { fillMonth } from '../../lock/progress/month';
 import { type DayResult, getDayResults, getStreak, NO_STREAK } from '../../lock/progress/streak';
 import type { BadgeCode, Streak } from '../../lock/types';
+import { getCalendarDate } from '../../prayer/calendar';
+import type { CalendarDate } from '../../prayer/types';
 import { loadMonthDays } from '../../storage/loadLockData';
 import type { AppThunk, RootState } from '../createAppStore';
 import { selectLockData } from '../lock/lockSelectors';
 import { selectNowMs } from '../lock/lockSlice';
 import { selectTodayPrayers } from '../lock/prayerSelectors';
+import { selectPlace } from '../preferences/preferencesSlice';
 import { createStableSelector } from '../stableSelector';
 
 export interface BadgeView {
@@ -19,6 +22,19 @@ export const selectStreak = createStableSelector(
   [selectLockData, selectNowMs],
   (data, nowMs): Streak => (data ? getStreak(data, nowMs) : NO_STREAK),
 );
+
+/** The results of the days that are not archived. */
+export const selectRecentDayResults = createStableSelector(
+  [selectLockData, selectNowMs],
+  (data, nowMs): DayResult[] => (data ? getDayResults(data.days, data.summary, nowMs) : []),
+);
+
+/** The date on which locking was first activated, or null before that. */
+export function selectActivationDate(state: RootState): CalendarDate | null {
+  const activatedAtMs = selectLockData(state)?.summary.activatedAtMs ?? null;
+  const timeZone = selectPlace(state)?.timeZone ?? 'UTC';
+  return activatedAtMs === null ? null : getCalendarDate(activatedAtMs, timeZone);
+}
 
 /** How many of today's `goalCount` prayers are met. */
 export const selectTodayProgress = createStableSelector([selectTodayPrayers], (prayers) => ({
