@@ -1,5 +1,6 @@
 // A notifier that keeps its reminders in memory, for tests and the control panel to read and tap.
-import type { Notifier, Reminder } from '../../src/services/notifier';
+import type { Reminder } from '../../src/lock/plan/reminders';
+import type { Notifier } from '../../src/services/notifier';
 import { addFieldListener, createObservableState, type ObservableState } from './observableState';
 
 interface NotifierState {

@@ -2,7 +2,8 @@
 import * as Notifications from 'expo-notifications';
 import { Linking, Platform } from 'react-native';
 
-import type { Notifier, Reminder } from './notifier';
+import type { Reminder } from '../lock/plan/reminders';
+import type { Notifier } from './notifier';
 
 const CHANNEL_ID = 'reminders';
 /** Distinguishes reminders from the shield's notifications. */

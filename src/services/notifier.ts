@@ -1,11 +1,5 @@
 // The interface to local notifications.
-
-export interface Reminder {
-  /** Epoch milliseconds, unique within a schedule. */
-  dueAtMs: number;
-  title: string;
-  body: string;
-}
+import type { Reminder } from '../lock/plan/reminders';
 
 export interface Notifier {
   hasPermission(): Promise<boolean>;

@@ -1,17 +1,26 @@
 // Copies every row that can still be read from a damaged user database into an empty one.
 import type { Database } from '../sqlite/database';
-import { runTransaction } from '../sqlite/transaction';
 import { type SqlRow, upsertRows } from '../sqlite/upsertRows';
+import { loadLockData } from './loadLockData';
 import { migrateDatabase } from './migrations';
 
 const MAX_BATCH_SIZE = 1024;
 
-/** Each table with the columns that order its rows on disk. */
+interface Table {
+  name: string;
+  /** 0 or 1. */
+  isWithoutRowid: number;
+}
+
+/** A row of `PRAGMA table_info`. `pk` is 0 outside the primary key. */
+interface Column {
+  name: string;
+  notnull: number;
+  pk: number;
+}
+
 const TABLES_SQL = `
-  SELECT name, CASE WHEN wr THEN (
-    SELECT group_concat(name) FROM pragma_table_info(tables.name) WHERE pk > 0
-  ) ELSE 'rowid' END AS keyColumns
-  FROM pragma_table_list AS tables WHERE name NOT LIKE 'sqlite_%'`;
+  SELECT name, wr AS isWithoutRowid FROM pragma_table_list WHERE name NOT LIKE 'sqlite_%'`;
 
 /** The rows of `selectSql` before its first damaged page. A query that reaches one returns none. */
 async function readLeadingRows(database: Database, selectSql: string): Promise<SqlRow[]> {
@@ -28,25 +37,34 @@ async function readLeadingRows(database: Database, selectSql: string): Promise<S
   return rows;
 }
 
+async function copyTable(damaged: Database, replacement: Database, table: Table): Promise<void> {
+  const columns = await replacement.getAllAsync<Column>(`PRAGMA table_info(${table.name})`, []);
+  const keyNames = table.isWithoutRowid
+    ? columns.filter(({ pk }) => pk > 0).map(({ name }) => name)
+    : ['rowid'];
+  // A record in a page that was cut short reads as nulls.
+  const isComplete = (row: SqlRow) =>
+    columns.every(({ name, notnull }) => !notnull || row[name] !== null);
+
+  // Scanning from both ends reaches the rows on either side of the damage.
+  for (const direction of ['ASC', 'DESC']) {
+    const ordering = keyNames.map((name) => `${name} ${direction}`).join();
+    const rows = await readLeadingRows(damaged, `SELECT * FROM ${table.name} ORDER BY ${ordering}`);
+    await upsertRows(replacement, table.name, rows.filter(isComplete));
+  }
+}
+
 export async function salvageDatabase(damaged: Database, replacement: Database): Promise<void> {
   await migrateDatabase(replacement);
   // Without it, SQLite rejects every query on a file that is shorter than its header says.
   await damaged.execAsync('PRAGMA writable_schema = ON').catch(() => undefined);
 
-  const tables = await replacement.getAllAsync<{ name: string; keyColumns: string }>(
-    TABLES_SQL,
-    [],
-  );
-  for (const { name, keyColumns } of tables) {
-    // Scanning from both ends reaches the rows on either side of the damage.
-    for (const direction of ['ASC', 'DESC']) {
-      const ordering = keyColumns.split(',').map((column) => `${column} ${direction}`);
-      const rows = await readLeadingRows(
-        damaged,
-        `SELECT * FROM ${name} ORDER BY ${ordering.join()}`,
-      );
-      await runTransaction(replacement, () => upsertRows(replacement, name, rows));
-    }
+  for (const table of await replacement.getAllAsync<Table>(TABLES_SQL, [])) {
+    await copyTable(damaged, replacement, table);
+    // A readable row can still contain damaged JSON, which would make the replacement unreadable.
+    await loadLockData(replacement, 0).catch(() =>
+      replacement.execAsync(`DELETE FROM ${table.name}`),
+    );
   }
   // The next tick then regenerates lost windows, and skips the prayers that could not lock.
   await replacement.execAsync('UPDATE summary SET settings_key = NULL');

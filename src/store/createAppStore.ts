@@ -27,6 +27,7 @@ import { createSlicePersistence, type PersistSlice } from './persistence/slicePe
 import { PREFERENCES_FORMAT } from './preferences/preferencesFormat';
 import { preferencesSlice } from './preferences/preferencesSlice';
 import { READING_POSITION_FORMAT, readingPositionSlice } from './reading/readingPositionSlice';
+import { startReminderListener } from './reminders/reminderListener';
 import { REMINDERS_FORMAT, remindersSlice } from './reminders/remindersSlice';
 import { startShieldListener } from './shield/shieldListener';
 import { createStoreScope, type StoreScope } from './storeScope';
@@ -95,6 +96,7 @@ export function createAppStore(services: Services): StoreHandle {
     const syncDatabase = startDatabaseListener(store, scope);
     startShieldListener(store, scope, syncDatabase);
     startBlockedAppsListener(store, scope);
+    startReminderListener(store, scope);
     store.dispatch(
       addAppListener({
         predicate: matchChange(selectIsRehydrated),

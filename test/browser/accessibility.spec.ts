@@ -48,13 +48,21 @@ test('every dialog is accessible', async ({ page, phone }) => {
 test('every onboarding step is accessible', async ({ page, phone }) => {
   await phone.openScenario('fresh');
   await expectAccessible(page, 'welcome');
-  await page.getByTestId('onboarding-next').click();
+  await phone.continueOnboarding();
   await page.getByTestId('locate').click();
   await expect(page.getByTestId('chosen-place')).toBeVisible();
 
-  for (const stepName of ['place', 'method', 'permission', 'apps', 'prayers', 'intention']) {
+  for (const stepName of [
+    'place',
+    'method',
+    'permission',
+    'apps',
+    'prayers',
+    'reminders',
+    'intention',
+  ]) {
     await expectAccessible(page, stepName);
-    await page.getByTestId('onboarding-next').click();
+    await phone.continueOnboarding();
   }
   await expect(page.getByTestId('screen-Home')).toBeVisible();
 });

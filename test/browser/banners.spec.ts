@@ -16,7 +16,7 @@ test('a revoked permission shows the banner and marks the lock ineffective', asy
   await phone.setSwitches({ shield: { permission: 'denied' } });
 
   await expect(page.getByTestId('banner-permission')).toBeVisible();
-  await expect(page.getByTestId('prayer-dhuhr')).toContainText('Lock ineffective');
+  await expect(page.getByTestId('prayer-dhuhr')).toContainText('Not read yet, apps open');
 });
 
 test("the permission banner's button restores the lock", async ({ page, phone }) => {

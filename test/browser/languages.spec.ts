@@ -39,7 +39,6 @@ async function checkOnboarding(phone: PhoneDriver, language: Language): Promise<
   const { page } = phone;
   const { t } = createTranslator(language);
   const screen = page.getByTestId('screen-Onboarding');
-  const nextButton = page.getByTestId('onboarding-next');
 
   async function checkStep(titleKey: MessageKey): Promise<void> {
     await expect(screen.getByRole('heading').first()).toHaveText(t(titleKey));
@@ -47,14 +46,14 @@ async function checkOnboarding(phone: PhoneDriver, language: Language): Promise<
   }
 
   await checkStep('common.appName');
-  await nextButton.click();
+  await phone.continueOnboarding();
   await checkStep('setup.place.title');
   await page.getByTestId('locate').click();
   await expect(page.getByTestId('chosen-place')).toBeVisible();
   await checkStep('setup.place.title');
-  await nextButton.click();
+  await phone.continueOnboarding();
   await checkStep('setup.method.title');
-  await nextButton.click();
+  await phone.continueOnboarding();
   await checkStep('setup.permission.title');
   await page.getByTestId('request-permission').click();
   await phone.answerPermissionPrompt('allow');
@@ -62,12 +61,14 @@ async function checkOnboarding(phone: PhoneDriver, language: Language): Promise<
   await phone.pickApps([0]);
   await expect(page.getByTestId('blocked-app')).toBeVisible();
   await checkStep('setup.apps.title');
-  await nextButton.click();
+  await phone.continueOnboarding();
   await checkStep('setup.prayers.title');
-  await nextButton.click();
+  await phone.continueOnboarding();
+  await checkStep('reminders.title');
+  await phone.continueOnboarding();
   await checkStep('setup.intention.title');
   await page.getByTestId('intention-input').fill(t('setup.welcome.tagline'));
-  await nextButton.click();
+  await phone.continueOnboarding();
 }
 
 async function checkRoute(
@@ -104,7 +105,7 @@ for (const language of LANGUAGE_CODES) {
 
       await checkText(page.getByTestId('screen-Home'), 'Home before the first lock', language);
       await checkText(page.getByRole('tablist'), 'the tab bar', language);
-      await page.getByTestId('start-now').click();
+      await page.getByTestId('read-now').click();
       await phone.openApp();
       await checkText(phone.blockScreen, 'the block screen', language);
 

@@ -5,12 +5,12 @@ import type { PhoneDriver } from './support/PhoneDriver';
 /** Continues past, or skips, each step before the one named `title`. */
 async function advanceToStep({ page }: PhoneDriver, title: string): Promise<void> {
   const heading = page.getByTestId('screen-Onboarding').getByRole('heading').first();
-  while ((await heading.innerText()) !== title) await page.getByTestId('onboarding-next').click();
+  while ((await heading.innerText()) !== title) await phone.continueOnboarding();
 }
 
 async function finishOnboarding(phone: PhoneDriver): Promise<void> {
   await advanceToStep(phone, 'Your intention');
-  await phone.page.getByTestId('onboarding-next').click();
+  await phone.continueOnboarding();
 }
 
 async function searchCity(phone: PhoneDriver, query: string): Promise<void> {
@@ -53,13 +53,13 @@ test('onboarding with a typed city leads to a first lock at the next prayer', as
   await expect(phone.blockScreen).toContainText('I put the Quran first.');
 });
 
-test('"Start now" locks for the prayer under way', async ({ page, phone }) => {
+test('"Read now" locks for the prayer under way', async ({ page, phone }) => {
   await locateDevice(phone);
   await expect(page.getByTestId('chosen-place')).toContainText('London');
   await blockApps(phone, [0]);
   await finishOnboarding(phone);
 
-  await page.getByTestId('start-now').click();
+  await page.getByTestId('read-now').click();
   await phone.openApp();
   await expect(phone.blockScreen).toContainText('Fajr');
 });

@@ -11,6 +11,7 @@ import { useServices } from '../../services/ServicesContext';
 import { openBackgroundGuide } from '../../store/blockedApps/blockedAppThunks';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectBlockedApps } from '../../store/lock/lockSlice';
+import { PauseRow } from '../../components/pause/PauseRow';
 
 export function LockSettings(): ReactNode {
   const dispatch = useAppDispatch();
@@ -64,6 +65,7 @@ export function LockSettings(): ReactNode {
         testID="open-Intention"
       />
       <ReminderSwitch />
+      <PauseRow />
       {shield.openBackgroundGuide && (
         <ListRow
           icon="battery-charging-outline"

@@ -5,6 +5,7 @@ import type { Phone } from '../../../dev/phone/createPhone';
 import type { Switches } from '../../../dev/phone/switches';
 import type { ScenarioOptions } from '../../../dev/scenarios/scenarioOptions';
 import type { ScenarioName } from '../../../dev/scenarios/scenarios';
+import { DOUBLE_TAP_INTERVAL_MS } from '../../../src/components/ui/doubleTap';
 import type { Prayer } from '../../../src/prayer/types';
 
 declare global {
@@ -53,6 +54,11 @@ export class PhoneDriver {
 
   async openTab(routeName: 'Home' | 'Reels' | 'Mushaf' | 'Rules' | 'Settings') {
     await this.page.getByTestId(`tab-${routeName}`).click();
+  }
+
+  /** Presses onboarding's main button, late enough not to be the second tap of a double tap. */
+  async continueOnboarding() {
+    await this.page.getByTestId('onboarding-next').click({ delay: DOUBLE_TAP_INTERVAL_MS });
   }
 
   /** Taps a fictional app's icon, which sends Mawqut to the background. */
