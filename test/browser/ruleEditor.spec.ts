@@ -2,6 +2,8 @@
 import { expect, test } from './support/fixtures';
 import { fillAyahRule, submitRuleForm } from './support/ruleEditor';
 
+const SMALL_PHONE = { width: 320, height: 568 };
+
 test.describe('a new rule', () => {
   test.beforeEach(async ({ page, phone }) => {
     await phone.openScenario('premium', { path: '/rules' });
@@ -18,6 +20,28 @@ test.describe('a new rule', () => {
       'Choose at least one day.',
       'Check the marked fields above.',
     ]);
+  });
+
+  test('saving scrolls up to the first error', async ({ page }) => {
+    await page.setViewportSize(SMALL_PHONE);
+    await page.getByRole('switch', { name: 'Set a start time' }).click();
+    await expect(page.getByTestId('surah-field')).not.toBeInViewport();
+
+    await submitRuleForm(page);
+
+    await expect(page.getByText('Choose a surah for this goal.')).toBeInViewport({ ratio: 1 });
+  });
+
+  test('saving scrolls down to an error', async ({ page }) => {
+    await page.setViewportSize(SMALL_PHONE);
+    await page.getByRole('radio', { name: 'Chosen days' }).click();
+    await fillAyahRule(page, '5');
+    await page.getByRole('radio', { name: 'Whole surah' }).click();
+    await expect(page.getByRole('group', { name: 'Chosen days' })).not.toBeInViewport();
+
+    await submitRuleForm(page);
+
+    await expect(page.getByText('Choose at least one day.')).toBeInViewport({ ratio: 1 });
   });
 
   test('too many ayahs gives the limit and keeps the input', async ({ page }) => {

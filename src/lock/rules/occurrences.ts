@@ -1,10 +1,10 @@
 // When rules arm and disarm.
-import { millisecondsInDay } from 'date-fns/constants';
+import { daysInWeek, millisecondsInDay, minutesInDay } from 'date-fns/constants';
 
 import { createWallTimeConverter, getWeekday } from '../../prayer/calendar';
 import type { CalendarDate } from '../../prayer/types';
 import { upsertRecord } from '../records';
-import { containsInstant, hasEnded, type TimeRange } from '../timeRange';
+import { compareByStart, containsInstant, hasEnded, type TimeRange } from '../timeRange';
 import type { LockContext, LockData, LockDay, Rule, RuleOccurrence } from '../types';
 import { getActiveRules, NO_PROGRESS } from './rules';
 import { findNextDeviceTimeMs } from './wallTime';
@@ -27,6 +27,10 @@ export function getOnceStartMs({ startMinute }: Rule, context: LockContext): num
   return startMinute === null ? context.nowMs : findNextDeviceTimeMs(startMinute, context);
 }
 
+function isDueOn(rule: Rule, weekday: number): boolean {
+  return rule.schedule === 'daily' || rule.days.includes(weekday);
+}
+
 function scheduleDay(
   day: LockDay,
   rules: Rule[],
@@ -34,14 +38,12 @@ function scheduleDay(
   context: LockContext,
 ): RuleOccurrence[] {
   const weekday = getWeekday(day.date);
-  const dueRules = rules.filter((rule) => rule.schedule === 'daily' || rule.days.includes(weekday));
+  const dueRules = rules.filter((rule) => isDueOn(rule, weekday));
   if (dueRules.length === 0) return [];
 
   const { fajr, maghrib } = day.windows;
   const convertDeviceTime = createWallTimeConverter(day.date, context.getUtcOffsetMinutes);
-  const fajrTimesMs = [fajr.startMs, ...data.days.map(({ endMs }) => endMs)]
-    .filter((fajrMs) => Math.abs(fajrMs - day.midnightMs) < 2 * ZONE_MARGIN_MS)
-    .sort((first, second) => first - second);
+  const remainingDays = data.days.slice(data.days.indexOf(day));
 
   function getArmedRange(rule: Rule): TimeRange | null {
     if (rule.isSystem) {
@@ -49,9 +51,15 @@ function scheduleDay(
       // Finishing onboarding on a Friday must not lock anything.
       return containsInstant(range, data.summary.activatedAtMs ?? context.nowMs) ? null : range;
     }
-    const startMs = rule.startMinute === null ? fajr.startMs : convertDeviceTime(rule.startMinute);
-    const endMs = fajrTimesMs.find((fajrMs) => fajrMs > startMs);
-    return endMs === undefined ? null : { startMs, endMs };
+    if (rule.startMinute === null) return { startMs: fajr.startMs, endMs: day.endMs };
+
+    const startMs = convertDeviceTime(rule.startMinute);
+    // The following date's Fajr, or a later one if the device is far west of the place.
+    const fajrMs = remainingDays.find(({ endMs }) => endMs > startMs)?.endMs;
+    const nextStartMs = isDueOn(rule, (weekday + 1) % daysInWeek)
+      ? convertDeviceTime(rule.startMinute + minutesInDay)
+      : Infinity;
+    return fajrMs === undefined ? null : { startMs, endMs: Math.min(fajrMs, nextStartMs) };
   }
 
   const occurrences: RuleOccurrence[] = [];
@@ -62,6 +70,10 @@ function scheduleDay(
     }
   }
   return occurrences;
+}
+
+function isPastDay(day: LockDay, nowMs: number): boolean {
+  return day.endMs + ZONE_MARGIN_MS <= nowMs;
 }
 
 /**
@@ -76,11 +88,38 @@ export function scheduleOccurrences(
   const rules = getActiveRules(data.rules, context).filter((rule) => rule.schedule !== 'once');
   const occurrences: RuleOccurrence[] = [];
   for (const day of data.days) {
-    const isPast = day.endMs + ZONE_MARGIN_MS <= context.nowMs;
+    const isPast = isPastDay(day, context.nowMs);
     const isTooLate = day.windows.fajr.startMs - ZONE_MARGIN_MS >= untilMs;
     if (!isPast && !isTooLate) occurrences.push(...scheduleDay(day, rules, data, context));
   }
   return occurrences;
+}
+
+/** The first occurrence of a repeating `rule` that has not ended and satisfies `predicate`. */
+export function findScheduledOccurrence(
+  data: LockData,
+  rule: Rule,
+  context: LockContext,
+  predicate: (occurrence: RuleOccurrence) => boolean,
+): RuleOccurrence | undefined {
+  for (const day of data.days) {
+    if (isPastDay(day, context.nowMs)) continue;
+    const occurrence = scheduleDay(day, [rule], data, context).find(predicate);
+    if (occurrence) return occurrence;
+  }
+  return undefined;
+}
+
+/** The earliest stored occurrence of the rule that has not ended. An unmet one takes precedence. */
+export function findCurrentOccurrence(
+  occurrences: RuleOccurrence[],
+  ruleId: string,
+  nowMs: number,
+): RuleOccurrence | undefined {
+  const candidates = occurrences
+    .filter((occurrence) => occurrence.ruleId === ruleId && !hasEnded(occurrence, nowMs))
+    .sort(compareByStart);
+  return candidates.find(({ metAtMs }) => metAtMs === null) ?? candidates[0];
 }
 
 /** Applies new times, but never disarms an armed occurrence or rearms one that has ended. */
@@ -100,8 +139,10 @@ export function armRules(data: LockData, context: LockContext): LockData {
   const { nowMs } = context;
   const storedById = new Map(data.occurrences.map((occurrence) => [occurrence.id, occurrence]));
   let { occurrences } = data;
+  // An edit, or a clock that was moved back, can leave a stored occurrence in the future.
+  const untilMs = Math.max(nowMs, ...occurrences.map(({ startMs }) => startMs));
 
-  for (const scheduled of scheduleOccurrences(data, context, nowMs)) {
+  for (const scheduled of scheduleOccurrences(data, context, untilMs)) {
     const stored = storedById.get(scheduled.id);
     if (!stored && scheduled.startMs > nowMs) continue;
     const occurrence = stored ? rescheduleOccurrence(stored, scheduled, nowMs) : scheduled;

@@ -4,7 +4,7 @@ import { millisecondsInMinute } from 'date-fns/constants';
 import { type AyahReference, getAyahCount } from '../../quran/ayah';
 import type { LockSettings, Rule, RuleGoal, RuleOccurrence } from '../types';
 
-const AL_KAHF = 18;
+export const AL_KAHF = 18;
 const FRIDAY = 5;
 
 /** Unlike a custom rule, it disarms at Maghrib. */
@@ -21,6 +21,10 @@ export const FRIDAY_RULE: Rule = {
 export type RuleProgress = Pick<RuleOccurrence, 'readMs' | 'ayahs'>;
 
 export const NO_PROGRESS: RuleProgress = { readMs: 0, ayahs: [] };
+
+export function hasProgress({ readMs, ayahs }: RuleProgress): boolean {
+  return readMs > 0 || ayahs.length > 0;
+}
 
 /** The rules that are not paused. A paused rule blocks nothing and gains no progress. */
 export function getActiveRules(customRules: Rule[], settings: LockSettings): Rule[] {

@@ -15,6 +15,7 @@ import { useAppSelector } from '../../store/hooks';
 import { selectBlockedApps } from '../../store/lock/lockSlice';
 import { useColors } from '../../theme/ColorsContext';
 import { MIN_TOUCH_SIZE, SPACING } from '../../theme/metrics';
+import { FieldAnchor } from './FieldAnchor';
 import { toggleValue } from './ruleFormSchema';
 import { useRuleField } from './useRuleField';
 
@@ -27,35 +28,37 @@ export function AppsField(): ReactNode {
   const { field, fieldState } = useRuleField('appIds');
 
   return (
-    <Card role="group" aria-label={t('rules.fields.apps')}>
-      {fieldState.invalid && <FieldError message={t('rules.errors.apps')} />}
-      {blockedApps.map((app, index) => {
-        const isSelected = field.value.includes(app.id);
-        // As a sibling of the checkbox, the name that iOS draws stays reachable by VoiceOver.
-        return (
-          <View key={app.id} style={styles.row}>
-            <AppLabel app={app} textColor={colors.text} />
-            <Touchable
-              role="checkbox"
-              aria-checked={isSelected}
-              aria-label={app.label || t('setup.apps.unnamed', { number: index + 1 })}
-              onPress={() => field.onChange(toggleValue(field.value, app.id))}
-              style={[StyleSheet.absoluteFill, styles.checkbox]}
-            >
-              <Icon
-                name={isSelected ? 'checkbox' : 'square-outline'}
-                size={24}
-                color={isSelected ? 'accent' : 'textMuted'}
-              />
-            </Touchable>
-          </View>
-        );
-      })}
-      <AddAppsButton variant="secondary" onLimitReached={() => navigation.navigate('Paywall')} />
-      <Text variant="caption" color="textMuted" isCentered>
-        {t('rules.fields.appsNote')}
-      </Text>
-    </Card>
+    <FieldAnchor name="appIds">
+      <Card role="group" aria-label={t('rules.fields.apps')}>
+        {fieldState.invalid && <FieldError message={t('rules.errors.apps')} />}
+        {blockedApps.map((app, index) => {
+          const isSelected = field.value.includes(app.id);
+          // As a sibling of the checkbox, the name that iOS draws stays reachable by VoiceOver.
+          return (
+            <View key={app.id} style={styles.row}>
+              <AppLabel app={app} textColor={colors.text} />
+              <Touchable
+                role="checkbox"
+                aria-checked={isSelected}
+                aria-label={app.label || t('setup.apps.unnamed', { number: index + 1 })}
+                onPress={() => field.onChange(toggleValue(field.value, app.id))}
+                style={[StyleSheet.absoluteFill, styles.checkbox]}
+              >
+                <Icon
+                  name={isSelected ? 'checkbox' : 'square-outline'}
+                  size={24}
+                  color={isSelected ? 'accent' : 'textMuted'}
+                />
+              </Touchable>
+            </View>
+          );
+        })}
+        <AddAppsButton variant="secondary" onLimitReached={() => navigation.navigate('Paywall')} />
+        <Text variant="caption" color="textMuted" isCentered>
+          {t('rules.fields.appsNote')}
+        </Text>
+      </Card>
+    </FieldAnchor>
   );
 }
 

@@ -14,6 +14,7 @@ import { getAyahCount } from '../../quran/ayah';
 import { useAppSelector } from '../../store/hooks';
 import { selectSurahName } from '../../store/surahs/surahsSlice';
 import { ChipGroup } from './ChipGroup';
+import { FieldAnchor } from './FieldAnchor';
 import { GOAL_TYPES } from './ruleFormSchema';
 import { useRuleField } from './useRuleField';
 
@@ -25,22 +26,23 @@ interface CountFieldProps {
 function CountField({ name, max }: CountFieldProps): ReactNode {
   const { t } = useTranslator();
   const {
-    field: { ref, value, onChange, onBlur },
+    field: { value, onChange, onBlur },
     fieldState,
   } = useRuleField(name);
   const range = { min: 1, max };
 
   return (
-    <TextField
-      ref={ref}
-      label={t(`rules.fields.${name}`)}
-      value={value}
-      inputMode="numeric"
-      hint={t('rules.fields.range', range)}
-      error={fieldState.invalid ? t('rules.errors.range', range) : undefined}
-      onChangeText={onChange}
-      onBlur={onBlur}
-    />
+    <FieldAnchor name={name}>
+      <TextField
+        label={t(`rules.fields.${name}`)}
+        value={value}
+        inputMode="numeric"
+        hint={t('rules.fields.range', range)}
+        error={fieldState.invalid ? t('rules.errors.range', range) : undefined}
+        onChangeText={onChange}
+        onBlur={onBlur}
+      />
+    </FieldAnchor>
   );
 }
 
@@ -65,14 +67,16 @@ function SurahFields({ hasAyahCount }: SurahFieldsProps): ReactNode {
 
   return (
     <>
-      <ListRow
-        title={surahName ?? t('rules.fields.chooseSurah')}
-        icon={surah === null ? 'book-outline' : undefined}
-        leading={surah !== null && <Star>{surah}</Star>}
-        onPress={() => setIsPickerOpen(true)}
-        testID="surah-field"
-      />
-      {fieldState.invalid && <FieldError message={t('rules.errors.surah')} />}
+      <FieldAnchor name="surah">
+        <ListRow
+          title={surahName ?? t('rules.fields.chooseSurah')}
+          icon={surah === null ? 'book-outline' : undefined}
+          leading={surah !== null && <Star>{surah}</Star>}
+          onPress={() => setIsPickerOpen(true)}
+          testID="surah-field"
+        />
+        {fieldState.invalid && <FieldError message={t('rules.errors.surah')} />}
+      </FieldAnchor>
       {hasAyahCount && surah !== null && <CountField name="ayahCount" max={getAyahCount(surah)} />}
       {isPickerOpen && (
         <ModalCard

@@ -5,12 +5,13 @@ import { type ReactNode, useState } from 'react';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { Screen } from '../../components/ui/Screen';
 import { useTranslator } from '../../i18n/TranslatorContext';
-import { type RouteParams, useGoBack } from '../../navigation/routes';
+import { type RouteParams, useAppNavigation, useGoBack } from '../../navigation/routes';
 import { useAppSelector } from '../../store/hooks';
 import { selectRuleViews } from '../../store/rules/ruleSelectors';
 import { RuleForm } from './RuleForm';
 
 export function RuleEditorScreen(): ReactNode {
+  const navigation = useAppNavigation();
   const goBack = useGoBack();
   const { t } = useTranslator();
   const ruleId = useRoute<RouteProp<RouteParams, 'RuleEditor'>>().params?.ruleId;
@@ -23,7 +24,8 @@ export function RuleEditorScreen(): ReactNode {
 
   function closeForm(): void {
     setCloseCount(closeCount + 1);
-    goBack();
+    // A deep link also closes the form's dialog, and must not be undone.
+    if (navigation.isFocused()) goBack();
   }
 
   if (ruleId !== undefined && !rule) {

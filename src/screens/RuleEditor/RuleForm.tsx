@@ -1,8 +1,9 @@
 // The form that creates, edits or deletes a custom rule. Its values survive a deep link.
 import { valibotResolver } from '@hookform/resolvers/valibot';
 import { useIsFocused } from '@react-navigation/native';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useRef, useState } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
+import type { ScrollView } from 'react-native';
 
 import { Paywall } from '../../components/paywall/Paywall';
 import { Button } from '../../components/ui/Button';
@@ -10,18 +11,16 @@ import { ConfirmDialog } from '../../components/ui/ConfirmDialog';
 import { FieldError } from '../../components/ui/FieldError';
 import { IconButton } from '../../components/ui/IconButton';
 import { Screen } from '../../components/ui/Screen';
-import { SectionTitle } from '../../components/ui/SectionTitle';
 import { showToast } from '../../components/ui/ToastHost';
 import { useTranslator } from '../../i18n/TranslatorContext';
 import type { Rule, RuleDraft } from '../../lock/types';
 import { useAndroidBackButton } from '../../navigation/useAndroidBackButton';
 import { selectIsPremium } from '../../store/entitlement/entitlementSlice';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { deleteRule, saveRule } from '../../store/rules/ruleThunks';
-import { AppsField } from './AppsField';
-import { GoalFields } from './GoalFields';
+import { deleteRule, saveRule, willDiscardProgress } from '../../store/rules/ruleThunks';
+import { RuleFields } from './RuleFields';
 import { createFormValues, RULE_FORM_SCHEMA } from './ruleFormSchema';
-import { ScheduleFields } from './ScheduleFields';
+import { RunAgainDialog } from './RunAgainDialog';
 
 interface Props {
   /** Undefined for a new rule. */
@@ -42,7 +41,10 @@ export function RuleForm({ rule, onClose }: Props): ReactNode {
   const { isDirty, errors } = form.formState;
   const { root: saveError, ...fieldErrors } = errors;
   // The confirmation that is open, if any.
-  const [dialog, setDialog] = useState<'discard' | 'delete' | null>(null);
+  const [dialog, setDialog] = useState<'discard' | 'delete' | 'resetProgress' | 'runAgain' | null>(
+    null,
+  );
+  const scrollRef = useRef<ScrollView>(null);
 
   function requestClose(): void {
     if (isDirty && isPremium) setDialog('discard');
@@ -50,13 +52,22 @@ export function RuleForm({ rule, onClose }: Props): ReactNode {
   }
   useAndroidBackButton(isFocused ? requestClose : undefined);
 
-  function submitDraft(draft: RuleDraft): void {
-    if (dispatch(saveRule(draft, rule?.id)) !== 'saved') {
+  function saveDraft(draft: RuleDraft): void {
+    const outcome = dispatch(saveRule(draft, rule?.id));
+    if (outcome === 'saved') {
+      showToast(t('rules.saved'));
+      onClose();
+    } else if (outcome === 'alreadyMet') {
+      setDialog('runAgain');
+    } else {
+      setDialog(null);
       form.setError('root', { type: 'saveFailed' });
-      return;
     }
-    showToast(t('rules.saved'));
-    onClose();
+  }
+
+  function requestSave(draft: RuleDraft): void {
+    if (rule && dispatch(willDiscardProgress(draft, rule.id))) setDialog('resetProgress');
+    else saveDraft(draft);
   }
 
   function confirmDelete(ruleId: string): void {
@@ -72,7 +83,7 @@ export function RuleForm({ rule, onClose }: Props): ReactNode {
     <>
       {Object.keys(fieldErrors).length > 0 && <FieldError message={t('rules.errors.invalid')} />}
       {saveError && <FieldError message={t('rules.errors.saveFailed')} />}
-      <Button label={t('common.save')} onPress={form.handleSubmit(submitDraft)} />
+      <Button label={t('common.save')} onPress={form.handleSubmit(requestSave)} />
     </>
   );
   return (
@@ -83,21 +94,18 @@ export function RuleForm({ rule, onClose }: Props): ReactNode {
         rule && (
           <IconButton
             icon="trash-outline"
+            ignoresDoubleTap
             label={t('common.delete')}
             onPress={() => setDialog('delete')}
           />
         )
       }
       footer={footer}
+      scrollRef={scrollRef}
       testID="screen-RuleEditor"
     >
       <FormProvider {...form}>
-        <SectionTitle>{t('rules.fields.goal')}</SectionTitle>
-        <GoalFields />
-        <SectionTitle>{t('rules.fields.apps')}</SectionTitle>
-        <AppsField />
-        <SectionTitle>{t('rules.fields.schedule')}</SectionTitle>
-        <ScheduleFields />
+        <RuleFields scrollRef={scrollRef} />
       </FormProvider>
       {dialog === 'discard' && (
         <ConfirmDialog
@@ -117,6 +125,16 @@ export function RuleForm({ rule, onClose }: Props): ReactNode {
           onCancel={() => setDialog(null)}
         />
       )}
+      {dialog === 'resetProgress' && (
+        <ConfirmDialog
+          title={t('rules.resetProgress.title')}
+          message={t('rules.resetProgress.message')}
+          confirmLabel={t('common.continue')}
+          onConfirm={form.handleSubmit(saveDraft)}
+          onCancel={() => setDialog(null)}
+        />
+      )}
+      {dialog === 'runAgain' && rule && <RunAgainDialog ruleId={rule.id} onClose={onClose} />}
     </Screen>
   );
 }

@@ -11,6 +11,7 @@ import { useServices } from '../../services/ServicesContext';
 import { useColors } from '../../theme/ColorsContext';
 import { SPACING } from '../../theme/metrics';
 import { ChipGroup } from './ChipGroup';
+import { FieldAnchor } from './FieldAnchor';
 import { SCHEDULES, toggleValue } from './ruleFormSchema';
 import { useRuleField } from './useRuleField';
 
@@ -24,15 +25,17 @@ function DaysField(): ReactNode {
 
   return (
     <View style={[styles.days, { borderColor: colors.sheet }]}>
-      <ChipGroup
-        label={t('rules.schedules.weekdays')}
-        chipRole="checkbox"
-        values={weekdays}
-        selectedValues={field.value}
-        formatValue={(weekday) => formatWeekday(weekday, 'short')}
-        onPress={(weekday) => field.onChange(toggleValue(field.value, weekday))}
-      />
-      {fieldState.invalid && <FieldError message={t('rules.errors.days')} />}
+      <FieldAnchor name="days">
+        {fieldState.invalid && <FieldError message={t('rules.errors.days')} />}
+        <ChipGroup
+          label={t('rules.schedules.weekdays')}
+          chipRole="checkbox"
+          values={weekdays}
+          selectedValues={field.value}
+          formatValue={(weekday) => formatWeekday(weekday, 'short')}
+          onPress={(weekday) => field.onChange(toggleValue(field.value, weekday))}
+        />
+      </FieldAnchor>
     </View>
   );
 }

@@ -10,7 +10,7 @@ import { Icon } from '../../components/ui/Icon';
 import { ListRow } from '../../components/ui/ListRow';
 import { useTranslator } from '../../i18n/TranslatorContext';
 import type { RuleView } from '../../store/rules/ruleSelectors';
-import { GoalProgress } from './GoalProgress';
+import { RuleStatus } from './RuleStatus';
 
 interface Props {
   view: RuleView;
@@ -22,7 +22,7 @@ export function CustomRuleCard({ view, hasPremiumBadge, onEdit }: Props): ReactN
   const { t } = useTranslator();
   const { weekdays, formatWeekday } = useWeekdays();
   const formatMinuteOfDay = useMinuteOfDayFormatter();
-  const { goal, schedule, days, startMinute, appIds } = view.rule;
+  const { schedule, days, startMinute, appIds } = view.rule;
 
   const descriptionParts =
     schedule === 'weekdays'
@@ -44,7 +44,7 @@ export function CustomRuleCard({ view, hasPremiumBadge, onEdit }: Props): ReactN
         trailing={hasPremiumBadge ? <PremiumBadge /> : editIcon}
         onPress={onEdit}
       />
-      <GoalProgress {...view} unit={goal.type === 'minutes' ? 'minute' : 'ayah'} />
+      <RuleStatus view={view} />
     </Card>
   );
 }

@@ -7,7 +7,7 @@ import { useTranslator } from '../../i18n/TranslatorContext';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { updatePreferences } from '../../store/preferences/preferencesSlice';
 import type { RuleView } from '../../store/rules/ruleSelectors';
-import { GoalProgress } from './GoalProgress';
+import { RuleStatus } from './RuleStatus';
 
 interface Props {
   view: RuleView;
@@ -26,7 +26,7 @@ export function FridayRuleCard({ view }: Props): ReactNode {
         isOn={isEnabled}
         onChange={(isFridayRuleEnabled) => dispatch(updatePreferences({ isFridayRuleEnabled }))}
       />
-      {isEnabled && <GoalProgress {...view} unit="ayah" />}
+      {isEnabled && <RuleStatus view={view} />}
     </Card>
   );
 }

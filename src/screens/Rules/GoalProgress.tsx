@@ -6,6 +6,7 @@ import { Button } from '../../components/ui/Button';
 import { Icon, type IconName } from '../../components/ui/Icon';
 import { ProgressBar } from '../../components/ui/ProgressBar';
 import { Text } from '../../components/ui/Text';
+import { useIsLargeText } from '../../components/ui/useIsLargeText';
 import { useTranslator } from '../../i18n/TranslatorContext';
 import { useAppNavigation } from '../../navigation/routes';
 import type { RuleView } from '../../store/rules/ruleSelectors';
@@ -21,29 +22,44 @@ const STATE_ICONS: Record<RuleView['state'], IconName> = {
 interface Props extends Pick<RuleView, 'state' | 'progress' | 'target' | 'firstUnreadAyah'> {
   /** The unit of `progress` and `target`. */
   unit: 'ayah' | 'minute';
+  note?: string;
 }
 
-export function GoalProgress({ state, progress, target, firstUnreadAyah, unit }: Props): ReactNode {
+export function GoalProgress({
+  state,
+  progress,
+  target,
+  firstUnreadAyah,
+  unit,
+  note,
+}: Props): ReactNode {
   const navigation = useAppNavigation();
   const { t } = useTranslator();
-  const hasStarted = state === 'armed' || state === 'met';
-  const stateColor = hasStarted ? 'accent' : 'textMuted';
+  const isLargeText = useIsLargeText();
+  const stateColor = state === 'armed' || state === 'met' ? 'accent' : 'textMuted';
+  // A met rule stays met when an edit raises its target.
+  const isProgressShown = state === 'met' ? progress === target : state === 'armed' || progress > 0;
 
   return (
-    <View style={styles.container}>
-      <View style={styles.progress}>
+    <View style={[styles.container, !isLargeText && styles.row]}>
+      <View style={[styles.progress, !isLargeText && styles.fill]}>
         <View style={styles.labels}>
           <Icon name={STATE_ICONS[state]} size={16} color={stateColor} />
           <Text variant="caption" color={stateColor} testID="rule-state" style={styles.state}>
             {t(`rules.states.${state}`)}
           </Text>
-          {hasStarted && (
+          {isProgressShown && (
             <Text variant="caption" color="textMuted">
               {t(`rules.${unit}Progress`, { done: progress, count: target })}
             </Text>
           )}
         </View>
-        {hasStarted && <ProgressBar fraction={progress / target} />}
+        {isProgressShown && <ProgressBar fraction={progress / target} />}
+        {note && (
+          <Text variant="caption" testID="rule-note">
+            {note}
+          </Text>
+        )}
       </View>
       {state === 'armed' && (
         <Button
@@ -57,13 +73,10 @@ export function GoalProgress({ state, progress, target, firstUnreadAyah, unit }:
 }
 
 const styles = StyleSheet.create({
-  container: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.lg,
-    paddingHorizontal: SPACING.xs,
-  },
-  progress: { flex: 1, gap: SPACING.sm, paddingBottom: SPACING.xs },
+  container: { gap: SPACING.lg, paddingHorizontal: SPACING.xs },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  fill: { flex: 1 },
+  progress: { gap: SPACING.sm, paddingBottom: SPACING.xs },
   labels: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm },
   state: { flexGrow: 1 },
 });

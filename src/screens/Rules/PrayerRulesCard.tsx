@@ -11,29 +11,40 @@ import { useTranslator } from '../../i18n/TranslatorContext';
 import { GOAL_SECONDS } from '../../lock/schedule/windows';
 import { useAppNavigation } from '../../navigation/routes';
 import { useAppSelector } from '../../store/hooks';
+import { selectBlockedApps } from '../../store/lock/lockSlice';
+import { selectPause } from '../../store/lock/pause';
 import { selectCurrentGoal, selectTodayPrayers } from '../../store/lock/prayerSelectors';
 import { SPACING } from '../../theme/metrics';
 import { GoalProgress } from './GoalProgress';
 
 export function PrayerRulesCard(): ReactNode {
   const navigation = useAppNavigation();
-  const { t } = useTranslator();
+  const { t, formatDate } = useTranslator();
   const prayers = useAppSelector(selectTodayPrayers);
   const goal = useAppSelector(selectCurrentGoal);
+  const pause = useAppSelector(selectPause);
+  const hasApps = useAppSelector((state) => selectBlockedApps(state).length > 0);
   const hasLocation = prayers.length > 0;
+
+  function getDescription(): string {
+    if (!hasLocation) return t('home.noPlace');
+    if (pause && pause.phase !== 'scheduled') {
+      return t('pause.resumes', {
+        date: formatDate(pause.resumeDate, { day: 'numeric', month: 'long' }),
+      });
+    }
+    return t(hasApps ? 'rules.prayers.description' : 'home.noApps');
+  }
 
   return (
     <Card testID="prayer-rules">
       <ListRow
         title={t('rules.prayers.title')}
-        description={t(hasLocation ? 'rules.prayers.description' : 'home.noPlace')}
+        description={getDescription()}
         onPress={() => navigation.navigate(hasLocation ? 'Prayers' : 'Location')}
       />
       <View style={styles.prayers}>
-        {prayers.map(({ prayer, state: todayState }) => {
-          // After midnight, the unmet goal is the previous day's Isha.
-          const isCarriedOver = todayState === 'upcoming' && goal?.prayer === prayer && !goal.isMet;
-          const state = isCarriedOver ? 'locked' : todayState;
+        {prayers.map(({ prayer, state }) => {
           const name = t(`common.prayers.${prayer}`);
           return (
             <View

@@ -1,5 +1,5 @@
 // The Rules tab: the prayer rules, the Friday rule and the user's custom rules.
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 
 import { ShieldBanner } from '../../components/blockedApps/ShieldBanner';
 import { ErrorBanners } from '../../components/errors/ErrorBanners';
@@ -15,6 +15,7 @@ import { useAppSelector } from '../../store/hooks';
 import { selectRuleViews } from '../../store/rules/ruleSelectors';
 import { CustomRuleCard } from './CustomRuleCard';
 import { FridayRuleCard } from './FridayRuleCard';
+import { LapsedRuleDialog } from './LapsedRuleDialog';
 import { PrayerRulesCard } from './PrayerRulesCard';
 
 export function RulesScreen(): ReactNode {
@@ -24,10 +25,17 @@ export function RulesScreen(): ReactNode {
   const ruleViews = useAppSelector(selectRuleViews);
   const fridayView = ruleViews.find((view) => view.rule.isSystem);
   const customViews = ruleViews.filter((view) => !view.rule.isSystem);
+  // The rule that a lapsed subscriber tapped.
+  const [lapsedRuleId, setLapsedRuleId] = useState<string | null>(null);
+  const lapsedView = customViews.find((view) => view.rule.id === lapsedRuleId);
 
-  function openEditor(ruleId?: string): void {
+  function openPaywall(): void {
+    navigation.navigate('Paywall', { reason: 'customRules' });
+  }
+
+  function openRule(ruleId: string): void {
     if (isPremium) navigation.navigate('RuleEditor', { ruleId });
-    else navigation.navigate('Paywall', { reason: 'customRules' });
+    else setLapsedRuleId(ruleId);
   }
 
   return (
@@ -46,16 +54,23 @@ export function RulesScreen(): ReactNode {
           key={view.rule.id}
           view={view}
           hasPremiumBadge={!isPremium}
-          onEdit={() => openEditor(view.rule.id)}
+          onEdit={() => openRule(view.rule.id)}
         />
       ))}
       <Button
         icon="add"
         label={t('rules.newRule')}
         hasPremiumBadge={!isPremium}
-        onPress={() => openEditor()}
+        onPress={isPremium ? () => navigation.navigate('RuleEditor', {}) : openPaywall}
         testID="new-rule"
       />
+      {lapsedView && !isPremium && (
+        <LapsedRuleDialog
+          view={lapsedView}
+          onRenew={openPaywall}
+          onClose={() => setLapsedRuleId(null)}
+        />
+      )}
     </Screen>
   );
 }

@@ -1,5 +1,4 @@
 import {
-  createApps,
   createRule,
   DAY_MS,
   FRIDAY,
@@ -8,28 +7,20 @@ import {
   MONDAY,
   TUESDAY,
 } from '../../../test/support/lockFixtures';
+import {
+  createPhoneAt,
+  createPhoneWithRules,
+  getCustomRule,
+} from '../../../test/support/rulePhone';
 import { PREMIUM, TestPhone } from '../../../test/support/TestPhone';
-import type { RuleDraft } from '../../lock/types';
-import { removeApp } from '../blockedApps/blockedAppThunks';
 import { selectBlocks } from '../lock/blockSelectors';
+import { pauseLocks } from '../lock/pause';
 import { selectCurrentGoal } from '../lock/prayerSelectors';
 import { updatePreferences } from '../preferences/preferencesSlice';
 import { selectRuleViews } from './ruleSelectors';
-import { deleteRule, saveRule } from './ruleThunks';
-
-/** Only Isha locks, so that until then only rules block. */
-function createPhoneWithRules(...rules: RuleDraft[]): Promise<TestPhone> {
-  const preferences = { enabledPrayers: ['isha' as const], isFridayRuleEnabled: false };
-  return TestPhone.createOnboarded({
-    entitlement: PREMIUM,
-    apps: createApps(3),
-    preferences,
-    rules,
-  });
-}
+import { saveRule } from './ruleThunks';
 
 const getFridayRule = (phone: TestPhone) => phone.selectState(selectRuleViews)[0];
-const getCustomRule = (phone: TestPhone) => phone.selectState(selectRuleViews)[1];
 
 describe('a goal', () => {
   test('of 10 ayahs is met at the tenth', async () => {
@@ -82,14 +73,16 @@ describe('a goal', () => {
   });
 });
 
-test('Home and the block screen both name the rule that armed first', async () => {
+test('Home and the block screen both begin with the rule that armed first', async () => {
   const phone = await createPhoneWithRules(
     createRule({ goal: { type: 'surah', surah: 36 }, startMinute: 15 * 60 }),
     createRule(),
   );
   await phone.advanceTo(Date.parse(`${MONDAY}T15:00+02:00`));
   expect(phone.selectState(selectBlocks)[0].title).toBe('10 ayahs of Surah 2');
-  expect(phone.getBlockScreen()).toBe('10 ayahs of Surah 2: 10 ayahs left');
+  expect(phone.getBlockScreen()).toBe(
+    '10 ayahs of Surah 2: 10 ayahs left\nFinish Surah 36 · 83 ayahs left',
+  );
 });
 
 describe('a schedule', () => {
@@ -122,12 +115,44 @@ describe('a schedule', () => {
     expect(getCustomRule(phone)).toMatchObject({ state: 'armed', progress: 0 });
   });
 
-  test('of daily with a start time disarms at the next Fajr', async () => {
+  test('of daily with a start time disarms at the Fajr of the following date', async () => {
     const phone = await createPhoneWithRules(createRule({ schedule: 'daily', startMinute: 1320 }));
     await phone.advanceTo(getPrayerMs(TUESDAY, 'fajr') - 1);
     expect(getCustomRule(phone).state).toBe('armed');
     await phone.advanceTime(1);
     expect(getCustomRule(phone).state).toBe('scheduled');
+  });
+
+  test('of daily at 06:00 outlasts a Fajr two minutes later', async () => {
+    const phone = await createPhoneAt('2027-12-28T05:00Z', LONDON);
+    await phone.dispatchAction(saveRule(createRule({ schedule: 'daily', startMinute: 6 * 60 })));
+    await phone.advanceTo(getPrayerMs('2027-12-28', 'dhuhr', LONDON));
+    expect(phone.getBlockScreen()).toBe('10 ayahs of Surah 2: 10 ayahs left');
+  });
+
+  test('of daily before Fajr ends when it arms again', async () => {
+    const phone = await createPhoneWithRules(createRule({ schedule: 'daily', startMinute: 180 }));
+    await phone.hearAyahs(2, 1, 8);
+    await phone.advanceTo(Date.parse(`${TUESDAY}T03:00+02:00`));
+    const ruleBlocks = phone.selectState(selectBlocks).filter(({ kind }) => kind === 'rule');
+    expect(ruleBlocks).toMatchObject([{ detail: '10 ayahs left' }]);
+  });
+
+  test('of one weekday before Fajr lasts until the Fajr of the following date', async () => {
+    const rule = createRule({ schedule: 'weekdays', days: [1], startMinute: 180 });
+    const phone = await createPhoneWithRules(rule);
+    await phone.advanceTo(getPrayerMs(TUESDAY, 'fajr') - 1);
+    expect(getCustomRule(phone).state).toBe('armed');
+  });
+
+  test.each([
+    ['09:00', 9 * 60, Date.parse(`${TUESDAY}T09:00+02:00`)],
+    ['Fajr', null, getPrayerMs(TUESDAY, 'fajr')],
+  ])('of daily at %s, saved at 01:00, waits for that time', async (_name, startMinute, startMs) => {
+    const phone = await createPhoneAt(`${TUESDAY}T01:00+02:00`);
+    await phone.dispatchAction(saveRule(createRule({ schedule: 'daily', startMinute })));
+    await phone.relaunchApp();
+    expect(getCustomRule(phone)).toMatchObject({ state: 'scheduled', nextStartMs: startMs });
   });
 
   test('of weekdays arms on those days only, with the app killed', async () => {
@@ -145,41 +170,6 @@ describe('a schedule', () => {
     await phone.changeSystemSetting(() => phone.clock.setTimeZone(LONDON.timeZone));
     await phone.dispatchAction(updatePreferences({ location: LONDON }));
     expect(getCustomRule(phone).state).toBe('armed');
-  });
-});
-
-describe('editing', () => {
-  test('only the apps keeps the progress', async () => {
-    const phone = await createPhoneWithRules(createRule());
-    await phone.hearAyahs(2, 1, 4);
-    await phone.dispatchAction(saveRule(createRule({ appIds: ['app-1'] }), 'rule-0'));
-    expect(phone.getBlockScreen('app-1')).toBe('10 ayahs of Surah 2: 6 ayahs left');
-  });
-
-  test('the goal arms the rule anew', async () => {
-    const phone = await createPhoneWithRules(createRule());
-    await phone.hearAyahs(2, 1, 10);
-    const goal = { type: 'surah', surah: 1 } as const;
-    await phone.dispatchAction(saveRule(createRule({ goal }), 'rule-0'));
-    expect(phone.getBlockScreen()).toBe('Finish Surah 1: 7 ayahs left');
-  });
-
-  test('refuses a rule whose apps are not in the block list', async () => {
-    const phone = await createPhoneWithRules();
-    expect(await phone.dispatchAction(saveRule(createRule({ appIds: ['app-9'] })))).toBe('invalid');
-  });
-
-  test('deleting a rule frees its apps for good', async () => {
-    const phone = await createPhoneWithRules(createRule());
-    await phone.dispatchAction(deleteRule('rule-0'));
-    await phone.relaunchApp();
-    expect(phone.getBlockScreen()).toBeNull();
-  });
-
-  test("removing a rule's last app pauses it", async () => {
-    const phone = await createPhoneWithRules(createRule());
-    await phone.dispatchAction(removeApp('app-0'));
-    expect(getCustomRule(phone).state).toBe('paused');
   });
 });
 
@@ -209,6 +199,18 @@ describe('a lapse', () => {
     expect(phone.getBlockScreen()).toBe('10 ayahs of Surah 2: 6 ayahs left');
   });
 });
+
+test.each([
+  ['once', {}, getPrayerMs(FRIDAY, 'fajr')],
+  ['daily', { schedule: 'daily', startMinute: 9 * 60 }, Date.parse(`${FRIDAY}T09:00+02:00`)],
+])(
+  'a pause of the locks pauses a %s rule, which starts after it',
+  async (_name, fields, nextStartMs) => {
+    const phone = await createPhoneWithRules(createRule(fields));
+    await phone.dispatchAction(pauseLocks(4));
+    expect(getCustomRule(phone)).toMatchObject({ state: 'paused', nextStartMs });
+  },
+);
 
 describe('Friday Al-Kahf', () => {
   const nowMs = getPrayerMs(FRIDAY, 'dhuhr');
