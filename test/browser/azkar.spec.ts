@@ -40,6 +40,15 @@ test.describe('the morning list', () => {
     await expect(page.getByText('1 of 13 completed today')).toBeVisible();
   });
 
+  test('a miscount at 37 of 100 can be taken back', async ({ page }) => {
+    const card = page.getByTestId('azkar-praise');
+    await card.getByTestId('tap-counter').click({ clickCount: 37 });
+
+    await card.getByRole('button', { name: 'Take one back' }).click();
+
+    await expect(card.getByTestId('tap-counter')).toContainText('36 of 100');
+  });
+
   test('the evening list has its own tally', async ({ page }) => {
     await getCounter(page).click();
     await page.getByRole('tab', { name: 'Evening' }).click();
@@ -58,6 +67,7 @@ test.describe('the morning list', () => {
   test('a tally resets at Fajr, not at midnight', async ({ page, phone }) => {
     await getCounter(page).click();
     await phone.setClock('2027-01-14T01:00:00Z');
+    await page.getByRole('tab', { name: 'Morning' }).click();
     await expect(getCounter(page)).toContainText('1 of 3');
 
     await phone.jumpToPrayer('fajr');

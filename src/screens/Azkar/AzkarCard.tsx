@@ -2,8 +2,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { type AzkarItem, type AzkarPeriod, getTallyId } from '../../azkar/items';
+import type { AzkarItem } from '../../azkar/items';
 import { SUPPLICATIONS } from '../../azkar/supplications';
+import { TRANSLITERATIONS } from '../../azkar/transliterations';
 import { Card } from '../../components/ui/Card';
 import { Text } from '../../components/ui/Text';
 import { localizeDigits } from '../../i18n/digits';
@@ -12,16 +13,22 @@ import { FONT_FAMILIES } from '../../theme/fonts';
 import { SPACING } from '../../theme/metrics';
 import { Meaning } from './Meaning';
 import { QuranPassage } from './QuranPassage';
-import { TapCounter } from './TapCounter';
+import { Transliteration } from './Transliteration';
+import { useTextSizes } from './useTextSizes';
+
+/** Amiri is set a little smaller than the Quran font, with room for stacked vowel marks. */
+const SUPPLICATION_SIZE_RATIO = 0.92;
+const SUPPLICATION_LINE_HEIGHT_EM = 2.1;
 
 interface Props {
   item: AzkarItem;
-  period: AzkarPeriod;
+  counter: ReactNode;
 }
 
-export function AzkarCard({ item, period }: Props): ReactNode {
+export function AzkarCard({ item, counter }: Props): ReactNode {
   const { t, language } = useTranslator();
-  const counter = <TapCounter itemId={getTallyId(period, item)} repeatCount={item.repeatCount} />;
+  const fontSize = Math.round(useTextSizes().arabicFontSize * SUPPLICATION_SIZE_RATIO);
+  const lineHeight = Math.round(fontSize * SUPPLICATION_LINE_HEIGHT_EM);
 
   return (
     <Card testID={`azkar-${item.id}`} style={styles.card}>
@@ -29,9 +36,15 @@ export function AzkarCard({ item, period }: Props): ReactNode {
         <QuranPassage item={item} counter={counter} />
       ) : (
         <>
-          <Text accessibilityLanguage="ar" isCentered style={styles.supplication}>
+          <Text
+            accessibilityLanguage="ar"
+            isCentered
+            allowFontScaling={false}
+            style={[styles.supplication, { fontSize, lineHeight }]}
+          >
             {SUPPLICATIONS[item.id]}
           </Text>
+          <Transliteration>{TRANSLITERATIONS[item.id]}</Transliteration>
           {counter}
           {language !== 'ar' && (
             <Meaning label={t('azkar.approximateMeaning')} text={t(`azkar.meanings.${item.id}`)} />
@@ -51,10 +64,5 @@ export function AzkarCard({ item, period }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   card: { gap: SPACING.md },
-  supplication: {
-    fontFamily: FONT_FAMILIES.amiri,
-    fontSize: 24,
-    lineHeight: 50,
-    writingDirection: 'rtl',
-  },
+  supplication: { fontFamily: FONT_FAMILIES.amiri, writingDirection: 'rtl' },
 });

@@ -1,27 +1,25 @@
 // The morning and evening azkar, each with a tap counter.
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
-import { type AzkarPeriod, getAzkarItems, getTallyId } from '../../azkar/items';
+import type { DueAzkar } from '../../azkar/dueAzkar';
+import { getAzkarItems, getTallyId } from '../../azkar/items';
 import { FolderTabs } from '../../components/ui/FolderTabs';
 import { ProgressBar } from '../../components/ui/ProgressBar';
 import { Screen } from '../../components/ui/Screen';
 import { Text } from '../../components/ui/Text';
 import { useTranslator } from '../../i18n/TranslatorContext';
 import { useGoBack } from '../../navigation/routes';
-import { selectAzkarDate, selectAzkarPeriod } from '../../store/azkar/azkarSelectors';
 import { selectTallies } from '../../store/azkar/azkarSlice';
 import { useAppSelector } from '../../store/hooks';
 import { SPACING } from '../../theme/metrics';
 import { AzkarCard } from './AzkarCard';
+import { TapCounter } from './TapCounter';
+import { useOpenList } from './useOpenList';
 
-interface Props {
-  period: AzkarPeriod;
-}
-
-function CompletionSummary({ period }: Props): ReactNode {
+function CompletionSummary({ period, date }: DueAzkar): ReactNode {
   const { t } = useTranslator();
-  const tallies = useAppSelector((state) => selectTallies(state, selectAzkarDate(state)));
+  const tallies = useAppSelector((state) => selectTallies(state, date));
   const items = getAzkarItems(period);
   const doneCount = items.filter(
     (item) => tallies[getTallyId(period, item)] === item.repeatCount,
@@ -40,9 +38,7 @@ function CompletionSummary({ period }: Props): ReactNode {
 export function AzkarScreen(): ReactNode {
   const goBack = useGoBack();
   const { t } = useTranslator();
-  const duePeriod = useAppSelector(selectAzkarPeriod);
-  // The open list. It does not switch by itself while the user is reading.
-  const [period, setPeriod] = useState(duePeriod);
+  const { period, date, selectPeriod, recordInteraction } = useOpenList();
   const tabs = (['morning', 'evening'] as const).map((id) => ({
     id,
     label: t(`azkar.periods.${id}`),
@@ -52,17 +48,30 @@ export function AzkarScreen(): ReactNode {
     <Screen
       title={t('azkar.title')}
       onBack={goBack}
-      headerContent={<FolderTabs tabs={tabs} selectedId={period} onSelect={setPeriod} />}
+      headerContent={<FolderTabs tabs={tabs} selectedId={period} onSelect={selectPeriod} />}
       isScrollable={false}
       testID="screen-Azkar"
     >
       <FlatList
-        key={period}
+        key={`${date}:${period}`}
         data={getAzkarItems(period)}
         initialNumToRender={5}
         keyExtractor={(item) => item.id}
-        renderItem={({ item }) => <AzkarCard item={item} period={period} />}
-        ListHeaderComponent={<CompletionSummary period={period} />}
+        renderItem={({ item }) => (
+          <AzkarCard
+            item={item}
+            counter={
+              <TapCounter
+                date={date}
+                itemId={getTallyId(period, item)}
+                repeatCount={item.repeatCount}
+                onCount={recordInteraction}
+              />
+            }
+          />
+        )}
+        ListHeaderComponent={<CompletionSummary period={period} date={date} />}
+        onScroll={recordInteraction}
         contentContainerStyle={styles.list}
       />
     </Screen>

@@ -3,7 +3,13 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Text } from '../../components/ui/Text';
+import { useTranslator } from '../../i18n/TranslatorContext';
 import { SPACING } from '../../theme/metrics';
+import { useTextSizes } from './useTextSizes';
+
+/** At the default Text size. */
+const LEFT_TO_RIGHT_METRICS = { fontSize: 16, lineHeight: 24 };
+const RIGHT_TO_LEFT_METRICS = { fontSize: 18, lineHeight: 32 };
 
 interface Props {
   label: string;
@@ -11,12 +17,22 @@ interface Props {
 }
 
 export function Meaning({ label, text }: Props): ReactNode {
+  const { isRightToLeft } = useTranslator();
+  const { textScale } = useTextSizes();
+  const { fontSize, lineHeight } = isRightToLeft ? RIGHT_TO_LEFT_METRICS : LEFT_TO_RIGHT_METRICS;
+
   return (
     <View style={styles.meaning}>
       <Text variant="caption" color="accent">
         {label}
       </Text>
-      <Text color="textMuted">{text}</Text>
+      <Text
+        color="textMuted"
+        testID="meaning"
+        style={{ fontSize: fontSize * textScale, lineHeight: lineHeight * textScale }}
+      >
+        {text}
+      </Text>
     </View>
   );
 }

@@ -1,7 +1,6 @@
 // A Quranic azkar item, with the text and translation of the bundled content.
 import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
-import { useWindowDimensions } from 'react-native';
 
 import type { QuranItem } from '../../azkar/items';
 import { getPassage } from '../../azkar/passage';
@@ -15,22 +14,22 @@ import { useAppSelector } from '../../store/hooks';
 import { selectSurahName } from '../../store/surahs/surahsSlice';
 import { useColors } from '../../theme/ColorsContext';
 import { Meaning } from './Meaning';
-
-const FONT_SIZE = 26;
+import { Transliteration } from './Transliteration';
+import { useTextSizes } from './useTextSizes';
 
 interface Props {
   item: QuranItem;
-  /** Drawn between the Arabic and its translation. */
+  /** Drawn between the text to recite and its translation. */
   counter: ReactNode;
 }
 
-function joinWords({ words }: Ayah): string {
-  return words.map((word) => word.arabic).join(' ');
+function joinWords({ words }: Ayah, spelling: 'arabic' | 'transliteration'): string {
+  return words.map((word) => word[spelling]).join(' ');
 }
 
 export function QuranPassage({ item, counter }: Props): ReactNode {
   const colors = useColors();
-  const fontSize = FONT_SIZE * useWindowDimensions().fontScale;
+  const fontSize = useTextSizes().arabicFontSize;
   const { t, language } = useTranslator();
   const surahName = useAppSelector((state) => selectSurahName(state, item.surah));
   const { getContentDatabase } = useServices();
@@ -52,12 +51,19 @@ export function QuranPassage({ item, counter }: Props): ReactNode {
       </Text>
       {basmala && (
         <QuranText accessibilityLanguage="ar" fontSize={fontSize} color={colors.accent}>
-          {joinWords(basmala)}
+          {joinWords(basmala, 'arabic')}
         </QuranText>
       )}
       <QuranText accessibilityLanguage="ar" fontSize={fontSize} color={colors.text}>
-        {ayahs.map((ayah) => `${joinWords(ayah)}\u00a0${formatAyahMedallion(ayah.ayah)}`).join(' ')}
+        {ayahs
+          .map((ayah) => `${joinWords(ayah, 'arabic')}\u00a0${formatAyahMedallion(ayah.ayah)}`)
+          .join(' ')}
       </QuranText>
+      <Transliteration>
+        {[...(basmala ? [basmala] : []), ...ayahs]
+          .map((ayah) => joinWords(ayah, 'transliteration'))
+          .join('\n')}
+      </Transliteration>
       {counter}
       {edition && (
         <Meaning

@@ -31,11 +31,14 @@ export const azkarSlice = createSlice({
   name: 'azkar',
   initialState,
   reducers: {
-    /** Adds one to the count, up to `repeatCount`. */
-    incrementTally(state, action: PayloadAction<TallyKey & { repeatCount: number }>) {
-      const { date, itemId, repeatCount } = action.payload;
+    /** Adds `amount`, which defaults to 1, and keeps the count from 0 to `repeatCount`. */
+    incrementTally(
+      state,
+      action: PayloadAction<TallyKey & { repeatCount: number; amount?: number }>,
+    ) {
+      const { date, itemId, repeatCount, amount = 1 } = action.payload;
       const tallies = state.talliesByDate[date];
-      const count = Math.min((tallies?.[itemId] ?? 0) + 1, repeatCount);
+      const count = Math.max(0, Math.min((tallies?.[itemId] ?? 0) + amount, repeatCount));
       state.talliesByDate[date] = { ...tallies, [itemId]: count };
 
       const expiredDates = Object.keys(state.talliesByDate).slice(0, -MAX_STORED_DAY_COUNT);

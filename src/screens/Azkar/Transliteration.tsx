@@ -1,0 +1,36 @@
+// The Latin spelling of an item, for a user who has transliteration on.
+import type { ReactNode } from 'react';
+import { StyleSheet, Text } from 'react-native';
+
+import { useAppSelector } from '../../store/hooks';
+import { selectShowTransliteration } from '../../store/preferences/preferencesSlice';
+import { useColors } from '../../theme/ColorsContext';
+import { useTextSizes } from './useTextSizes';
+
+const FONT_SIZE = 16;
+const LINE_HEIGHT_EM = 1.6;
+
+interface Props {
+  children: string;
+}
+
+export function Transliteration({ children }: Props): ReactNode {
+  const colors = useColors();
+  const isShown = useAppSelector(selectShowTransliteration);
+  const fontSize = Math.round(FONT_SIZE * useTextSizes().textScale);
+  const lineHeight = Math.round(fontSize * LINE_HEIGHT_EM);
+
+  if (!isShown) return null;
+  return (
+    <Text
+      testID="transliteration"
+      style={[styles.text, { color: colors.text, fontSize, lineHeight }]}
+    >
+      {children}
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create({
+  text: { textAlign: 'center', writingDirection: 'ltr' },
+});
