@@ -1,25 +1,24 @@
 // Stands in for expo-iap's native module, so that tests run the library's real JavaScript.
 import { EventEmitter } from 'node:events';
 
-import type { ActiveSubscription, ErrorCode, ProductSubscription, Purchase } from 'expo-iap';
+import type { ErrorCode, Purchase } from 'expo-iap';
 
 const emitter = new EventEmitter();
 
-function createMethods() {
-  return {
-    initConnection: jest.fn(async () => true),
-    fetchProducts: jest.fn(async (): Promise<ProductSubscription[]> => []),
-    requestPurchase: jest.fn(async (): Promise<Purchase | Purchase[]> => []),
-    getActiveSubscriptions: jest.fn(async (): Promise<ActiveSubscription[]> => []),
-    getAvailableItems: jest.fn(async (): Promise<Purchase[]> => []),
-    finishTransaction: jest.fn(async () => true),
-    acknowledgePurchaseAndroid: jest.fn(async () => ({ responseCode: 0 })),
-    syncIOS: jest.fn(async () => true),
-  };
-}
+const DEFAULT_RESULTS = {
+  initConnection: true,
+  fetchProducts: [],
+  requestPurchase: [],
+  getActiveSubscriptions: [],
+  getAvailableItems: [],
+  finishTransaction: true,
+  acknowledgePurchaseAndroid: { responseCode: 0 },
+  syncIOS: true,
+};
 
+/** jest-expo copies a native module's methods on first use, so each mock is reset, never replaced. */
 export const iapNativeModule = {
-  ...createMethods(),
+  ...Object.fromEntries(Object.keys(DEFAULT_RESULTS).map((methodName) => [methodName, jest.fn()])),
   addListener(eventName: string, listener: (payload: unknown) => void) {
     emitter.on(eventName, listener);
     return { remove: () => emitter.off(eventName, listener) };
@@ -28,7 +27,9 @@ export const iapNativeModule = {
 
 export function resetIapNativeModule(): void {
   emitter.removeAllListeners();
-  Object.assign(iapNativeModule, createMethods());
+  for (const [methodName, result] of Object.entries(DEFAULT_RESULTS)) {
+    iapNativeModule[methodName].mockReset().mockResolvedValue(result);
+  }
 }
 
 export function hasEventListeners(): boolean {
@@ -39,16 +40,24 @@ export function emitPurchase(purchase: Purchase): void {
   emitter.emit('purchase-updated', purchase);
 }
 
+export function emitPurchaseError(code: ErrorCode): void {
+  emitter.emit('purchase-error', { code, message: code });
+}
+
 /** On Android the request resolves to an empty list and the error arrives as an event. */
 export function failGooglePurchase(code: ErrorCode): void {
   iapNativeModule.requestPurchase.mockImplementation(async () => {
-    setImmediate(() => emitter.emit('purchase-error', { code, message: code }));
+    setImmediate(() => emitPurchaseError(code));
     return [];
   });
 }
 
-/** On iOS the request rejects, with the error serialized in the exception's message. */
+/** On iOS the error is serialized in the exception's message. */
+export function createAppleError(code: ErrorCode): Error {
+  return new Error(`OPENIAP_ERROR_JSON:${JSON.stringify({ code, message: code })}`);
+}
+
+/** On iOS the request rejects. */
 export function failApplePurchase(code: ErrorCode): void {
-  const message = `OPENIAP_ERROR_JSON:${JSON.stringify({ code, message: code })}`;
-  iapNativeModule.requestPurchase.mockRejectedValue(new Error(message));
+  iapNativeModule.requestPurchase.mockRejectedValue(createAppleError(code));
 }

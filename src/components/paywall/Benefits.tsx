@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useTranslator } from '../../i18n/TranslatorContext';
+import { useServices } from '../../services/ServicesContext';
 import { SPACING } from '../../theme/metrics';
 import { Icon, type IconName } from '../ui/Icon';
 import { Star } from '../ui/Star';
@@ -12,7 +13,9 @@ import { useIsLargeText } from '../ui/useIsLargeText';
 export function Benefits(): ReactNode {
   const { t } = useTranslator();
   const isLargeText = useIsLargeText();
-  const appsMessage = t('paywall.appsBenefit');
+  const max = useServices().shield.maxTokensPerKind;
+  const appsMessage =
+    max === null ? t('paywall.appsBenefit') : t('paywall.limitedAppsBenefit', { max });
   const benefits: { icon: IconName; message: string }[] = [
     { icon: 'apps-outline', message: appsMessage },
     { icon: 'book-outline', message: t('paywall.rulesBenefit') },
