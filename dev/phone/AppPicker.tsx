@@ -11,7 +11,12 @@ import type { ShieldAppearance } from '../../src/lock/plan/planFormat';
 import type { AppSelection } from '../../src/services/shield';
 import { SPACING } from '../../src/theme/metrics';
 import { AppIcon } from '../standIns/AppIcon';
-import { APP_CATEGORIES, INSTALLED_APPS, toPickedApp } from '../standIns/installedApps';
+import {
+  APP_CATEGORIES,
+  getCategoryToken,
+  INSTALLED_APPS,
+  toPickedApp,
+} from '../standIns/installedApps';
 
 interface Props {
   appearance: ShieldAppearance;
@@ -19,28 +24,26 @@ interface Props {
 }
 
 export function AppPicker({ appearance: { labels }, onAnswer }: Props): ReactNode {
-  // The checked app tokens and category names.
-  const [checkedIds, setCheckedIds] = useState<string[]>([]);
+  // The tokens of the checked apps and categories.
+  const [checkedTokens, setCheckedTokens] = useState<string[]>([]);
 
-  function getCheckboxProps(id: string): Partial<ListRowProps> {
-    const isChecked = checkedIds.includes(id);
+  function getCheckboxProps(token: string): Partial<ListRowProps> {
+    const isChecked = checkedTokens.includes(token);
     return {
       role: 'checkbox',
       'aria-checked': isChecked,
       trailing: <Icon name={isChecked ? 'checkbox' : 'square-outline'} color="accent" />,
       onPress: () =>
-        setCheckedIds(isChecked ? checkedIds.filter((other) => other !== id) : [...checkedIds, id]),
+        setCheckedTokens(
+          isChecked ? checkedTokens.filter((other) => other !== token) : [...checkedTokens, token],
+        ),
     };
   }
 
   function submitSelection(): void {
-    const apps = INSTALLED_APPS.filter(
-      ({ token, category }) => checkedIds.includes(token) || checkedIds.includes(category),
-    );
-    onAnswer({
-      apps: apps.map(toPickedApp),
-      hasWholeCategory: APP_CATEGORIES.some((category) => checkedIds.includes(category)),
-    });
+    const categories = APP_CATEGORIES.map((label) => ({ token: getCategoryToken(label), label }));
+    const choices = [...categories, ...INSTALLED_APPS.map(toPickedApp)];
+    onAnswer({ apps: choices.filter(({ token }) => checkedTokens.includes(token)) });
   }
 
   return (
@@ -55,7 +58,7 @@ export function AppPicker({ appearance: { labels }, onAnswer }: Props): ReactNod
               testID={`picker-category-${categoryIndex}`}
               title={category}
               description="The whole category"
-              {...getCheckboxProps(category)}
+              {...getCheckboxProps(getCategoryToken(category))}
             />
             {INSTALLED_APPS.filter((app) => app.category === category).map((app) => (
               <ListRow

@@ -6,7 +6,7 @@ import { Icon } from '../../src/components/ui/Icon';
 import type { InstalledApp } from './installedApps';
 
 interface Props {
-  app: InstalledApp;
+  app: Pick<InstalledApp, 'icon' | 'color'>;
   size: number;
 }
 

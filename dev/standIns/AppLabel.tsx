@@ -1,4 +1,4 @@
-// A fictional app's icon and name, which the system draws on a real phone.
+// The icon and name of a fictional app or category, which the system draws on a real phone.
 import type { ReactNode } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 
@@ -7,12 +7,12 @@ import { SPACING } from '../../src/theme/metrics';
 import { AppIcon } from './AppIcon';
 import { findInstalledApp } from './installedApps';
 
-export function AppLabel({ app, textColor }: AppLabelProps): ReactNode {
-  const installedApp = findInstalledApp(app.token);
+const CATEGORY_ICON = { icon: 'albums', color: '#455a64' } as const;
 
+export function AppLabel({ app, textColor }: AppLabelProps): ReactNode {
   return (
     <View style={styles.row}>
-      {installedApp && <AppIcon app={installedApp} size={34} />}
+      <AppIcon app={findInstalledApp(app.token) ?? CATEGORY_ICON} size={34} />
       <Text style={[styles.name, { color: textColor }]}>{app.label}</Text>
     </View>
   );

@@ -43,3 +43,12 @@ export function getCategoryToken(category: InstalledApp['category']): string {
 export function findBlockingToken(app: InstalledApp, blockedTokens: string[]): string | undefined {
   return [app.token, getCategoryToken(app.category)].find((token) => blockedTokens.includes(token));
 }
+
+/** Adds the apps of each category in `pickedApps`, as the iOS picker can. */
+export function expandCategories(pickedApps: PickedApp[]): PickedApp[] {
+  const tokens = pickedApps.map(({ token }) => token);
+  const categoryApps = INSTALLED_APPS.filter(
+    ({ token, category }) => !tokens.includes(token) && tokens.includes(getCategoryToken(category)),
+  );
+  return [...pickedApps, ...categoryApps.map(toPickedApp)];
+}

@@ -3,6 +3,7 @@ import type { LockPlan, ShieldAppearance } from '../../src/lock/plan/planFormat'
 import { getBlockedTokens } from '../../src/lock/plan/planLookup';
 import type { Clock } from '../../src/services/clock';
 import type { AppSelection, Shield, ShieldStatus } from '../../src/services/shield';
+import { expandCategories } from './installedApps';
 import { createObservableState, type ObservableState } from './observableState';
 
 interface ShieldState extends ShieldStatus {
@@ -73,7 +74,13 @@ export function createSimulatedShield(clock: Clock, dialogs: ShieldDialogs): Sim
         state.updateFields({ permission });
         return permission;
       }),
-    pickApps: (appearance) => handleCall('pickApps', () => dialogs.showAppPicker(appearance)),
+    pickApps: (appearance, { expandsCategories }) =>
+      handleCall('pickApps', async () => {
+        const selection = await dialogs.showAppPicker(appearance);
+        return selection && expandsCategories
+          ? { apps: expandCategories(selection.apps) }
+          : selection;
+      }),
     applyTokens: (tokens) =>
       handleCall('applyTokens', () =>
         state.updateFields({ override: { tokens, endMs: findNextBoundaryMs() } }),

@@ -13,16 +13,23 @@ export interface ShieldStatus {
 }
 
 export interface PickedApp {
-  /** Opaque system handle, the same for each pick of one app. */
+  /** Opaque system handle of an app, a website or a category: see `getTokenKind`. */
   token: string;
-  /** Empty on iOS, where only the system can draw an app's name. */
+  /** Empty on iOS, where only the system can draw a name. */
   label: string;
 }
 
 export interface AppSelection {
-  /** Includes the apps of any selected category. */
   apps: PickedApp[];
-  hasWholeCategory: boolean;
+}
+
+/** For the iOS picker. Android's has no categories and no limit. */
+export interface PickerOptions {
+  /** Whether a picked category also yields the apps and websites that it now contains. */
+  expandsCategories: boolean;
+  reloadLabel: string;
+  /** Shown while the selection exceeds `Shield.maxTokensPerKind`. */
+  limitMessage: string;
 }
 
 export interface Shield {
@@ -30,9 +37,9 @@ export interface Shield {
   readonly revocationInvalidatesTokens: boolean;
   /** How many apps, websites and categories can each be blocked. Null if there is no limit. */
   readonly maxTokensPerKind: number | null;
-  requestPermission(appearance: ShieldAppearance): Promise<ShieldPermission>;
+  requestPermission(appearance: ShieldAppearance): Promise<ShieldPermission | PermissionFailure>;
   /** Opens the picker with nothing selected. Resolves to null when the user cancels. */
-  pickApps(appearance: ShieldAppearance): Promise<AppSelection | null>;
+  pickApps(appearance: ShieldAppearance, options: PickerOptions): Promise<AppSelection | null>;
   /**
    * Blocks exactly `tokens` now, until the stored plan's next boundary or `schedulePlan`.
    * Rejects without an unexpired plan.

@@ -9,19 +9,18 @@ import {
 import { useAppSelector } from '../../store/hooks';
 import { selectBlockedApps } from '../../store/lock/lockSlice';
 import { Button } from '../ui/Button';
-import { useAppPicker } from './useAppPicker';
+import { type PickHandlers, useAppPicker } from './useAppPicker';
 
-interface Props {
+interface Props extends PickHandlers {
   variant?: 'primary' | 'secondary';
-  onLimitReached: () => void;
 }
 
-export function AddAppsButton({ variant, onLimitReached }: Props): ReactNode {
+export function AddAppsButton({ variant, ...handlers }: Props): ReactNode {
   const { t } = useTranslator();
-  const { isPicking, pickApps } = useAppPicker(onLimitReached);
   const isNewList = useAppSelector(
     (state) => selectBlockedApps(state).length === 0 || selectMustPickAppsAgain(state),
   );
+  const { isPicking, pickApps } = useAppPicker(isNewList ? 'replace' : 'add', handlers);
   const needsPremium = useAppSelector(selectIsAtAppLimit) && !isNewList;
 
   return (
@@ -31,7 +30,7 @@ export function AddAppsButton({ variant, onLimitReached }: Props): ReactNode {
       label={t(isNewList ? 'setup.apps.choose' : 'setup.apps.add')}
       hasPremiumBadge={needsPremium}
       isBusy={isPicking}
-      onPress={needsPremium ? onLimitReached : pickApps}
+      onPress={needsPremium ? () => handlers.onLimitReached('appLimit') : pickApps}
       testID="add-apps"
     />
   );

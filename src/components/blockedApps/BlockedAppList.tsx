@@ -18,26 +18,35 @@ import { Hero } from '../ui/Hero';
 import { IconButton } from '../ui/IconButton';
 import { Intro } from '../ui/Intro';
 import { Note } from '../ui/Note';
+import { showToast } from '../ui/ToastHost';
+import { useAppNamer } from './useAppNamer';
 
 export function BlockedAppList(): ReactNode {
   const dispatch = useAppDispatch();
   const colors = useColors();
   const { AppLabel } = useServices();
   const { t } = useTranslator();
+  const getAppName = useAppNamer();
   const apps = useAppSelector(selectBlockedApps);
   const blocks = useAppSelector(selectBlocks);
   const isPremium = useAppSelector(selectIsPremium);
   // The locked app whose removal awaits confirmation.
   const [pendingAppId, setPendingAppId] = useState<string | null>(null);
 
-  function requestRemoval(appId: string): void {
-    if (blocks.some((block) => block.appIds.includes(appId))) setPendingAppId(appId);
-    else dispatch(removeApp(appId));
+  function removeWithUndo(appId: string): void {
+    const undoRemoval = dispatch(removeApp(appId));
+    setPendingAppId(null);
+    showToast(t('setup.apps.removed'), {
+      label: t('setup.apps.undo'),
+      onPress() {
+        if (!undoRemoval()) showToast(t('setup.apps.pickFailed'));
+      },
+    });
   }
 
-  function confirmRemoval(appId: string): void {
-    dispatch(removeApp(appId));
-    setPendingAppId(null);
+  function requestRemoval(appId: string): void {
+    if (blocks.some((block) => block.appIds.includes(appId))) setPendingAppId(appId);
+    else removeWithUndo(appId);
   }
 
   return (
@@ -57,9 +66,8 @@ export function BlockedAppList(): ReactNode {
               <IconButton
                 icon="remove-circle-outline"
                 color="textMuted"
-                label={t('setup.apps.removeNamed', {
-                  name: app.label || t('setup.apps.unnamed', { number: index + 1 }),
-                })}
+                label={t('setup.apps.removeNamed', { name: getAppName(app, index) })}
+                ignoresDoubleTap
                 onPress={() => requestRemoval(app.id)}
               />
             </View>
@@ -72,7 +80,7 @@ export function BlockedAppList(): ReactNode {
           title={t('setup.apps.removeTitle')}
           message={t('setup.apps.removeMessage')}
           confirmLabel={t('setup.apps.remove')}
-          onConfirm={() => confirmRemoval(pendingAppId)}
+          onConfirm={() => removeWithUndo(pendingAppId)}
           onCancel={() => setPendingAppId(null)}
         />
       )}

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 
 import { AddAppsButton } from '../../components/blockedApps/AddAppsButton';
 import { BlockedAppList } from '../../components/blockedApps/BlockedAppList';
+import { PendingPickDialog } from '../../components/blockedApps/PendingPickDialog';
 import { ShieldBanner } from '../../components/blockedApps/ShieldBanner';
 import { ErrorBanners } from '../../components/errors/ErrorBanners';
 import { Screen } from '../../components/ui/Screen';
@@ -18,12 +19,15 @@ export function BlockedAppsScreen(): ReactNode {
     <Screen
       title={t('setup.apps.title')}
       onBack={goBack}
-      footer={<AddAppsButton onLimitReached={() => navigation.navigate('Paywall')} />}
+      footer={
+        <AddAppsButton onLimitReached={(reason) => navigation.navigate('Paywall', { reason })} />
+      }
       testID="screen-BlockedApps"
     >
       <ErrorBanners />
       <ShieldBanner />
       <BlockedAppList />
+      <PendingPickDialog />
     </Screen>
   );
 }

@@ -3,8 +3,13 @@ import { type ReactNode, useState } from 'react';
 
 import { AddAppsButton } from '../../components/blockedApps/AddAppsButton';
 import { BlockedAppList } from '../../components/blockedApps/BlockedAppList';
+import { PendingPickDialog } from '../../components/blockedApps/PendingPickDialog';
+import { usePermissionMessage } from '../../components/blockedApps/usePermissionMessage';
 import { Paywall } from '../../components/paywall/Paywall';
+import { Banner } from '../../components/ui/Banner';
 import { useTranslator } from '../../i18n/TranslatorContext';
+import type { PremiumReason } from '../../store/blockedApps/appPick';
+import { selectPermissionFailure } from '../../store/blockedApps/blockedAppsSlice';
 import { useAppSelector } from '../../store/hooks';
 import { selectBlockedApps } from '../../store/lock/lockSlice';
 import { StepLayout, type StepProps } from './StepLayout';
@@ -12,16 +17,16 @@ import { StepLayout, type StepProps } from './StepLayout';
 export function AppsStep({ flow }: StepProps): ReactNode {
   const { t } = useTranslator();
   const hasApps = useAppSelector((state) => selectBlockedApps(state).length > 0);
-  // Whether the Paywall replaces the step.
-  const [isPaywallOpen, setIsPaywallOpen] = useState(false);
+  const hasPermissionFailure = useAppSelector(selectPermissionFailure) !== null;
+  const permissionMessage = usePermissionMessage();
+  // Why the Paywall replaces the step. Null while it does not.
+  const [paywallReason, setPaywallReason] = useState<PremiumReason | null>(null);
 
-  if (isPaywallOpen) return <Paywall onClose={() => setIsPaywallOpen(false)} />;
+  if (paywallReason)
+    return <Paywall reason={paywallReason} onClose={() => setPaywallReason(null)} />;
 
   const addButton = (
-    <AddAppsButton
-      variant={hasApps ? 'secondary' : 'primary'}
-      onLimitReached={() => setIsPaywallOpen(true)}
-    />
+    <AddAppsButton variant={hasApps ? 'secondary' : 'primary'} onLimitReached={setPaywallReason} />
   );
   return (
     <StepLayout
@@ -30,7 +35,9 @@ export function AppsStep({ flow }: StepProps): ReactNode {
       isIncomplete={!hasApps}
       action={addButton}
     >
+      {hasPermissionFailure && <Banner severity="info" message={permissionMessage} />}
       <BlockedAppList />
+      <PendingPickDialog />
     </StepLayout>
   );
 }

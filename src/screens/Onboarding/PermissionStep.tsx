@@ -1,6 +1,7 @@
 // Explains the block permission, then requests it.
 import { type ReactNode, useState } from 'react';
 
+import { usePermissionMessage } from '../../components/blockedApps/usePermissionMessage';
 import { Banner } from '../../components/ui/Banner';
 import { Button } from '../../components/ui/Button';
 import { Card } from '../../components/ui/Card';
@@ -16,12 +17,13 @@ export function PermissionStep({ flow }: StepProps): ReactNode {
   const dispatch = useAppDispatch();
   const { t } = useTranslator();
   const isGranted = useAppSelector((state) => selectShieldStatus(state)?.permission === 'granted');
+  const permissionMessage = usePermissionMessage();
   // The state of the request that this step made.
   const [request, setRequest] = useState<'none' | 'pending' | 'denied'>('none');
 
   async function requestPermission(): Promise<void> {
     setRequest('pending');
-    if ((await dispatch(requestShieldPermission())) === 'granted') flow.goForward();
+    if (await dispatch(requestShieldPermission())) flow.goForward();
     else setRequest('denied');
   }
 
@@ -40,9 +42,7 @@ export function PermissionStep({ flow }: StepProps): ReactNode {
       isIncomplete={!isGranted}
       action={!isGranted && requestButton}
     >
-      {request === 'denied' && !isGranted && (
-        <Banner severity="info" message={t('setup.permission.missing')} />
-      )}
+      {request === 'denied' && !isGranted && <Banner severity="info" message={permissionMessage} />}
       <Hero
         icon="shield-checkmark-outline"
         message={t(isGranted ? 'setup.permission.granted' : 'setup.permission.body')}

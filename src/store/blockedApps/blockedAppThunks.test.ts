@@ -1,6 +1,7 @@
 import { createApps } from '../../../test/support/lockFixtures';
 import { PREMIUM, TestPhone } from '../../../test/support/TestPhone';
 import type { PickedApp, ShieldPermission } from '../../services/shield';
+import { selectBlockedApps } from '../lock/lockSlice';
 import { selectTodayPrayers } from '../lock/prayerSelectors';
 import {
   pickAndAddApps,
@@ -12,10 +13,16 @@ import {
 
 const LAPSED = { premium: false, expiresAt: null, status: 'lapsed' } as const;
 const NEW_APP = { token: 'new-app', label: 'New app' };
+const CATEGORY = { token: 'category:Games', label: 'Games' };
+const WEBSITE = { token: 'website:news', label: 'news.example' };
 
-function addApps(phone: TestPhone, apps: PickedApp[], hasWholeCategory = false) {
-  phone.selection = { apps, hasWholeCategory };
+function pickApps(phone: TestPhone, apps: PickedApp[]) {
+  phone.selection = { apps };
   return phone.dispatchAction(pickAndAddApps());
+}
+
+async function addApps(phone: TestPhone, apps: PickedApp[]) {
+  return (await pickApps(phone, apps)).outcome;
 }
 
 describe('the free limit', () => {
@@ -27,33 +34,50 @@ describe('the free limit', () => {
 
   test('refuses the whole of a pick that would pass it', async () => {
     const phone = await TestPhone.createOnboarded();
-    expect(await addApps(phone, createApps(4))).toBe('limitReached');
+    expect(await addApps(phone, createApps(4))).toBe('needsPremium');
     expect(phone.shield.getBlockedTokens()).toEqual(['app-0']);
   });
 
   test('refuses a whole category', async () => {
     const phone = await TestPhone.createOnboarded();
-    expect(await addApps(phone, [NEW_APP], true)).toBe('limitReached');
+    expect(await addApps(phone, [CATEGORY])).toBe('needsPremium');
   });
 
-  test("does not apply to a premium user, whose category's apps are blocked", async () => {
+  test('counts a website as an app', async () => {
+    const phone = await TestPhone.createOnboarded({ apps: createApps(2) });
+    expect(await addApps(phone, [WEBSITE])).toBe('added');
+    expect(await addApps(phone, [NEW_APP])).toBe('needsPremium');
+  });
+
+  test('is already exceeded by the one category of a lapsed user', async () => {
+    const phone = await TestPhone.createOnboarded({ entitlement: LAPSED, apps: [CATEGORY] });
+    expect(await addApps(phone, [NEW_APP])).toBe('needsPremium');
+  });
+
+  test('does not apply to a premium user', async () => {
     const phone = await TestPhone.createOnboarded({ entitlement: PREMIUM });
-    await addApps(phone, createApps(8), true);
+    await addApps(phone, createApps(8));
     expect(phone.shield.getBlockedTokens()).toHaveLength(8);
   });
 
   test('after a lapse, keeps extra apps blocked, allows removal and refuses additions', async () => {
     const phone = await TestPhone.createOnboarded({ entitlement: LAPSED, apps: createApps(6) });
     await phone.dispatchAction(removeApp('app-5'));
-    expect(await addApps(phone, [NEW_APP])).toBe('limitReached');
+    expect(await addApps(phone, [NEW_APP])).toBe('needsPremium');
     expect(phone.shield.getBlockedTokens()).toHaveLength(5);
   });
 });
 
 describe('the picker', () => {
+  test('reports the id of each picked app, whether new or already listed', async () => {
+    const phone = await TestPhone.createOnboarded({ apps: createApps(2) });
+    const { appIds } = await pickApps(phone, [...createApps(1), NEW_APP]);
+    expect(appIds).toEqual(['app-0', phone.selectState(selectBlockedApps)[2].id]);
+  });
+
   test('reports a cancellation', async () => {
     const phone = await TestPhone.createOnboarded();
-    expect(await phone.dispatchAction(pickAndAddApps())).toBe('cancelled');
+    expect(await phone.dispatchAction(pickAndAddApps())).toEqual({ outcome: 'cancelled' });
   });
 
   test('reports a failure', async () => {
@@ -100,10 +124,17 @@ describe('permission', () => {
     expect(phone.selectState(selectMustPickAppsAgain)).toBe(true);
   });
 
+  test('undoing the removal of the last voided app asks for the apps again', async () => {
+    const phone = await launchWith('denied', true);
+    const undoRemoval = await phone.dispatchAction(removeApp('app-0'));
+    undoRemoval();
+    expect(phone.selectState(selectMustPickAppsAgain)).toBe(true);
+  });
+
   test('picking again replaces the voided tokens', async () => {
     const phone = await launchWith('denied', true);
     await phone.dispatchAction(requestShieldPermission());
-    phone.selection = { apps: [NEW_APP], hasWholeCategory: false };
+    phone.selection = { apps: [NEW_APP] };
     await phone.dispatchAction(pickAppsAgain());
     expect(phone.shield.getBlockedTokens()).toEqual([NEW_APP.token]);
     expect(phone.selectState(selectMustPickAppsAgain)).toBe(false);

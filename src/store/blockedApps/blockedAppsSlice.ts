@@ -1,13 +1,8 @@
 // The unfinished steps of granting the permission and picking apps. The list itself is lock data.
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-import type { PermissionFailure, PickedApp } from '../../services/shield';
-
-export interface AppPick {
-  apps: PickedApp[];
-  /** Whether `apps` extends the list or becomes the list. */
-  mode: 'add' | 'replace';
-}
+import type { PermissionFailure } from '../../services/shield';
+import type { AppPick } from './appPick';
 
 interface BlockedAppsState {
   /** Why the last permission request failed. Null if it reached the user. */
