@@ -1,37 +1,81 @@
-// The list of all surahs. Its parent must have a bounded height.
-import type { ReactNode } from 'react';
+// The list of all surahs, under a filter. Its parent must have a bounded height.
+import { type ReactNode, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { useTranslator } from '../../i18n/TranslatorContext';
-import { getAyahCount } from '../../quran/ayah';
+import { getAyahCount, SURAH_COUNT } from '../../quran/ayah';
 import { getSurahName } from '../../quran/surahs';
+import { SPACING } from '../../theme/metrics';
 import { ContentFallback } from '../quran/ContentFallback';
 import { useSurahsQuery } from '../quran/quranQueries';
-import { NumberedList } from '../ui/NumberedList';
+import { NumberedList, type NumberedRow } from '../ui/NumberedList';
+import { Text } from '../ui/Text';
+import { TextField } from '../ui/TextField';
+import { filterSurahs } from './surahFilter';
 
 interface Props {
   currentSurah: number | null;
+  /** Drawn between the filter and the list while the filter is empty. */
+  header?: ReactNode;
+  renderAccessory?: (row: NumberedRow) => ReactNode;
   onSelect: (surah: number) => void;
 }
 
-export function SurahList({ currentSurah, onSelect }: Props): ReactNode {
+export function SurahList({ currentSurah, header, renderAccessory, onSelect }: Props): ReactNode {
   const { t, language } = useTranslator();
   const surahsQuery = useSurahsQuery();
+  // The text in the filter.
+  const [filterText, setFilterText] = useState('');
   if (!surahsQuery.data) return <ContentFallback query={surahsQuery} />;
 
-  const rows = surahsQuery.data.map((surah) => {
+  const isFiltered = filterText.trim() !== '';
+  const rows = filterSurahs(surahsQuery.data, filterText).map((surah) => {
     const title = getSurahName(surah, language);
     return {
+      number: surah.number,
       title,
       description: t('mushaf.ayahCount', { count: getAyahCount(surah.number) }),
       arabicLabel: title === surah.nameArabic ? undefined : surah.nameArabic,
     };
   });
+
+  function selectBestMatch(): void {
+    if (isFiltered && rows[0]) onSelect(rows[0].number);
+  }
+
   return (
-    <NumberedList
-      rows={rows}
-      currentNumber={currentSurah}
-      onSelect={onSelect}
-      testIdPrefix="surah"
-    />
+    <>
+      <View style={styles.header}>
+        <TextField
+          label={t('reader.surahFilter')}
+          value={filterText}
+          onChangeText={setFilterText}
+          onSubmitEditing={selectBestMatch}
+          autoCorrect={false}
+          autoCapitalize="none"
+          enterKeyHint="go"
+          testID="surah-filter"
+        />
+        {!isFiltered && header}
+        {rows.length === 0 && (
+          <Text color="textMuted" isCentered aria-live="polite">
+            {t('reader.noSurahMatch', { first: 1, last: SURAH_COUNT })}
+          </Text>
+        )}
+      </View>
+      <NumberedList
+        // Each result opens at its best match.
+        key={filterText}
+        rows={rows}
+        currentNumber={isFiltered ? null : currentSurah}
+        renderAccessory={renderAccessory}
+        onSelect={onSelect}
+        testIdPrefix="surah"
+      />
+    </>
   );
 }
+
+const styles = StyleSheet.create({
+  header: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.xs },
+});

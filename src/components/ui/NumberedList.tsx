@@ -1,4 +1,4 @@
-// A virtualised list of rows numbered from 1 in stars. It opens at the current row.
+// A virtualised list of rows numbered in stars. It opens at the current row.
 import type { ReactNode } from 'react';
 import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 
@@ -11,9 +11,14 @@ import { Touchable } from './Touchable';
 
 /** At a system font scale of 1. */
 const BASE_ROW_HEIGHT = 66;
+/** At this scale the longest name still fits one line of a 360 px screen. */
+const MAX_FONT_SCALE = 1.4;
+/** At a system font scale of 1. On a narrower screen the title needs the whole row. */
+const MIN_WIDTH_FOR_ARABIC_LABEL = 375;
 const ROWS_ABOVE_CURRENT = 2;
 
-interface NumberedRow {
+export interface NumberedRow {
+  number: number;
   title: string;
   description: string;
   /** Drawn at the row's end. */
@@ -23,56 +28,67 @@ interface NumberedRow {
 interface Props {
   rows: NumberedRow[];
   currentNumber: number | null;
+  /** Draws a separate control after the row. */
+  renderAccessory?: (row: NumberedRow) => ReactNode;
   onSelect: (number: number) => void;
   /** A row's test id is `<testIdPrefix>-<number>`. */
   testIdPrefix: string;
 }
 
-export function NumberedList({ rows, currentNumber, onSelect, testIdPrefix }: Props): ReactNode {
+export function NumberedList({
+  rows,
+  currentNumber,
+  renderAccessory,
+  onSelect,
+  testIdPrefix,
+}: Props): ReactNode {
   const colors = useColors();
-  const { fontScale } = useWindowDimensions();
-  const rowHeight = Math.round(BASE_ROW_HEIGHT * Math.max(1, fontScale));
+  const { fontScale, width } = useWindowDimensions();
+  const rowScale = Math.min(Math.max(fontScale, 1), MAX_FONT_SCALE);
+  const rowHeight = Math.round(BASE_ROW_HEIGHT * rowScale);
+  const hasRoomForArabic = width >= MIN_WIDTH_FOR_ARABIC_LABEL * rowScale;
+  const currentIndex = rows.findIndex(({ number }) => number === currentNumber);
+  const lineProps = { numberOfLines: 1, maxFontSizeMultiplier: MAX_FONT_SCALE };
 
-  function renderRow(row: NumberedRow, number: number) {
-    const isCurrent = number === currentNumber;
+  function renderRow(row: NumberedRow) {
+    const isCurrent = row.number === currentNumber;
     return (
-      <Touchable
-        accessibilityState={{ selected: isCurrent }}
-        onPress={() => onSelect(number)}
-        testID={`${testIdPrefix}-${number}`}
-        style={[styles.row, { height: rowHeight, borderColor: colors.well }]}
-      >
-        <Star color={isCurrent ? 'accent' : 'border'} isFilled={isCurrent}>
-          {number}
-        </Star>
-        <View style={styles.fill}>
-          <Text
-            variant="label"
-            color={isCurrent ? 'accent' : 'text'}
-            numberOfLines={1}
-            adjustsFontSizeToFit
-          >
-            {row.title}
-          </Text>
-          <Text variant="caption" color="textMuted" numberOfLines={1} adjustsFontSizeToFit>
-            {row.description}
-          </Text>
-        </View>
-        {row.arabicLabel ? (
-          <Text aria-hidden maxFontSizeMultiplier={1} style={styles.arabicLabel}>
-            {row.arabicLabel}
-          </Text>
-        ) : null}
-      </Touchable>
+      <View style={[styles.row, { height: rowHeight, borderColor: colors.well }]}>
+        <Touchable
+          accessibilityState={{ selected: isCurrent }}
+          onPress={() => onSelect(row.number)}
+          testID={`${testIdPrefix}-${row.number}`}
+          style={styles.button}
+        >
+          <Star color={isCurrent ? 'accent' : 'border'} isFilled={isCurrent}>
+            {row.number}
+          </Star>
+          <View style={styles.fill}>
+            <Text {...lineProps} variant="label" color={isCurrent ? 'accent' : 'text'}>
+              {row.title}
+            </Text>
+            <Text {...lineProps} variant="caption" color="textMuted">
+              {row.description}
+            </Text>
+          </View>
+          {row.arabicLabel && hasRoomForArabic ? (
+            <Text aria-hidden maxFontSizeMultiplier={1} style={styles.arabicLabel}>
+              {row.arabicLabel}
+            </Text>
+          ) : null}
+        </Touchable>
+        {renderAccessory?.(row)}
+      </View>
     );
   }
 
   return (
     <FlatList
       data={rows}
-      renderItem={({ item, index }) => renderRow(item, index + 1)}
+      keyExtractor={({ number }) => String(number)}
+      renderItem={({ item }) => renderRow(item)}
       getItemLayout={(_rows, index) => ({ index, length: rowHeight, offset: rowHeight * index })}
-      initialScrollIndex={Math.max(0, (currentNumber ?? 1) - 1 - ROWS_ABOVE_CURRENT)}
+      initialScrollIndex={Math.max(0, currentIndex - ROWS_ABOVE_CURRENT)}
       windowSize={5}
       keyboardShouldPersistTaps="handled"
       testID={`${testIdPrefix}-list`}
@@ -86,9 +102,15 @@ const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACING.md,
     marginHorizontal: SPACING.lg,
     borderBottomWidth: 1,
+  },
+  button: {
+    flex: 1,
+    alignSelf: 'stretch',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
   },
   arabicLabel: { fontFamily: FONT_FAMILIES.amiri, fontSize: 21, lineHeight: 40 },
 });

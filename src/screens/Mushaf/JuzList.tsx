@@ -23,6 +23,7 @@ export function JuzList({ currentAyah, divisions, onSelect }: Props): ReactNode 
     shallowEqual,
   );
   const rows = divisions.juz.map((ayahIndex, index) => ({
+    number: index + 1,
     title: t('mushaf.juz', { juz: index + 1 }),
     description: t('mushaf.juzStart', {
       surah: surahNames[index] ?? '',
