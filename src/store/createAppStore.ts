@@ -1,5 +1,6 @@
 // Assembles the one Redux store.
 import {
+  type Action,
   clearAllListeners,
   combineReducers,
   configureStore,
@@ -8,6 +9,7 @@ import {
   type ThunkDispatch,
   type Store,
   type UnknownAction,
+  type UnsubscribeListener,
 } from '@reduxjs/toolkit';
 
 import type { Services } from '../services/services';
@@ -26,7 +28,8 @@ import { startDatabaseListener } from './persistence/databaseListener';
 import { createSlicePersistence, type PersistSlice } from './persistence/slicePersistence';
 import { PREFERENCES_FORMAT } from './preferences/preferencesFormat';
 import { preferencesSlice } from './preferences/preferencesSlice';
-import { READING_POSITION_FORMAT, readingPositionSlice } from './reading/readingPositionSlice';
+import { READING_POSITION_FORMAT } from './reading/readingPositionFormat';
+import { readingPositionSlice } from './reading/readingPositionSlice';
 import { startReminderListener } from './reminders/reminderListener';
 import { REMINDERS_FORMAT, remindersSlice } from './reminders/remindersSlice';
 import { startShieldListener } from './shield/shieldListener';
@@ -49,7 +52,8 @@ function createRootReducer(persistSlice: PersistSlice) {
 }
 
 export type RootState = ReturnType<ReturnType<typeof createRootReducer>>;
-export type AppDispatch = ThunkDispatch<RootState, Services, UnknownAction>;
+type ListenerDispatch = (action: Action<'listenerMiddleware/add'>) => UnsubscribeListener;
+export type AppDispatch = ListenerDispatch & ThunkDispatch<RootState, Services, UnknownAction>;
 export type AppThunk<Result = void> = ThunkAction<Result, RootState, Services, UnknownAction>;
 export type AppStore = Store<RootState> & { dispatch: AppDispatch };
 

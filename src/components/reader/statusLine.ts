@@ -1,9 +1,15 @@
-// Chooses what the readers say about the lock.
+// Chooses what the readers say about the count and the lock.
+import { localizeDigits } from '../../i18n/digits';
 import type { RootState } from '../../store/createAppStore';
-import { selectBlocks } from '../../store/lock/blockSelectors';
-import { selectReadingStatus } from '../../store/lock/lockSlice';
-import { selectCurrentGoal } from '../../store/lock/prayerSelectors';
+import {
+  selectBlockedApps,
+  selectIsShieldClear,
+  selectReadingStatus,
+} from '../../store/lock/lockSlice';
+import { selectCurrentGoal, selectIsShieldIneffective } from '../../store/lock/prayerSelectors';
 import { selectTranslator } from '../../store/preferences/preferencesSlice';
+import { selectGoalProgress, selectShownRuleBlock } from '../../store/reading/readingSelectors';
+import { formatPlaybackTime } from '../player/formatPlaybackTime';
 import type { IconName } from '../ui/Icon';
 
 interface StatusLine {
@@ -12,25 +18,53 @@ interface StatusLine {
   text: string;
 }
 
-export function selectStatusLine(state: RootState): StatusLine | null {
-  const { t } = selectTranslator(state);
-  const goal = selectCurrentGoal(state);
-  const isGoalOpen = goal !== null && !goal.isMet;
-  const ruleBlocks = selectBlocks(state).filter(({ kind }) => kind === 'rule');
+/** Null unless a goal in minutes is unmet. */
+export function selectTimeLeftText(state: RootState): string | null {
+  const { t, language } = selectTranslator(state);
+  const secondsLeft = selectGoalProgress(state)?.secondsLeft;
+  if (!secondsLeft) return null;
+  const time = localizeDigits(formatPlaybackTime(secondsLeft * 1000), language);
+  return t('reader.status.timeLeft', { time });
+}
 
-  if (selectReadingStatus(state) === 'idle' && (isGoalOpen || ruleBlocks.length > 0)) {
-    return { icon: 'pause-circle-outline', color: 'accent', text: t('reader.status.idle') };
+/** What is left to read, or the state of the apps once nothing is. */
+export function selectLockLine(state: RootState): StatusLine {
+  const { t } = selectTranslator(state);
+  const timeLeftText = selectTimeLeftText(state);
+  const ruleTitle = selectShownRuleBlock(state)?.title;
+  const canBlock = selectBlockedApps(state).length > 0 && !selectIsShieldIneffective(state);
+
+  if (timeLeftText && selectCurrentGoal(state)?.isMet === false) {
+    return { icon: 'hourglass-outline', color: 'textMuted', text: timeLeftText };
   }
-  if (isGoalOpen) {
-    const text = t('reader.status.minutesLeft', { count: Math.ceil(goal.secondsLeft / 60) });
-    return { icon: 'hourglass-outline', color: 'textMuted', text };
-  }
-  if (ruleBlocks.length > 0) {
-    const labels = ruleBlocks.flatMap(({ title, detail }) =>
-      ruleBlocks.length === 1 ? [title, detail] : title,
-    );
-    const text = t('reader.status.heldBy', { rules: labels.join(' · ') });
+  if (ruleTitle) {
+    const text = canBlock ? t('reader.status.blockedBy', { rules: ruleTitle }) : ruleTitle;
     return { icon: 'lock-closed-outline', color: 'textMuted', text };
   }
-  return goal && { icon: 'lock-open-outline', color: 'accent', text: t('reader.status.unlocked') };
+  if (canBlock && selectIsShieldClear(state)) {
+    return { icon: 'lock-open-outline', color: 'accent', text: t('reader.status.unlocked') };
+  }
+  if (canBlock && state.errors.bySource.shield) {
+    return { icon: 'alert-circle-outline', color: 'accent', text: t('reader.status.shieldFailed') };
+  }
+  return { icon: 'checkmark-circle-outline', color: 'accent', text: t('reader.status.done') };
+}
+
+/** The request for a touch. Null while the count is safe, and when no goal needs the time. */
+export function selectTouchPrompt(state: RootState): StatusLine | null {
+  const { t } = selectTranslator(state);
+  const status = selectGoalProgress(state) && selectReadingStatus(state);
+
+  if (status === 'idle') {
+    return { icon: 'pause-circle-outline', color: 'accent', text: t('reader.status.idle') };
+  }
+  if (status === 'expiring') {
+    return { icon: 'hand-left-outline', color: 'accent', text: t('reader.status.expiring') };
+  }
+  return null;
+}
+
+/** From 0 to 1. Null when no lock is running and none was just met. */
+export function selectProgressFraction(state: RootState): number | null {
+  return selectGoalProgress(state)?.fraction ?? (selectCurrentGoal(state) ? 1 : null);
 }

@@ -1,97 +1,68 @@
-// Counts reading time for a reader, keeps the screen awake meanwhile, and marks the unlock.
-import { NotificationFeedbackType, notificationAsync } from 'expo-haptics';
+// Counts reading time for a reader, and keeps the screen awake meanwhile.
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { useEffect, useId, useMemo, useRef } from 'react';
-import { AccessibilityInfo, type ViewProps } from 'react-native';
 import { useStore } from 'react-redux';
 
-import { useAppNavigation } from '../../navigation/routes';
-import { type AyahKey, formatAyahKey } from '../../quran/ayah';
+import type { VisibleAyah } from '../../lock/reading/ayahDwell';
+import type { ReadingMode } from '../../lock/types';
+import { formatAyahKey } from '../../quran/ayah';
+import { isPlaybackActive } from '../../recitation/playerState';
 import type { RootState } from '../../store/createAppStore';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectReadingStatus } from '../../store/lock/lockSlice';
-import { selectCurrentGoal } from '../../store/lock/prayerSelectors';
 import { type ReadingHandle, startReading } from '../../store/reading/readingThunks';
-import { selectRuleViews } from '../../store/rules/ruleSelectors';
-import { usePlayer } from '../player/PlayerContext';
-import { selectStatusLine } from './statusLine';
-
-const OTHER_READER_ROUTE = { reels: 'Mushaf', mushaf: 'Reels' } as const;
-
-type ReaderMode = keyof typeof OTHER_READER_ROUTE;
+import { usePlayer, usePlayerState } from '../player/PlayerContext';
+import type { ReaderActions } from './ReaderContext';
 
 interface ReadingSession {
-  /** For input that sends no touch: a screen reader, a keyboard or a mouse wheel. */
-  recordInteraction: () => void;
-  /** Spread on the reader's root view to record every touch inside it. */
-  interactionProps: ViewProps;
+  actions: ReaderActions;
+  /** Call at the start of every touch inside the reader. */
+  recordTouchStart: () => void;
 }
 
-/** Haptics and wake locks are optional: a device that refuses one can still be read on. */
+function selectIsCounting(state: RootState): boolean {
+  return ['counting', 'expiring'].includes(selectReadingStatus(state));
+}
+
+function selectIsAwaitingTouch(state: RootState): boolean {
+  return ['expiring', 'idle'].includes(selectReadingStatus(state));
+}
+
+/** A device that refuses a wake lock can still be read on. */
 function ignoreRejection(): void {}
 
-function useKeepAwakeWhileCounting(): void {
+/** A wait for audio earns no time, but the screen must not lock during it. */
+function useKeepAwakeWhileReading(): void {
   const tag = useId();
-  const isCounting = useAppSelector((state) => selectReadingStatus(state) === 'counting');
+  const isCounting = useAppSelector(selectIsCounting);
+  const isPlayerActive = usePlayerState(isPlaybackActive);
+  const isReading = isCounting || isPlayerActive;
 
   useEffect(() => {
-    if (!isCounting) return;
+    if (!isReading) return;
     activateKeepAwakeAsync(tag).catch(ignoreRejection);
     return () => void deactivateKeepAwake(tag).catch(ignoreRejection);
-  }, [isCounting, tag]);
+  }, [isReading, tag]);
 }
 
-/** True when the prayer's goal or an armed rule became met between the two states. */
-function hasMetGoal(previousState: RootState, state: RootState): boolean {
-  const previousGoal = selectCurrentGoal(previousState);
-  const goal = selectCurrentGoal(state);
-  if (goal?.isMet && previousGoal?.id === goal.id && !previousGoal.isMet) return true;
-
-  const armedRuleIds = selectRuleViews(previousState)
-    .filter((view) => view.state === 'armed')
-    .map((view) => view.rule.id);
-  return selectRuleViews(state).some(
-    (view) => view.state === 'met' && armedRuleIds.includes(view.rule.id),
+function usePauseSilentPlaybackWhenIdle(): void {
+  const player = usePlayer();
+  const shouldPause = useAppSelector(
+    (state) => !state.preferences.isSoundEnabled && selectReadingStatus(state) === 'idle',
   );
-}
-
-function useUnlockFeedback(): void {
-  const store = useStore<RootState>();
 
   useEffect(() => {
-    let previousState = store.getState();
-    return store.subscribe(() => {
-      const state = store.getState();
-      if (hasMetGoal(previousState, state)) {
-        notificationAsync(NotificationFeedbackType.Success).catch(ignoreRejection);
-        AccessibilityInfo.announceForAccessibility(selectStatusLine(state)?.text ?? '');
-      }
-      previousState = state;
-    });
-  }, [store]);
+    if (shouldPause) player.pausePlayback();
+  }, [player, shouldPause]);
 }
 
-function usePauseOnLeavingReaders(mode: ReaderMode): void {
-  const navigation = useAppNavigation();
-  const player = usePlayer();
-
-  useEffect(
-    () => () => {
-      const { routes, index } = navigation.getState();
-      if (routes[index]?.name !== OTHER_READER_ROUTE[mode]) player.pausePlayback();
-    },
-    [mode, navigation, player],
-  );
-}
-
-/** Call it in a component that is mounted only while its reader is focused. */
-export function useReadingSession(
-  mode: ReaderMode,
-  visibleAyahs: { key: AyahKey; wordCount: number }[],
-): ReadingSession {
+export function useReadingSession(mode: ReadingMode, visibleAyahs: VisibleAyah[]): ReadingSession {
   const dispatch = useAppDispatch();
+  const store = useStore<RootState>();
   const player = usePlayer();
   const handleRef = useRef<ReadingHandle | null>(null);
+  // Whether the latest touch began while the count had stopped or was about to.
+  const isWakingTouchRef = useRef(false);
 
   useEffect(() => {
     const handle = dispatch(startReading({ mode, getAudioPositionMs: player.getPlayedMs }));
@@ -106,19 +77,27 @@ export function useReadingSession(
     };
   }, [dispatch, mode, player]);
   useEffect(() => handleRef.current?.setVisibleAyahs(visibleAyahs), [visibleAyahs]);
-  useKeepAwakeWhileCounting();
-  useUnlockFeedback();
-  usePauseOnLeavingReaders(mode);
+  useKeepAwakeWhileReading();
+  usePauseSilentPlaybackWhenIdle();
 
   return useMemo(() => {
     const recordInteraction = () => handleRef.current?.recordInteraction();
-    const observeTouch = () => {
-      recordInteraction();
-      return false;
-    };
     return {
-      recordInteraction,
-      interactionProps: { onStartShouldSetResponderCapture: observeTouch },
+      recordTouchStart() {
+        isWakingTouchRef.current = selectIsAwaitingTouch(store.getState());
+        recordInteraction();
+      },
+      actions: {
+        recordInteraction,
+        setFingerDown: (isFingerDown) => handleRef.current?.setFingerDown(isFingerDown),
+        playFromText(reference, word) {
+          // A screen reader's press is preceded by no touch.
+          const isWaking = isWakingTouchRef.current || selectIsAwaitingTouch(store.getState());
+          isWakingTouchRef.current = false;
+          recordInteraction();
+          if (!isWaking) player.playFrom(reference, word);
+        },
+      },
     };
-  }, []);
+  }, [player, store]);
 }

@@ -1,6 +1,6 @@
 import { array, assert, boolean, integer, property, record } from 'fast-check';
 
-import { addInteraction, createCounter, isIdle, sampleCounter } from './readingTime';
+import { addInteraction, createCounter, getCounterStatus, sampleCounter } from './readingTime';
 
 test('a gap between two samples earns at most 2 seconds', () => {
   expect(sampleCounter(createCounter(0, 0), 45_000, 45_000).readMs).toBe(2000);
@@ -15,7 +15,15 @@ test('a short break in the audio earns nothing but is not reported as idle', () 
   const playing = sampleCounter(createCounter(0, 0), 90_000, 90_000);
   const stalled = sampleCounter(playing.counter, 92_000, 90_000);
   expect(stalled.readMs).toBe(0);
-  expect(isIdle(stalled.counter, 92_000)).toBe(false);
+  expect(getCounterStatus(stalled.counter, 92_000)).toBe('counting');
+});
+
+test.each([
+  [49_999, 'counting'],
+  [50_000, 'expiring'],
+  [60_000, 'idle'],
+])('%i ms after the last interaction, the status is %s', (nowMs, expected) => {
+  expect(getCounterStatus(createCounter(0, null), nowMs)).toBe(expected);
 });
 
 test('a sample never earns more than the time that elapsed', () => {

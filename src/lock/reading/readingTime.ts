@@ -2,6 +2,7 @@
 import { getOverlapMs } from '../timeRange';
 
 const IDLE_TIMEOUT_MS = 60_000;
+const IDLE_WARNING_MS = 10_000;
 /** A longer gap between two samples is a suspension or a stalled thread. */
 const MAX_SAMPLE_MS = 2000;
 /** A shorter break in the audio, such as between two surahs, is not reported as idle. */
@@ -46,6 +47,13 @@ export function sampleCounter(
   };
 }
 
-export function isIdle(counter: ReadingCounter, nowMs: number): boolean {
-  return nowMs >= counter.interaction.endMs && nowMs >= counter.audioAdvancedAtMs + AUDIO_BREAK_MS;
+/** `expiring` is the last `IDLE_WARNING_MS` before the idle timeout. */
+export function getCounterStatus(
+  counter: ReadingCounter,
+  nowMs: number,
+): 'counting' | 'expiring' | 'idle' {
+  const remainingMs = counter.interaction.endMs - nowMs;
+  const isAudioPlaying = nowMs < counter.audioAdvancedAtMs + AUDIO_BREAK_MS;
+  if (isAudioPlaying || remainingMs > IDLE_WARNING_MS) return 'counting';
+  return remainingMs > 0 ? 'expiring' : 'idle';
 }

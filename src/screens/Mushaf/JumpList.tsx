@@ -3,7 +3,7 @@ import { type ReactNode, useState } from 'react';
 import { Modal, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { SurahList } from '../../components/surahs/SurahList';
+import { ReaderSurahList } from '../../components/reader/ReaderSurahList';
 import { DirectionView } from '../../components/ui/DirectionView';
 import { FolderTabs } from '../../components/ui/FolderTabs';
 import { Screen } from '../../components/ui/Screen';
@@ -48,10 +48,7 @@ export function JumpList({ currentAyah, divisions, onSelect, onClose }: Props): 
         >
           <View style={[styles.content, { paddingBottom: insets.bottom }]}>
             {tabId === 'surah' && (
-              <SurahList
-                currentSurah={currentAyah.surah}
-                onSelect={(surah) => onSelect({ surah, ayah: 1 })}
-              />
+              <ReaderSurahList currentSurah={currentAyah.surah} onSelect={onSelect} />
             )}
             {tabId === 'juz' && (
               <JuzList currentAyah={currentAyah} divisions={divisions} onSelect={onSelect} />

@@ -1,52 +1,59 @@
 // The 604-page Madinah Mushaf.
 import { useIsFocused } from '@react-navigation/native';
-import { type ReactNode, useCallback, useMemo } from 'react';
+import { type ReactNode, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { usePlayer } from '../../components/player/PlayerContext';
-import { PlayerSheet } from '../../components/player/PlayerSheet';
+import { usePlayer, usePlayerState } from '../../components/player/PlayerContext';
 import { ContentFallback } from '../../components/quran/ContentFallback';
 import { useDivisionsQuery, usePageQuery } from '../../components/quran/quranQueries';
-import { useReadingSession } from '../../components/reader/useReadingSession';
-import type { AyahReference } from '../../quran/ayah';
-import { type Divisions, getFirstAyah } from '../../quran/divisions';
+import { useReaderActions } from '../../components/reader/ReaderContext';
+import { ReaderFrame } from '../../components/reader/ReaderFrame';
+import { getAyahIndex } from '../../quran/ayah';
+import { type Divisions, findDivisionNumber, getFirstAyah } from '../../quran/divisions';
 import { useColors } from '../../theme/ColorsContext';
 import { MushafHeader } from './MushafHeader';
 import { PageSwiper } from './PageSwiper';
-import { useCurrentPage } from './useCurrentPage';
+import { usePageLink } from './usePageLink';
 
-function MushafReader({ divisions }: { divisions: Divisions }): ReactNode {
-  const colors = useColors();
+interface ReaderProps {
+  divisions: Divisions;
+}
+
+function MushafPages({ pageNumber, divisions }: ReaderProps & { pageNumber: number }): ReactNode {
   const player = usePlayer();
-  const pageNumber = useCurrentPage(divisions.pages);
-  const { data: page } = usePageQuery(pageNumber);
-  const visibleAyahs = useMemo(() => page?.ayahs ?? [], [page]);
-  const { recordInteraction, interactionProps } = useReadingSession('mushaf', visibleAyahs);
+  const { recordInteraction } = useReaderActions();
 
-  function openAyah(reference: AyahReference): void {
-    player.seekToAyah(reference);
+  function turnToPage(nextPageNumber: number): void {
+    player.seekToAyah(getFirstAyah(divisions.pages, nextPageNumber));
     recordInteraction();
   }
 
-  const playAyah = useCallback(
-    (reference: AyahReference) => {
-      player.playFrom(reference);
-      recordInteraction();
-    },
-    [player, recordInteraction],
+  return (
+    <>
+      <MushafHeader pageNumber={pageNumber} divisions={divisions} onTurnPage={turnToPage} />
+      <PageSwiper pageNumber={pageNumber} onTurnPage={turnToPage} />
+    </>
   );
+}
+
+function MushafReader({ divisions }: ReaderProps): ReactNode {
+  const colors = useColors();
+  const pageNumber = usePlayerState((state) =>
+    findDivisionNumber(divisions.pages, getAyahIndex(state)),
+  );
+  const { data: page } = usePageQuery(pageNumber);
+  const visibleAyahs = useMemo(() => page?.ayahs ?? [], [page]);
+  usePageLink(divisions.pages);
 
   return (
-    <View {...interactionProps} style={[styles.fill, { backgroundColor: colors.paper }]}>
-      <MushafHeader pageNumber={pageNumber} divisions={divisions} onOpenAyah={openAyah} />
-      <PageSwiper
-        pageNumber={pageNumber}
-        onTurnPage={(nextPage) => openAyah(getFirstAyah(divisions.pages, nextPage))}
-        onPressAyah={playAyah}
-      />
-      <PlayerSheet onInteraction={recordInteraction} />
-    </View>
+    <ReaderFrame
+      mode="mushaf"
+      visibleAyahs={visibleAyahs}
+      style={{ backgroundColor: colors.paper }}
+    >
+      <MushafPages pageNumber={pageNumber} divisions={divisions} />
+    </ReaderFrame>
   );
 }
 

@@ -12,6 +12,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
+import { useReaderActions } from '../../components/reader/ReaderContext';
 import type { AyahReference } from '../../quran/ayah';
 import { isValidPage, PAGE_COUNT } from '../../quran/pages';
 import { MushafPage } from './MushafPage';
@@ -26,7 +27,6 @@ const VELOCITY_PROJECTION_SECONDS = 0.15;
 interface Props {
   pageNumber: number;
   onTurnPage: (pageNumber: number) => void;
-  onPressAyah: (reference: AyahReference) => void;
 }
 
 interface PageSlotProps {
@@ -48,7 +48,8 @@ function PageSlot({ pageNumber, position, width, children }: PageSlotProps): Rea
   return <Animated.View style={[StyleSheet.absoluteFill, offsetStyle]}>{children}</Animated.View>;
 }
 
-export function PageSwiper({ pageNumber, onTurnPage, onPressAyah }: Props): ReactNode {
+export function PageSwiper({ pageNumber, onTurnPage }: Props): ReactNode {
+  const { playFromText, setFingerDown } = useReaderActions();
   // The space for one page. Zero until it is measured.
   const [size, setSize] = useState<Size>({ width: 0, height: 0 });
   // The page number at the centre of the screen. Fractional during a turn.
@@ -65,6 +66,8 @@ export function PageSwiper({ pageNumber, onTurnPage, onPressAyah }: Props): Reac
 
   const swipe = Gesture.Pan()
     .activeOffsetX([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
+    .onBegin(() => scheduleOnRN(setFingerDown, true))
+    .onFinalize(() => scheduleOnRN(setFingerDown, false))
     .onStart(() => {
       swipeStartPage.set(pageNumber);
     })
@@ -84,9 +87,9 @@ export function PageSwiper({ pageNumber, onTurnPage, onPressAyah }: Props): Reac
   const handleAyahPress = useCallback(
     (reference: AyahReference) => {
       const isTurning = !Number.isInteger(position.get());
-      if (!isTurning) onPressAyah(reference);
+      if (!isTurning) playFromText(reference);
     },
-    [onPressAyah, position],
+    [playFromText, position],
   );
 
   return (

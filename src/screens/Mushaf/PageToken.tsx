@@ -1,6 +1,6 @@
 // A word or an ayah medallion on a page. A word is drawn on gold while it is recited.
 import { memo, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { usePlayerState } from '../../components/player/PlayerContext';
 import { QURAN_LINE_HEIGHT_EM, QuranText } from '../../components/quran/QuranText';
@@ -11,8 +11,7 @@ import { isWordHighlighted } from '../../recitation/playerState';
 import { useColors } from '../../theme/ColorsContext';
 
 /** Cancels the space that QuranText adds on each side, because the line sets the word gaps. */
-const SIDE_MARGIN_EM = -0.25;
-const HIGHLIGHT_PADDING = 2;
+const SIDE_MARGIN_EM = -0.22;
 
 interface Props extends Token {
   reference: AyahReference;
@@ -30,34 +29,27 @@ export const PageToken = memo(function PageToken({
     (state) => word !== null && isWordHighlighted(state, reference, word),
   );
 
-  const token = (
+  return (
     <QuranText
       fontSize={fontSize}
       color={word === null ? colors.header : colors.ink}
       testID={word === null ? undefined : getWordTestId(reference, word, isHighlighted)}
-      // The explicit height exceeds the line's, so a native text view clips no mark.
-      style={{
-        height: Math.ceil(fontSize * QURAN_LINE_HEIGHT_EM),
-        marginHorizontal: fontSize * SIDE_MARGIN_EM,
-        flexShrink: 0,
-      }}
+      style={[
+        {
+          // The explicit height exceeds the line's, so a native text view clips no mark.
+          height: Math.ceil(fontSize * QURAN_LINE_HEIGHT_EM),
+          marginHorizontal: fontSize * SIDE_MARGIN_EM,
+          flexShrink: 0,
+        },
+        isHighlighted && [styles.highlight, { backgroundColor: colors.accent }],
+      ]}
     >
       {text}
     </QuranText>
   );
-  if (!isHighlighted) return token;
-  return <View style={[styles.highlight, { backgroundColor: colors.accent }]}>{token}</View>;
 });
 
 const styles = StyleSheet.create({
-  highlight: {
-    // Behind the ink of adjacent words.
-    zIndex: -1,
-    alignSelf: 'stretch',
-    flexDirection: 'row',
-    alignItems: 'center',
-    marginHorizontal: -HIGHLIGHT_PADDING,
-    paddingHorizontal: HIGHLIGHT_PADDING,
-    borderRadius: 6,
-  },
+  // Behind the ink of adjacent words.
+  highlight: { zIndex: -1, borderRadius: 8 },
 });

@@ -1,77 +1,112 @@
-// The swipeable list of all 6,236 cards, kept in step with the player.
-import { memo, type ReactNode, useCallback, useEffect, useMemo, useRef, useState } from 'react';
-import { type ScrollViewProps, StyleSheet, View } from 'react-native';
+// The swipeable list of cards, kept in step with the player.
+import {
+  memo,
+  type ReactNode,
+  useCallback,
+  useLayoutEffect,
+  useMemo,
+  useRef,
+  useState,
+} from 'react';
+import { Platform, type ScrollViewProps, StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { SwiperFlatList } from 'react-native-swiper-flatlist';
 
 import { usePlayer } from '../../components/player/PlayerContext';
-import { getAyahAtIndex, getAyahIndex, TOTAL_AYAH_COUNT } from '../../quran/ayah';
+import { useReaderActions } from '../../components/reader/ReaderContext';
+import { getAyahAtIndex, getAyahIndex } from '../../quran/ayah';
 import { AyahCard } from './AyahCard';
+import { getCardRange } from './cardRange';
 import { createPagerController, type PagerController } from './pagerController';
 
-const AYAH_INDICES = Array.from({ length: TOTAL_AYAH_COUNT }, (_item, index) => index);
+/** Android sends no `onScrollEndDrag` for a drag that the system cancels. */
+const DRAG_TIMEOUT_MS = Platform.select({ android: 5000 });
 
-interface Props {
-  onInteraction: () => void;
-}
-
-interface CardListProps extends Props {
+interface CardListProps {
   cardHeight: number;
-  onJump: () => void;
+  onRemount: () => void;
 }
 
-/** Opens at the player's ayah. It must be remounted when `cardHeight` changes and on `onJump`. */
-function CardList({ cardHeight, onJump, onInteraction }: CardListProps): ReactNode {
+/** Opens at the player's ayah. It must be remounted when `cardHeight` changes and on `onRemount`. */
+function CardList({ cardHeight, onRemount }: CardListProps): ReactNode {
   const player = usePlayer();
+  const { recordInteraction, setFingerDown } = useReaderActions();
   const isMotionReduced = useReducedMotion();
   // The card that this list opened at.
   const [initialIndex] = useState(() => getAyahIndex(player.getState()));
+  // The card that last filled the screen.
+  const [arrivedIndex, setArrivedIndex] = useState(initialIndex);
   const listRef = useRef<SwiperFlatList>(null);
   const controllerRef = useRef<PagerController>(null);
+  const { firstIndex, lastIndex } = getCardRange(initialIndex);
 
-  useEffect(() => {
+  useLayoutEffect(() => {
+    const scrollToCard = (index: number, animated: boolean) =>
+      listRef.current?.scrollToIndex({ index: index - firstIndex, animated });
     const controller = createPagerController({
       initialIndex,
-      scrollToIndex: (index) =>
-        listRef.current?.scrollToIndex({ index, animated: !isMotionReduced }),
-      onJump,
+      dragTimeoutMs: DRAG_TIMEOUT_MS,
+      scrollToIndex: (index) => scrollToCard(index, !isMotionReduced),
+      onRemount,
       onSwipe(index) {
         player.seekToAyah(getAyahAtIndex(index));
-        onInteraction();
+        recordInteraction();
       },
+      onArrive: setArrivedIndex,
+      onFingerChange: setFingerDown,
     });
     const followPlayer = () => controller.requestIndex(getAyahIndex(player.getState()));
     const removeListener = player.addStateListener(followPlayer);
     controllerRef.current = controller;
+    // A browser ignores `contentOffset`.
+    scrollToCard(initialIndex, false);
     followPlayer();
     return () => {
       controllerRef.current = null;
       removeListener();
-      controller.cancelTimer();
+      controller.cancelTimers();
+      setFingerDown(false);
     };
-  }, [initialIndex, isMotionReduced, onInteraction, onJump, player]);
+  }, [
+    firstIndex,
+    initialIndex,
+    isMotionReduced,
+    onRemount,
+    player,
+    recordInteraction,
+    setFingerDown,
+  ]);
 
   const setDragging = useCallback(
     (isDragging: boolean) => controllerRef.current?.setDragging(isDragging),
     [],
   );
-  const cardProps = useMemo(
+  const layoutProps = useMemo(
     () => ({
-      renderItem: ({ index }: { index: number }) => (
-        <AyahCard index={index} height={cardHeight} onDragChange={setDragging} />
-      ),
-      getItemLayout: (_data: unknown, index: number) => ({
-        index,
+      data: Array.from({ length: lastIndex - firstIndex + 1 }, (_item, row) => firstIndex + row),
+      index: initialIndex - firstIndex,
+      // With `index` alone, the list would draw one frame at offset 0.
+      contentOffset: { x: 0, y: (initialIndex - firstIndex) * cardHeight },
+      getItemLayout: (_data: unknown, row: number) => ({
+        index: row,
         length: cardHeight,
-        offset: cardHeight * index,
+        offset: cardHeight * row,
       }),
     }),
-    [cardHeight, setDragging],
+    [cardHeight, firstIndex, initialIndex, lastIndex],
+  );
+  const renderCard = ({ item: index }: { item: number }) => (
+    <AyahCard
+      index={index}
+      height={cardHeight}
+      hasArrived={index === arrivedIndex}
+      onDragChange={setDragging}
+    />
   );
   const handleScroll: ScrollViewProps['onScroll'] = ({ nativeEvent }) => {
     // iOS scrolls beyond both ends while it bounces.
-    const position = Math.max(nativeEvent.contentOffset.y / cardHeight, 0);
-    controllerRef.current?.recordScroll(Math.min(position, TOTAL_AYAH_COUNT - 1));
+    const position = firstIndex + Math.max(nativeEvent.contentOffset.y / cardHeight, 0);
+    controllerRef.current?.recordScroll(Math.min(position, lastIndex));
   };
 
   return (
@@ -82,11 +117,10 @@ function CardList({ cardHeight, onJump, onInteraction }: CardListProps): ReactNo
       style={[styles.list, { height: cardHeight }]}
     >
       <SwiperFlatList
-        {...cardProps}
+        {...layoutProps}
         ref={listRef}
         vertical
-        data={AYAH_INDICES}
-        index={initialIndex}
+        renderItem={renderCard}
         windowSize={5}
         maxToRenderPerBatch={1}
         scrollsToTop={false}
@@ -100,12 +134,12 @@ function CardList({ cardHeight, onJump, onInteraction }: CardListProps): ReactNo
   );
 }
 
-export const AyahPager = memo(function AyahPager({ onInteraction }: Props): ReactNode {
+export const AyahPager = memo(function AyahPager(): ReactNode {
   // The measured height between the header and the player sheet.
   const [cardHeight, setCardHeight] = useState(0);
-  // Increases on each jump, to remount the list.
-  const [jumpCount, setJumpCount] = useState(0);
-  const handleJump = useCallback(() => setJumpCount((count) => count + 1), []);
+  // Increases on a jump, and when the list nears an edge of its range.
+  const [remountCount, setRemountCount] = useState(0);
+  const remountList = useCallback(() => setRemountCount((count) => count + 1), []);
 
   return (
     <View
@@ -114,10 +148,9 @@ export const AyahPager = memo(function AyahPager({ onInteraction }: Props): Reac
     >
       {cardHeight > 0 && (
         <CardList
-          key={`${cardHeight}-${jumpCount}`}
+          key={`${cardHeight}-${remountCount}`}
           cardHeight={cardHeight}
-          onJump={handleJump}
-          onInteraction={onInteraction}
+          onRemount={remountList}
         />
       )}
     </View>

@@ -1,27 +1,26 @@
-// An Arabic word above its transliteration. Both light up together, and a tap plays from them.
-import { type ReactNode, useEffect, useRef } from 'react';
+// An Arabic word of a card. A tap plays from it.
+import { type ReactNode, useRef } from 'react';
 import { Pressable, StyleSheet, Text, type View } from 'react-native';
 
-import { useIsWordHighlighted, usePlayer } from '../../components/player/PlayerContext';
 import { QuranText } from '../../components/quran/QuranText';
 import { getWordTestId } from '../../components/quran/wordTestId';
+import { useReaderActions } from '../../components/reader/ReaderContext';
+import type { FeedTypography } from '../../components/reader/useFeedTypography';
 import type { AyahReference } from '../../quran/ayah';
 import { useColors } from '../../theme/ColorsContext';
 import { MIN_TOUCH_SIZE, SPACING } from '../../theme/metrics';
+import { useFollowedWord } from './useFollowedWord';
 
-const TRANSLITERATION = { sizeRatio: 0.4, minFontSize: 13, lineHeightEm: 1.4 };
 /** Hexadecimal. The tint marks the word for readers who cannot tell gold from white. */
-const LIT_BACKGROUND_ALPHA = '1c';
+export const HIGHLIGHT_ALPHA = '1c';
 
 interface Props {
   reference: AyahReference;
   /** Counts from 1 within the ayah. */
   word: number;
   arabic: string;
-  transliteration: string | null;
-  /** The Arabic font size, with the system's font scale applied. */
-  fontSize: number;
-  onHighlighted: (wordView: View) => void;
+  transliteration: string;
+  typography: FeedTypography;
 }
 
 export function FeedWord({
@@ -29,22 +28,12 @@ export function FeedWord({
   word,
   arabic,
   transliteration,
-  fontSize,
-  onHighlighted,
+  typography,
 }: Props): ReactNode {
   const colors = useColors();
-  const player = usePlayer();
-  const isHighlighted = useIsWordHighlighted(reference, word);
+  const { playFromText } = useReaderActions();
   const viewRef = useRef<View>(null);
-  const latinSize = Math.max(
-    Math.round(fontSize * TRANSLITERATION.sizeRatio),
-    TRANSLITERATION.minFontSize,
-  );
-
-  useEffect(() => {
-    const isOnlyHighlightedWord = isHighlighted && player.getState().highlightedWord === word;
-    if (isOnlyHighlightedWord && viewRef.current) onHighlighted(viewRef.current);
-  }, [isHighlighted, onHighlighted, player, word]);
+  const isHighlighted = useFollowedWord(reference, word, viewRef);
 
   // The highlight changes only colour, so no line reflows.
   return (
@@ -54,30 +43,26 @@ export function FeedWord({
       accessible={false}
       importantForAccessibility="no-hide-descendants"
       tabIndex={-1}
-      onPress={() => player.playFrom(reference, word)}
+      onPress={() => playFromText(reference, word)}
       style={({ pressed }) => [
         styles.word,
-        isHighlighted && { backgroundColor: colors.accent + LIT_BACKGROUND_ALPHA },
+        isHighlighted && { backgroundColor: colors.accent + HIGHLIGHT_ALPHA },
         pressed && styles.pressed,
       ]}
     >
       <QuranText
-        fontSize={fontSize}
+        fontSize={typography.fontSize}
         color={isHighlighted ? colors.accent : colors.text}
         testID={getWordTestId(reference, word, isHighlighted)}
       >
         {arabic}
       </QuranText>
-      {transliteration !== null && (
+      {typography.transliterationLayout === 'underWords' && (
         <Text
           allowFontScaling={false}
           style={[
-            styles.transliteration,
-            {
-              color: isHighlighted ? colors.accent : colors.textMuted,
-              fontSize: latinSize,
-              lineHeight: Math.round(latinSize * TRANSLITERATION.lineHeightEm),
-            },
+            typography.transliterationStyle,
+            { color: isHighlighted ? colors.accent : colors.textMuted },
           ]}
         >
           {transliteration}
@@ -88,12 +73,6 @@ export function FeedWord({
 }
 
 const styles = StyleSheet.create({
-  word: { minWidth: MIN_TOUCH_SIZE, borderRadius: SPACING.md },
+  word: { minWidth: MIN_TOUCH_SIZE, maxWidth: '100%', borderRadius: SPACING.md },
   pressed: { opacity: 0.65 },
-  transliteration: {
-    paddingHorizontal: 6,
-    paddingBottom: 6,
-    textAlign: 'center',
-    writingDirection: 'ltr',
-  },
 });

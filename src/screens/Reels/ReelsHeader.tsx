@@ -2,29 +2,27 @@
 import { memo, type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { usePlayer, usePlayerState } from '../../components/player/PlayerContext';
+import { usePlayerState } from '../../components/player/PlayerContext';
+import { GoalSummary } from '../../components/reader/GoalSummary';
+import { ReaderSurahList } from '../../components/reader/ReaderSurahList';
 import { ReadingStatus } from '../../components/reader/ReadingStatus';
-import { SurahList } from '../../components/surahs/SurahList';
 import { Icon } from '../../components/ui/Icon';
 import { ModalCard } from '../../components/ui/ModalCard';
 import { Text } from '../../components/ui/Text';
 import { Touchable } from '../../components/ui/Touchable';
 import { useTranslator } from '../../i18n/TranslatorContext';
 import type { AyahReference } from '../../quran/ayah';
-import { useAppSelector } from '../../store/hooks';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { jumpToAyah } from '../../store/reading/readingPositionThunks';
 import { selectSurahName } from '../../store/surahs/surahsSlice';
 import { useColors } from '../../theme/ColorsContext';
 import { RADII, SPACING } from '../../theme/metrics';
 import { AyahGrid } from './AyahGrid';
 
-interface Props {
-  onInteraction: () => void;
-}
-
-export const ReelsHeader = memo(function ReelsHeader({ onInteraction }: Props): ReactNode {
+export const ReelsHeader = memo(function ReelsHeader(): ReactNode {
+  const dispatch = useAppDispatch();
   const colors = useColors();
   const { t } = useTranslator();
-  const player = usePlayer();
   const surah = usePlayerState((state) => state.surah);
   const ayah = usePlayerState((state) => state.ayah);
   const surahName = useAppSelector((state) => selectSurahName(state, surah));
@@ -33,13 +31,12 @@ export const ReelsHeader = memo(function ReelsHeader({ onInteraction }: Props): 
   const closePicker = () => setPicker(null);
 
   function openAyah(reference: AyahReference): void {
-    player.seekToAyah(reference);
+    dispatch(jumpToAyah(reference));
     closePicker();
-    onInteraction();
   }
 
   return (
-    <View>
+    <View style={styles.header}>
       <View style={styles.titleRow}>
         <Touchable
           accessibilityHint={t('reader.chooseSurah')}
@@ -66,12 +63,10 @@ export const ReelsHeader = memo(function ReelsHeader({ onInteraction }: Props): 
         </Touchable>
       </View>
       <ReadingStatus />
+      <GoalSummary />
       {picker?.kind === 'surah' && (
         <ModalCard title={t('reader.chooseSurah')} isScrollable={false} onClose={closePicker}>
-          <SurahList
-            currentSurah={picker.surah}
-            onSelect={(selectedSurah) => openAyah({ surah: selectedSurah, ayah: 1 })}
-          />
+          <ReaderSurahList currentSurah={picker.surah} onSelect={openAyah} />
         </ModalCard>
       )}
       {picker?.kind === 'ayah' && (
@@ -89,6 +84,7 @@ export const ReelsHeader = memo(function ReelsHeader({ onInteraction }: Props): 
 });
 
 const styles = StyleSheet.create({
+  header: { zIndex: 1 },
   titleRow: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -2,38 +2,40 @@
 import { useIsFocused } from '@react-navigation/native';
 import { LinearGradient } from 'expo-linear-gradient';
 import { type ReactNode, useMemo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { usePlayerState } from '../../components/player/PlayerContext';
-import { PlayerSheet } from '../../components/player/PlayerSheet';
 import { useAyahsQuery } from '../../components/quran/quranQueries';
-import { useReadingSession } from '../../components/reader/useReadingSession';
+import { ReaderFrame } from '../../components/reader/ReaderFrame';
 import { useTranslator } from '../../i18n/TranslatorContext';
 import { getAyahIndex } from '../../quran/ayah';
 import { useColors } from '../../theme/ColorsContext';
 import { AyahPager } from './AyahPager';
+import { FeedHint } from './FeedHint';
+import { FeedLink } from './FeedLink';
 import { ReelsHeader } from './ReelsHeader';
-import { useFeedPosition } from './useFeedPosition';
 
 function Feed(): ReactNode {
   const insets = useSafeAreaInsets();
   const { language } = useTranslator();
-  useFeedPosition();
   const index = usePlayerState(getAyahIndex);
   const { data: ayahs } = useAyahsQuery(index, index, language);
   const visibleAyahs = useMemo(
     () => (ayahs ?? []).map(({ key, words }) => ({ key, wordCount: words.length })),
     [ayahs],
   );
-  const { recordInteraction, interactionProps } = useReadingSession('reels', visibleAyahs);
 
   return (
-    <View {...interactionProps} style={[styles.fill, { paddingTop: insets.top }]}>
-      <ReelsHeader onInteraction={recordInteraction} />
-      <AyahPager onInteraction={recordInteraction} />
-      <PlayerSheet onInteraction={recordInteraction} />
-    </View>
+    <>
+      <ReaderFrame mode="reels" visibleAyahs={visibleAyahs} style={{ paddingTop: insets.top }}>
+        <ReelsHeader />
+        <AyahPager />
+        <FeedHint />
+      </ReaderFrame>
+      {/* After the frame, so that a link applies once the stored position has. */}
+      <FeedLink />
+    </>
   );
 }
 

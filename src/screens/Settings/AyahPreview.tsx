@@ -1,54 +1,71 @@
-// One ayah from the bundled content, at the chosen size and in the chosen language.
+// One ayah, drawn with the feed's own sizes and layout.
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, Text, View } from 'react-native';
 
 import { ContentFallback } from '../../components/quran/ContentFallback';
 import { useAyahsQuery } from '../../components/quran/quranQueries';
 import { QuranText } from '../../components/quran/QuranText';
-import { Text } from '../../components/ui/Text';
+import { AyahWords } from '../../components/reader/AyahWords';
+import { useFeedTypography } from '../../components/reader/useFeedTypography';
 import { useTranslator } from '../../i18n/TranslatorContext';
 import { getAyahIndex } from '../../quran/ayah';
-import { formatAyahMedallion } from '../../quran/ayahText';
+import type { Ayah } from '../../quran/ayahText';
+import { useAppSelector } from '../../store/hooks';
 import { useColors } from '../../theme/ColorsContext';
 import { RADII, SPACING } from '../../theme/metrics';
+import { AyahTranslation } from '../Reels/AyahTranslation';
 
 const PREVIEW_AYAH_INDEX = getAyahIndex({ surah: 94, ayah: 6 });
 
-interface Props {
-  textSize: number;
-  showTransliteration: boolean;
+function PreviewContent({ ayah }: { ayah: Ayah }): ReactNode {
+  const colors = useColors();
+  const textSize = useAppSelector((state) => state.preferences.textSize);
+  const { fontSize, transliterationLayout, transliterationStyle } = useFeedTypography(
+    ayah.words.length,
+  );
+
+  const renderTransliteration = (text: string) => (
+    <Text
+      allowFontScaling={false}
+      testID="ayah-preview-transliteration"
+      style={[transliterationStyle, { color: colors.textMuted }]}
+    >
+      {text}
+    </Text>
+  );
+
+  return (
+    <>
+      <AyahWords ayah={ayah} fontSize={fontSize}>
+        {ayah.words.map(({ arabic, transliteration }, index) => (
+          <View key={index}>
+            <QuranText
+              fontSize={fontSize}
+              color={colors.text}
+              testID={index === 0 ? 'ayah-preview-arabic' : undefined}
+            >
+              {arabic}
+            </QuranText>
+            {transliterationLayout === 'underWords' && renderTransliteration(transliteration)}
+          </View>
+        ))}
+      </AyahWords>
+      {transliterationLayout === 'line' &&
+        renderTransliteration(ayah.words.map((word) => word.transliteration).join(' '))}
+      {ayah.translation && <AyahTranslation translation={ayah.translation} textSize={textSize} />}
+    </>
+  );
 }
 
-export function AyahPreview({ textSize, showTransliteration }: Props): ReactNode {
+export function AyahPreview(): ReactNode {
   const colors = useColors();
-  const { fontScale } = useWindowDimensions();
   const { language } = useTranslator();
   const query = useAyahsQuery(PREVIEW_AYAH_INDEX, PREVIEW_AYAH_INDEX, language);
   const ayah = query.data?.[0];
 
   return (
     <View style={[styles.preview, { backgroundColor: colors.well }]} testID="ayah-preview">
-      {!ayah && <ContentFallback query={query} />}
-      {ayah && (
-        <QuranText
-          fontSize={textSize * fontScale}
-          color={colors.text}
-          accessibilityLanguage="ar"
-          testID="ayah-preview-arabic"
-        >
-          {`${ayah.words.map((word) => word.arabic).join(' ')}\u00a0${formatAyahMedallion(ayah.ayah)}`}
-        </QuranText>
-      )}
-      {ayah && showTransliteration && (
-        <Text variant="caption" color="accent" isCentered testID="ayah-preview-transliteration">
-          {ayah.words.map((word) => word.transliteration).join(' ')}
-        </Text>
-      )}
-      {ayah?.translation && (
-        <Text color="textMuted" isCentered testID="ayah-preview-translation">
-          {ayah.translation.text}
-        </Text>
-      )}
+      {ayah ? <PreviewContent ayah={ayah} /> : <ContentFallback query={query} />}
     </View>
   );
 }
@@ -57,7 +74,7 @@ const styles = StyleSheet.create({
   preview: {
     minHeight: 140,
     justifyContent: 'center',
-    gap: SPACING.xs,
+    gap: SPACING.sm,
     marginBottom: SPACING.xs,
     borderRadius: RADII.pill,
     padding: SPACING.md,

@@ -10,6 +10,7 @@ import { useTranslator } from '../../i18n/TranslatorContext';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import {
   selectShowTransliteration,
+  selectShowWordMeanings,
   TEXT_SIZE,
   updatePreferences,
 } from '../../store/preferences/preferencesSlice';
@@ -22,12 +23,14 @@ export function ReadingSettings(): ReactNode {
   const reciterName = useReciterName();
   const textSize = useAppSelector((state) => state.preferences.textSize);
   const showTransliteration = useAppSelector(selectShowTransliteration);
+  const isUnderWords = useAppSelector((state) => state.preferences.isTransliterationUnderWords);
+  const showWordMeanings = useAppSelector(selectShowWordMeanings);
   // Whether the modal list of reciters is open.
   const [isPickerOpen, setIsPickerOpen] = useState(false);
 
   return (
     <Card>
-      <AyahPreview textSize={textSize} showTransliteration={showTransliteration} />
+      <AyahPreview />
       <ListRow
         icon="text-outline"
         title={t('settings.textSize')}
@@ -47,6 +50,21 @@ export function ReadingSettings(): ReactNode {
         title={t('settings.transliteration')}
         isOn={showTransliteration}
         onChange={(isOn) => dispatch(updatePreferences({ showTransliteration: isOn }))}
+      />
+      {showTransliteration && (
+        <SwitchRow
+          icon="reorder-two-outline"
+          title={t('settings.transliterationUnderWords')}
+          isOn={isUnderWords}
+          onChange={(isOn) => dispatch(updatePreferences({ isTransliterationUnderWords: isOn }))}
+        />
+      )}
+      <SwitchRow
+        icon="bulb-outline"
+        title={t('settings.wordMeanings')}
+        description={t('settings.wordMeaningsNote')}
+        isOn={showWordMeanings}
+        onChange={(isOn) => dispatch(updatePreferences({ showWordMeanings: isOn }))}
       />
       <ListRow
         icon="mic-outline"

@@ -39,6 +39,15 @@ describe('reading time', () => {
     expect(phone.selectState(selectCurrentGoal).isMet).toBe(true);
   });
 
+  test('continues while a finger rests on the page, and for 60 seconds after it lifts', async () => {
+    const reader = phone.openReader();
+    reader.setFingerDown(true);
+    await phone.advanceTime(2 * MINUTE_MS);
+    reader.setFingerDown(false);
+    await phone.advanceTime(2 * MINUTE_MS);
+    expect(getSecondsRead()).toBe(180);
+  });
+
   test.each([0.5, 2])('is real time at playback speed %d', async (speed) => {
     phone.openReader(() => phone.clock.getMonotonicMs() * speed);
     await phone.advanceTime(100_000);

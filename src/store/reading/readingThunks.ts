@@ -5,7 +5,7 @@ import { addDwellTime, NO_DWELL, showAyahs, type VisibleAyah } from '../../lock/
 import {
   addInteraction,
   createCounter,
-  isIdle,
+  getCounterStatus,
   type ReadingCounter,
   sampleCounter,
 } from '../../lock/reading/readingTime';
@@ -14,6 +14,7 @@ import type { AyahKey } from '../../quran/ayah';
 import type { AppThunk } from '../createAppStore';
 import { type ReadingStatus, selectReadingStatus, setReader } from '../lock/lockSlice';
 import { runTick } from '../lock/tick';
+import { extendRun } from './readingPositionSlice';
 
 const SAMPLE_INTERVAL_MS = 1000;
 
@@ -26,6 +27,8 @@ interface ReadingOptions {
 export interface ReadingHandle {
   /** Call on each touch and each screen-reader action. */
   recordInteraction: () => void;
+  /** A finger that stays on the page is a continuous interaction. */
+  setFingerDown: (isFingerDown: boolean) => void;
   /** Call with the ayahs on screen, in reading order, whenever they change. */
   setVisibleAyahs: (ayahs: VisibleAyah[]) => void;
   /** Call once 80% of an ayah has been heard. */
@@ -40,9 +43,12 @@ export function startReading({
 }: ReadingOptions): AppThunk<ReadingHandle> {
   return (dispatch, getState, { clock, lifecycle }) => {
     const readerId = nanoid();
+    /** An ayah that stays on screen is reported repeatedly, but extends the run once. */
+    const readKeys = new Set<AyahKey>();
     /** Null in the background and after `stopReading`. */
     let counter: ReadingCounter | null = null;
     let dwell = NO_DWELL;
+    let isFingerDown = false;
     let cancelTimer: (() => void) | undefined;
 
     const getMonotonicMs = () => Math.floor(clock.getMonotonicMs());
@@ -57,15 +63,20 @@ export function startReading({
     function takeSample(heardKeys: AyahKey[] = []): void {
       if (!counter || !isCurrentReader()) return;
       const monotonicMs = getMonotonicMs();
+      if (isFingerDown) counter = addInteraction(counter, monotonicMs);
       const time = sampleCounter(counter, monotonicMs, getAudioPositionMs());
       const ayahs = addDwellTime(dwell, time.readMs);
       counter = time.counter;
       dwell = ayahs.dwell;
-      setStatus(isIdle(counter, monotonicMs) ? 'idle' : 'counting');
+      setStatus(getCounterStatus(counter, monotonicMs));
 
       const ayahKeys = [...heardKeys, ...ayahs.readKeys];
       if (time.readMs === 0 && ayahKeys.length === 0) return;
       dispatch(runTick({ sample: { readerId, mode, readMs: time.readMs, ayahKeys } }));
+      for (const key of ayahKeys) {
+        if (!readKeys.has(key)) dispatch(extendRun());
+        readKeys.add(key);
+      }
     }
 
     /** Keeps polling when idle, because audio can resume without a touch, as after buffering. */
@@ -86,6 +97,7 @@ export function startReading({
     function pauseCounting(): void {
       takeSample();
       counter = null;
+      isFingerDown = false;
       cancelTimer?.();
       setStatus('stopped');
     }
@@ -101,6 +113,9 @@ export function startReading({
         if (!counter) return;
         counter = addInteraction(counter, getMonotonicMs());
         setStatus('counting');
+      },
+      setFingerDown(nextIsFingerDown) {
+        isFingerDown = nextIsFingerDown;
       },
       setVisibleAyahs(ayahs) {
         // The time since the last sample belongs to the ayahs that were on screen until now.
