@@ -6,7 +6,7 @@ const MINUTE_MS = 60_000;
 
 test('Acceptance 3: Unlock after 5 minutes', async ({ phone }) => {
   const feed = await openFeed(phone, '78:2');
-  await expect(feed.readingStatus).toHaveText('5 minutes left');
+  await expect(feed.readingStatus).toHaveText(/^(5:00|4:\d\d) left$/);
 
   await feed.playButton.click();
   await expect.poll(() => feed.getAudibleAudio()).toHaveLength(1);
@@ -23,9 +23,20 @@ test('Acceptance 5: Idle time not counted', async ({ phone }) => {
 
   await phone.advanceTime(3 * MINUTE_MS);
   await expect(feed.readingStatus).toHaveText('Time paused. Touch to continue.');
+  await expect(phone.page.getByTestId('time-left')).toHaveText('4:00 left');
 
   await feed.readingStatus.click();
-  await expect(feed.readingStatus).toHaveText('4 minutes left');
+  await expect(feed.readingStatus).toHaveText(/^(4:00|3:5\d) left$/);
+});
+
+test('a waking tap on a word starts no sound', async ({ phone }) => {
+  const feed = await openFeed(phone, '112:2');
+  await phone.advanceTime(2 * MINUTE_MS);
+
+  await feed.getWord('112:2:1').click();
+
+  await expect(feed.readingStatus).toHaveText(/^3:5\d left$/);
+  await expect(feed.playButton).toHaveAccessibleName('Play');
 });
 
 test('Acceptance 11: Offline audio', async ({ phone }) => {
@@ -38,7 +49,7 @@ test('Acceptance 11: Offline audio', async ({ phone }) => {
   await expect(feed.getWord('112:2:1')).toBeInViewport();
 });
 
-test('after 5 silent minutes, the status names the rule that still holds the apps', async ({
+test('after 5 silent minutes, the status names the rule that still blocks the apps', async ({
   phone,
 }) => {
   const feed = await openFeed(phone, '112:2', { scenario: 'friday' });

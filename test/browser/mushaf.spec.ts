@@ -168,6 +168,17 @@ test('five minutes of silent page turning unlock the apps', async ({ page, phone
   await expect(phone.openedApp).toBeVisible();
 });
 
+test('a finger that rests on the page keeps the count going', async ({ page, phone, mushaf }) => {
+  await phone.openScenario('locked', { path: '/mushaf/3' });
+  await mushaf.expectPage(3);
+  await page.getByTestId('mushaf-pages').hover();
+  await page.mouse.down();
+
+  await phone.advanceTime(130_000);
+
+  await expect(page.getByTestId('reading-status')).toHaveText(/^2:\d\d left$/);
+});
+
 test('content that fails to load can be retried', async ({ context, page, phone, mushaf }) => {
   await context.route('**/*.db', (route) => route.abort());
   await phone.openScenario('locked', { path: '/mushaf/3' });

@@ -1,5 +1,5 @@
 // Drives the verse feed from a browser test or a benchmark, with real touch input.
-import type { CDPSession, Locator, Page } from '@playwright/test';
+import { type CDPSession, expect, type Locator, type Page } from '@playwright/test';
 
 import type { PhoneDriver } from './PhoneDriver';
 
@@ -57,6 +57,11 @@ export class FeedDriver {
     return this.page.getByTestId(`card-${ayahKey}`);
   }
 
+  async expectCurrentCard(ayahKey: string) {
+    await expect(this.getCard(ayahKey)).toBeInViewport({ ratio: 0.99 });
+    await expect(this.getCard(ayahKey)).not.toHaveAttribute('aria-hidden', 'true');
+  }
+
   /** `wordKey` is such as `2:255:3`. The locator matches the word whether or not it is highlighted. */
   getWord(wordKey: string): Locator {
     return this.page.getByTestId(new RegExp(`^(lit-)?word-${wordKey}$`));
@@ -102,8 +107,8 @@ export class FeedDriver {
   }
 
   /** Each event carries its own timestamp, so the fling's velocity is the same under any load. */
-  async swipeList(direction: 'next' | 'previous') {
-    const box = await getBox(this.list);
+  async swipeList(direction: 'next' | 'previous', area = this.list) {
+    const box = await getBox(area);
     const fractions = direction === 'next' ? SWIPE_PATH : [...SWIPE_PATH].reverse();
     const points = fractions.map((fraction) => ({
       x: box.x + EDGE_INSET,
@@ -126,6 +131,15 @@ export class FeedDriver {
       timestamp,
     });
   }
+}
+
+export async function reloadWithPreferences(phone: PhoneDriver, changes: object): Promise<void> {
+  await phone.page.addInitScript((values) => {
+    const storedFields = JSON.parse(localStorage.getItem('persist:preferences') ?? '{}');
+    for (const [name, value] of Object.entries(values)) storedFields[name] = JSON.stringify(value);
+    localStorage.setItem('persist:preferences', JSON.stringify(storedFields));
+  }, changes);
+  await phone.reloadPage();
 }
 
 /** Opens the feed at `ayahKey` through its deep link, by default during a lock. */
