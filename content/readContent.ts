@@ -5,11 +5,11 @@ import type { Surah } from '../src/quran/surahs';
 import { type BundledCity, readCities } from './cities/cities';
 import { type Layout, readLayout } from './quran/layout';
 import { readSurahs } from './quran/surahs';
-import { createWidthMeasurer } from './quran/textWidth';
 import { readAyahWords } from './quran/words';
+import { createWidthMeasurer } from './quran/wordShaper';
 import { type BundledReciter, readMediaReciters } from './recitations/recitations';
-import { type Edition, readPackagedEditions } from './translations/editions';
-import { readMediaEditions } from './translations/mediaEditions';
+import type { Edition } from './translations/edition';
+import { readEditions } from './translations/readEditions';
 
 const JUZ_COUNT = 30;
 
@@ -36,18 +36,15 @@ function readJuzAyahIndices(): number[] {
 export async function readContent(mediaDirectory: string | null): Promise<Content> {
   // The publisher's files are read first, so that an error in them is reported at once.
   const ayahWords = readAyahWords();
-  const mediaEditions = mediaDirectory ? readMediaEditions(mediaDirectory) : [];
   const reciters = mediaDirectory ? await readMediaReciters(mediaDirectory, ayahWords) : [];
+  const editions = readEditions(mediaDirectory);
 
-  const packagedEditions = readPackagedEditions().filter(
-    ({ language }) => !mediaEditions.some((edition) => edition.language === language),
-  );
   return {
     ...readLayout(ayahWords, await createWidthMeasurer()),
     surahs: readSurahs(),
     ayahWords,
     juzAyahIndices: readJuzAyahIndices(),
-    editions: [...packagedEditions, ...mediaEditions],
+    editions,
     reciters,
     cities: readCities(),
   };

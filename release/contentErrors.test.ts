@@ -1,18 +1,20 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { TRANSLATION_LANGUAGES } from '../content/translations/mediaEditions';
+import { TRANSLATION_LANGUAGES } from '../content/translations/edition';
 import { SURAH_COUNT } from '../src/quran/ayah';
 import { openSqlJsDatabase } from '../test/support/sqlJsDatabase';
 import { findContentErrors } from './contentErrors';
 
 interface ContentOptions {
   languages?: string[];
+  packagedLanguages?: string[];
   missingSurahsByReciter?: Record<string, number[]>;
 }
 
 async function createContentBytes({
   languages = TRANSLATION_LANGUAGES,
+  packagedLanguages = [],
   missingSurahsByReciter = { alafasy: [] },
 }: ContentOptions): Promise<Uint8Array> {
   const database = await openSqlJsDatabase();
@@ -21,7 +23,10 @@ async function createContentBytes({
     await database.execAsync(readFileSync(schemaPath, 'utf8'));
   }
   for (const language of languages) {
-    await database.runAsync("INSERT INTO editions VALUES (?, 'Translator', 0)", [language]);
+    await database.runAsync("INSERT INTO editions VALUES (?, 'Translator', NULL, NULL, '', ?, 0)", [
+      language,
+      Number(packagedLanguages.includes(language)),
+    ]);
   }
   for (const [reciterId, missingSurahs] of Object.entries(missingSurahsByReciter)) {
     await database.runAsync("INSERT INTO reciters VALUES (NULL, ?, 'Name', 'اسم')", [reciterId]);
@@ -54,6 +59,12 @@ test('names an incomplete reciter even when another is complete', async () => {
 test('names a missing translation', async () => {
   const languages = TRANSLATION_LANGUAGES.filter((language) => language !== 'it');
   expect(await findContentErrors(await createContentBytes({ languages }))).toEqual([
-    'Translation "it" is not bundled. Add MEDIA_DIR/translations/it.txt.',
+    expect.stringContaining('Add MEDIA_DIR/translations/it.csv.'),
+  ]);
+});
+
+test('refuses a packaged translation', async () => {
+  expect(await findContentErrors(await createContentBytes({ packagedLanguages: ['en'] }))).toEqual([
+    'Translation "en" is not supplied, and a release takes no packaged edition. Add MEDIA_DIR/translations/en.csv.',
   ]);
 });

@@ -1,7 +1,7 @@
 // Checks that a built content database has the reciters and translations that a release requires.
 import initSqlJs, { type Database, type SqlValue } from 'sql.js';
 
-import { TRANSLATION_LANGUAGES } from '../content/translations/mediaEditions';
+import { TRANSLATION_LANGUAGES } from '../content/translations/edition';
 import { SURAH_COUNT } from '../src/quran/ayah';
 import { getAudioPath } from '../src/services/audioHost';
 
@@ -26,10 +26,13 @@ function findReciterErrors(database: Database): string[] {
 }
 
 function findTranslationErrors(database: Database): string[] {
-  const bundledLanguages = queryRows(database, 'SELECT language FROM editions').flat();
-  return TRANSLATION_LANGUAGES.filter((language) => !bundledLanguages.includes(language)).map(
+  const suppliedLanguages = queryRows(
+    database,
+    'SELECT language FROM editions WHERE NOT is_packaged',
+  ).flat();
+  return TRANSLATION_LANGUAGES.filter((language) => !suppliedLanguages.includes(language)).map(
     (language) =>
-      `Translation "${language}" is not bundled. Add MEDIA_DIR/translations/${language}.txt.`,
+      `Translation "${language}" is not supplied, and a release takes no packaged edition. Add MEDIA_DIR/translations/${language}.csv.`,
   );
 }
 

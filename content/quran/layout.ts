@@ -1,9 +1,9 @@
-// Reads the 1405H Madinah layout: each page's lines, and each word's transliteration and meaning.
+// Reads the 1405H Madinah layout: each page's lines, and each word's English meaning.
 import { getAyahAtIndex, getAyahCount, getAyahIndex, parseAyahKey } from '../../src/quran/ayah';
 import { formatAyahMedallion } from '../../src/quran/ayahText';
 import { CENTERED_WORD_GAP_EM, type StoredLine } from '../../src/quran/pages';
 import { getItem, readPackageJson } from '../packageData';
-import type { WidthMeasurer } from './textWidth';
+import type { WidthMeasurer } from './wordShaper';
 
 const MIN_WORD_GAP_EM = 0.14;
 const LAST_CENTERED_PAGE = 2;
@@ -14,7 +14,6 @@ interface SourceToken {
   parentAyahVerseKey: string;
   position: number;
   char_type_name: 'word' | 'end';
-  transliteration: { text: string };
   translation: { text: string };
 }
 
@@ -36,15 +35,10 @@ export interface PageLayout {
   lines: StoredLine[];
 }
 
-interface WordGloss {
-  transliteration: string;
-  meaning: string;
-}
-
 export interface Layout {
   pages: PageLayout[];
   /** By ayah index, then by word. */
-  glosses: WordGloss[][];
+  wordMeanings: string[][];
 }
 
 function getTokenAyahIndex(token: SourceToken): number {
@@ -65,15 +59,13 @@ function isShortLine(tokens: Token[]): boolean {
   return getLineWidthEm(tokens, CENTERED_WORD_GAP_EM) < minWidthEm;
 }
 
-function collectGlosses(sourceTokens: SourceToken[]): WordGloss[][] {
-  const glosses: WordGloss[][] = [];
+function collectMeanings(sourceTokens: SourceToken[]): string[][] {
+  const meanings: string[][] = [];
   for (const token of sourceTokens.filter((candidate) => candidate.char_type_name === 'word')) {
-    (glosses[getTokenAyahIndex(token)] ??= [])[token.position - 1] = {
-      transliteration: token.transliteration.text,
-      meaning: token.translation.text.trim(),
-    };
+    const ayahMeanings = (meanings[getTokenAyahIndex(token)] ??= []);
+    ayahMeanings[token.position - 1] = token.translation.text.trim();
   }
-  return glosses;
+  return meanings;
 }
 
 export function readLayout(ayahWords: string[][], measureWidthEm: WidthMeasurer): Layout {
@@ -86,9 +78,8 @@ export function readLayout(ayahWords: string[][], measureWidthEm: WidthMeasurer)
   function createToken(sourceToken: SourceToken): Token {
     const ayahIndex = getTokenAyahIndex(sourceToken);
     const isMedallion = sourceToken.char_type_name === 'end';
-    // All medallions have the same width.
     const text = isMedallion
-      ? formatAyahMedallion(1)
+      ? formatAyahMedallion(getAyahAtIndex(ayahIndex).ayah)
       : getItem(getItem(ayahWords, ayahIndex), sourceToken.position - 1);
     return { ayahIndex, isMedallion, widthEm: measureWidthEm(text) };
   }
@@ -121,6 +112,6 @@ export function readLayout(ayahWords: string[][], measureWidthEm: WidthMeasurer)
 
   return {
     pages: sourcePages.map((sourceLines, index) => createPage(sourceLines, index + 1)),
-    glosses: collectGlosses(sourcePages.flat().flatMap((line) => line.words)),
+    wordMeanings: collectMeanings(sourcePages.flat().flatMap((line) => line.words)),
   };
 }

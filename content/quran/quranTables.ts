@@ -1,6 +1,7 @@
 // The rows of the Quran's text and layout.
 import { WORD_SEPARATOR } from '../../src/quran/ayahText';
 import { getItem } from '../packageData';
+import { transliterateAyah } from '../pronunciation/transliterate';
 import type { Content } from '../readContent';
 import type { Tables } from '../serializeContent';
 
@@ -10,18 +11,14 @@ export function createQuranTables(content: Content): Tables {
       surah.number,
       surah.nameArabic,
       surah.nameTransliterated,
-      JSON.stringify(surah.meanings),
+      JSON.stringify(surah.localNames),
       surah.revelation,
     ]),
     ayahs: content.ayahWords.map((words, ayahIndex) => [
       ayahIndex,
       words.join(WORD_SEPARATOR),
-      getItem(content.glosses, ayahIndex)
-        .map((gloss) => gloss.transliteration)
-        .join(WORD_SEPARATOR),
-      getItem(content.glosses, ayahIndex)
-        .map((gloss) => gloss.meaning)
-        .join(WORD_SEPARATOR),
+      transliterateAyah(words).join(WORD_SEPARATOR),
+      getItem(content.wordMeanings, ayahIndex).join(WORD_SEPARATOR),
     ]),
     pages: content.pages.map((page, index) => [
       index + 1,

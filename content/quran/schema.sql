@@ -2,7 +2,7 @@ CREATE TABLE surahs (
   number INTEGER PRIMARY KEY,
   name_arabic TEXT NOT NULL,
   name_transliterated TEXT NOT NULL,
-  meanings TEXT NOT NULL, -- JSON object, by language
+  local_names TEXT NOT NULL, -- JSON object, by language
   revelation TEXT NOT NULL
 );
 

@@ -1,5 +1,5 @@
 // Splits the Quran's text into words, numbered as the Mushaf layout and the timings number them.
-import { type AyahKey, formatAyahKey } from '../../src/quran/ayah';
+import { type AyahKey, formatAyahKey, getAyahAtIndex } from '../../src/quran/ayah';
 import { getItem, readPackageJson } from '../packageData';
 
 /** The word that forms one word with its successor. */
@@ -15,16 +15,11 @@ const SPLIT_WORDS: Partial<Record<AyahKey, { word: number; letterCount: number }
   '15:7': { word: 1, letterCount: 2 },
   '27:20': { word: 4, letterCount: 2 },
   '36:22': { word: 1, letterCount: 3 },
-  '37:164': { word: 1, letterCount: 3 },
-  '41:47': { word: 25, letterCount: 2 },
 };
 
+/** A space or a no-break space. The hizb sign ۞ stays with the word after it. */
+const WORD_BOUNDARY = /(?<!\u06de)\s/;
 const LETTER_WITH_MARKS = /\p{Lo}\P{Lo}*/gu;
-
-interface SourceSurah {
-  id: number;
-  verses: { id: number; text: string }[];
-}
 
 function splitLetters(word: string): string[] {
   return word.match(LETTER_WITH_MARKS) ?? [];
@@ -35,7 +30,7 @@ export function countLetters(word: string): number {
 }
 
 function splitAyah(key: AyahKey, text: string): string[] {
-  const words = text.split(' ');
+  const words = text.split(WORD_BOUNDARY);
 
   const joinedWord = JOINED_WORDS[key];
   if (joinedWord) {
@@ -53,9 +48,7 @@ function splitAyah(key: AyahKey, text: string): string[] {
 
 /** Returns each ayah's words, by ayah index. The text is never normalised. */
 export function readAyahWords(): string[][] {
-  return readPackageJson<SourceSurah[]>('quran-json/dist/quran.json').flatMap((surah) =>
-    surah.verses.map((verse) =>
-      splitAyah(formatAyahKey({ surah: surah.id, ayah: verse.id }), verse.text),
-    ),
+  return readPackageJson<string[]>('@ghoran/text/json/quran-text-hafs.json').map((text, index) =>
+    splitAyah(formatAyahKey(getAyahAtIndex(index)), text),
   );
 }

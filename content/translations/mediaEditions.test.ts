@@ -2,7 +2,7 @@ import { mkdirSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import os from 'node:os';
 import path from 'node:path';
 
-import { createTanzilLines } from '../../test/support/mediaSamples';
+import { createQuranEncRows, createTanzilLines, formatCsv } from '../../test/support/mediaSamples';
 import { readMediaEditions } from './mediaEditions';
 
 const LINES = createTanzilLines();
@@ -17,8 +17,12 @@ beforeEach(() => {
 
 afterEach(() => rmSync(mediaDirectory, { recursive: true }));
 
-function readEdition(contents: string | Buffer, fileName = 'it.txt') {
+function writeFile(fileName: string, contents: string | Buffer): void {
   writeFileSync(path.join(mediaDirectory, 'translations', fileName), contents);
+}
+
+function readEdition(contents: string | Buffer, fileName = 'it.txt') {
+  writeFile(fileName, contents);
   return readMediaEditions(mediaDirectory)[0];
 }
 
@@ -28,9 +32,19 @@ function replaceLineTen(...replacementLines: string[]): string {
 }
 
 test('reads the language, the translator and the texts by ayah index', () => {
-  const { language, translator, texts } = readEdition(CLEAN_TEXT);
+  const { language, translator, ayahs } = readEdition(CLEAN_TEXT);
 
-  expect([language, translator, texts[261]]).toEqual(['it', 'Test Translator', 'Testo è 2:255']);
+  expect([language, translator, ayahs[261].text]).toEqual([
+    'it',
+    'Test Translator',
+    'Testo è 2:255',
+  ]);
+});
+
+test("credits the source and the version in a Tanzil file's comments", () => {
+  const edition = readEdition(`${CLEAN_TEXT}\n#  Last Update: June 4, 2010\n#  Source: Tanzil.net`);
+
+  expect(edition).toMatchObject({ source: 'Tanzil.net', version: 'June 4, 2010' });
 });
 
 test.each([
@@ -68,4 +82,30 @@ test('rejects a file that is not UTF-8', () => {
 
 test('rejects a file that is not named for a language', () => {
   expect(() => readEdition(CLEAN_TEXT, 'italian.txt')).toThrow('must be <language>.txt');
+});
+
+describe('a CSV file', () => {
+  const csvText = formatCsv(createQuranEncRows());
+
+  beforeEach(() => writeFile('credits.json', '{"it": "Test Publisher"}'));
+
+  test('takes its translator from credits.json', () => {
+    expect(readEdition(csvText, 'it.csv').translator).toBe('Test Publisher');
+  });
+
+  test('reads the same with a byte-order mark', () => {
+    expect(readEdition(`\ufeff${csvText}`, 'it.csv')).toEqual(readEdition(csvText, 'it.csv'));
+  });
+
+  test('is rejected without an entry in credits.json', () => {
+    expect(() => readEdition(csvText, 'fr.csv')).toThrow('credits.json: fr.csv needs the entry');
+  });
+
+  test('takes precedence over a Tanzil file, with a notice', () => {
+    const log = jest.spyOn(console, 'log').mockImplementationOnce(() => {});
+    writeFile('it.txt', CLEAN_TEXT);
+
+    expect(readEdition(csvText, 'it.csv').source).toBe('QuranEnc.com');
+    expect(log).toHaveBeenCalledWith(expect.stringMatching(/^Ignored .*it\.txt/));
+  });
 });

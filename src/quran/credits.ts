@@ -4,16 +4,22 @@ import type { Database } from '../sqlite/database';
 import { getReciters, type Reciter } from './reciters';
 
 interface SourceCredit {
-  subject: 'text' | 'font' | 'layout' | 'translations' | 'timings' | 'cities';
+  subject: 'text' | 'font' | 'layout' | 'timings' | 'cities';
   /** Proper names only, so it needs no translation. */
   name: string;
   /** Null where the rights holder's own terms apply. */
   license: string | null;
 }
 
-interface TranslationCredit {
-  language: Language;
+export interface EditionCredit {
+  /** The translator or the publisher. */
   translator: string;
+  source: string | null;
+  version: string | null;
+}
+
+interface TranslationCredit extends EditionCredit {
+  language: Language;
 }
 
 export interface Credits {
@@ -25,17 +31,25 @@ export interface Credits {
 const KING_FAHD_COMPLEX = 'King Fahd Glorious Quran Printing Complex';
 
 const SOURCES: SourceCredit[] = [
-  { subject: 'text', name: `${KING_FAHD_COMPLEX}, quran-json`, license: 'CC BY-SA 4.0' },
+  { subject: 'text', name: KING_FAHD_COMPLEX, license: null },
   { subject: 'font', name: `KFGQPC Uthmanic Script Hafs, ${KING_FAHD_COMPLEX}`, license: null },
-  { subject: 'layout', name: 'holy-quran-word-by-word-full-data, quran-meta', license: 'ISC, MIT' },
-  { subject: 'translations', name: 'Tanzil.net, quran-json, holy-quran', license: null },
+  {
+    subject: 'layout',
+    name: 'holy-quran-word-by-word-full-data, quran-meta, quran-json',
+    license: 'ISC, MIT, CC BY-SA 4.0',
+  },
   { subject: 'timings', name: 'Quranic Universal Library, Tarteel', license: null },
   { subject: 'cities', name: 'GeoNames.org', license: 'CC BY 4.0' },
 ];
 
+/** Returns a line such as "Helmi Nasr · QuranEnc.com · v1.4.1-csv.1". */
+export function formatEditionCredit({ translator, source, version }: EditionCredit): string {
+  return [translator, source, version].filter(Boolean).join(' · ');
+}
+
 export async function getCredits(database: Database): Promise<Credits> {
   const translations = await database.getAllAsync<TranslationCredit>(
-    'SELECT language, translator FROM editions ORDER BY language',
+    'SELECT language, translator, source, version FROM editions ORDER BY language',
     [],
   );
   return { sources: SOURCES, translations, reciters: await getReciters(database) };

@@ -7,24 +7,25 @@ export interface Surah {
   /** Ordinary Arabic text, not in the Quran font's encoding. */
   nameArabic: string;
   nameTransliterated: string;
-  /** The name's meaning, in the languages that have one bundled. */
-  meanings: Partial<Record<Language, string>>;
+  /** The name in each language that has its own script or spelling for it. */
+  localNames: Partial<Record<Language, string>>;
   revelation: 'meccan' | 'medinan';
 }
 
-type SurahRow = Omit<Surah, 'meanings'> & { meanings: string };
+type SurahRow = Omit<Surah, 'localNames'> & { localNames: string };
 
 const SURAHS_SQL = `
   SELECT number, name_arabic AS nameArabic, name_transliterated AS nameTransliterated,
-    meanings, revelation
+    local_names AS localNames, revelation
   FROM surahs ORDER BY number`;
 
 /** Returns all 114 surahs in order. */
 export async function getSurahs(database: Database): Promise<Surah[]> {
   const rows = await database.getAllAsync<SurahRow>(SURAHS_SQL, []);
-  return rows.map((row) => ({ ...row, meanings: JSON.parse(row.meanings) }));
+  return rows.map((row) => ({ ...row, localNames: JSON.parse(row.localNames) }));
 }
 
 export function getSurahName(surah: Surah, language: Language): string {
-  return LANGUAGES[language].script === 'arabic' ? surah.nameArabic : surah.nameTransliterated;
+  if (LANGUAGES[language].script === 'arabic') return surah.nameArabic;
+  return surah.localNames[language] ?? surah.nameTransliterated;
 }

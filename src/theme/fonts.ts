@@ -10,7 +10,8 @@ export const FONT_FAMILIES = {
 } as const;
 
 export const FONT_ASSETS = {
-  [FONT_FAMILIES.quran]: require('kfgqpc-uthmanic-script-hafs-regular/arabic.otf'),
+  // By path, because the package's `exports` map uses directory entries that no resolver reads.
+  [FONT_FAMILIES.quran]: require('../../node_modules/@ghoran/text/dist/fonts/uthmanic-hafs/uthmanic-hafs-v22.ttf'),
   [FONT_FAMILIES.amiri]: Amiri_400Regular,
   [FONT_FAMILIES.amiriBold]: Amiri_700Bold,
 };

@@ -15,10 +15,12 @@ test('About shows the privacy statement', async ({ phone }) => {
 
 test('About credits the sources and the translators of the content', async ({ phone }) => {
   const sources = phone.app.getByTestId('credits-sources');
-  const expectedNames = ['King Fahd', 'Tanzil', 'Tarteel', 'GeoNames', 'Adhan', 'Hisn al-Muslim'];
+  const expectedNames = ['King Fahd', 'Tarteel', 'GeoNames', 'Adhan', 'Hisn al-Muslim'];
 
   for (const name of expectedNames) await expect(sources).toContainText(name);
-  await expect(phone.app.getByTestId('translator-en')).toContainText('Saheeh International');
+  await expect(phone.app.getByTestId('translator-en')).toContainText(
+    /Saheeh International.* · (Tanzil\.net|QuranEnc\.com · v\d)/,
+  );
 });
 
 test('Back opens Home when About was opened by a deep link', async ({ phone }) => {

@@ -8,7 +8,7 @@ import { ListRow } from '../../components/ui/ListRow';
 import { SectionTitle } from '../../components/ui/SectionTitle';
 import { LANGUAGES } from '../../i18n/languages';
 import { useTranslator } from '../../i18n/TranslatorContext';
-import { getCredits } from '../../quran/credits';
+import { formatEditionCredit, getCredits } from '../../quran/credits';
 import { getReciterName } from '../../quran/reciters';
 import { useServices } from '../../services/ServicesContext';
 
@@ -49,7 +49,7 @@ export function CreditSections(): ReactNode {
           <ListRow
             key={translation.language}
             title={LANGUAGES[translation.language].nativeName}
-            description={translation.translator}
+            description={formatEditionCredit(translation)}
             testID={`translator-${translation.language}`}
           />
         ))}
