@@ -19,7 +19,7 @@ const DOMAIN_LAYERS = [
 ];
 /** Checked against the source of the Hermes version that React Native ships. */
 const HERMES_UNSUPPORTED_SELECTORS = [
-  'MemberExpression[property.name=/^(toSorted|fromAsync|toBase64|fromBase64|toArray)$/]',
+  'MemberExpression[property.name=/^(toSorted|groupBy|fromAsync|toBase64|fromBase64|toArray)$/]',
   'MemberExpression[object.name="Intl"][property.name!=/^(Collator|DateTimeFormat|NumberFormat)$/]',
   'Identifier[name=/^(FinalizationRegistry|SharedArrayBuffer|Atomics)$/]',
   // Iterator helpers, such as `map.values().filter(...)`.

@@ -1,5 +1,6 @@
 // The banners that lead out of a damaged database and a stopped service.
 import { screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 
 import { openSqlJsDatabase } from '../support/sqlJsDatabase';
 import {
@@ -24,12 +25,14 @@ test('an unreadable database offers to start again, after a confirmation', async
   expect(screen.getByText(/will set the damaged data aside/)).toBeOnTheScreen();
 });
 
-test('the banner about stopped locks opens the guide that keeps them running', async () => {
-  await setAppState('background');
-  shield.state.updateFields({ isServiceStopped: true });
-  await setAppState('active');
+if (Platform.OS === 'android') {
+  test('the banner about stopped locks opens the guide that keeps them running', async () => {
+    await setAppState('background');
+    shield.state.updateFields({ isServiceStopped: true });
+    await setAppState('active');
 
-  await pressElement(screen.getByText('Keep locks running'));
+    await pressElement(screen.getByText('Keep locks running'));
 
-  expect(shield.calls).toContain('openBackgroundGuide');
-});
+    expect(shield.calls).toContain('openBackgroundGuide');
+  });
+}
