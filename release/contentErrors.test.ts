@@ -32,7 +32,10 @@ async function createContentBytes({
     await database.runAsync("INSERT INTO reciters VALUES (NULL, ?, 'Name', 'اسم')", [reciterId]);
     for (let surah = 1; surah <= SURAH_COUNT; surah++) {
       const row = [reciterId, surah, missingSurahs.includes(surah) ? null : 1000];
-      await database.runAsync("INSERT INTO timelines VALUES (?, ?, ?, 0, '')", row);
+      await database.runAsync(
+        "INSERT INTO timelines (reciter_id, surah, byte_count, has_basmala, timings) VALUES (?, ?, ?, 0, '')",
+        row,
+      );
     }
   }
   return database.exportBytes();
