@@ -7,6 +7,8 @@ import org.junit.Assert.assertNull
 import org.junit.Test
 import kotlin.random.Random
 
+private val ALL_PACKAGES = listOf(VIDEO_APP, GAME_APP, NOTES_APP, LAUNCHER)
+
 class BlockingTest : PhoneTest() {
   @Test
   fun `covers a blocked app within 250 ms, with the text of the plan`() {
@@ -31,7 +33,7 @@ class BlockingTest : PhoneTest() {
   @Test
   fun `never covers a picked app that has become the default dialer`() {
     val phone = startPhone()
-    phone.defaultDialer = VIDEO_APP
+    phone.device.defaultDialer = VIDEO_APP
     phone.openApp(VIDEO_APP)
     phone.advanceOnePoll()
 
@@ -75,7 +77,7 @@ class BlockingTest : PhoneTest() {
   @Test
   fun `does not cover a split screen that includes the dialer`() {
     val phone = startPhone()
-    phone.openApp(phone.defaultDialer)
+    phone.openApp(phone.device.defaultDialer)
     phone.openAppInSplitScreen(VIDEO_APP)
     phone.advanceOnePoll()
 
@@ -85,10 +87,10 @@ class BlockingTest : PhoneTest() {
   @Test
   fun `covers a blocked app once the dialer leaves split screen`() {
     val phone = startPhone()
-    phone.openApp(phone.defaultDialer)
+    phone.openApp(phone.device.defaultDialer)
     phone.openAppInSplitScreen(VIDEO_APP)
     phone.advanceOnePoll()
-    phone.recordEvent(UsageEventType.PAUSED, phone.defaultDialer)
+    phone.recordEvent(UsageEventType.PAUSED, phone.device.defaultDialer)
     phone.advanceTime(PAUSE_GRACE_PERIOD_MS)
 
     assertNotNull(phone.blockScreen)
@@ -134,9 +136,7 @@ class BlockingTest : PhoneTest() {
 
   @Test
   fun `uncovers at once when a new plan unlocks the prayer`() {
-    val phone = startPhone()
-    phone.openApp(VIDEO_APP)
-    phone.advanceOnePoll()
+    val phone = startPhoneWithCoveredApp()
     phone.controller.schedulePlan(createPlanJson(isDhuhrMet = true))
 
     assertEquals(listOf("Dhuhr", null), phone.titleChanges)
@@ -167,12 +167,34 @@ class BlockingTest : PhoneTest() {
     val random = Random(seed = 1)
     val phone = startPhone()
     repeat(2000) { stepIndex ->
-      val packageName = listOf(VIDEO_APP, GAME_APP, NOTES_APP, LAUNCHER).random(random)
-      phone.openApp(packageName)
-      phone.advanceTime(POLL_INTERVAL_MS + random.nextLong(SECOND_MS))
+      val packageName = (ALL_PACKAGES - phone.getResumedPackages().toSet()).random(random)
+      phone.useApp(packageName, FAST_POLL_INTERVAL_MS + random.nextLong(SECOND_MS))
 
-      val isBlocked = packageName == VIDEO_APP || packageName == GAME_APP
-      assertEquals("step $stepIndex, $packageName", isBlocked, phone.blockScreen != null)
+      assertCoversBlockedApp(phone, stepIndex)
     }
+  }
+
+  @Test
+  fun `matches the foreground app one slow poll after each of 2000 random actions`() {
+    val random = Random(seed = 2)
+    val phone = startPhone()
+    repeat(2000) { stepIndex ->
+      phone.dropsActivityStarts = random.nextBoolean()
+      when (random.nextInt(if (phone.blockScreen == null) 2 else 4)) {
+        0 -> phone.openApp(ALL_PACKAGES.random(random))
+        1 -> phone.openAppInSplitScreen(listOf(VIDEO_APP, NOTES_APP).random(random))
+        2 -> phone.tapCloseButton()
+        3 -> phone.tapReaderButton()
+      }
+      phone.advanceTime(SLOW_POLL_INTERVAL_MS + random.nextLong(5 * SECOND_MS))
+
+      assertCoversBlockedApp(phone, stepIndex)
+    }
+  }
+
+  private fun assertCoversBlockedApp(phone: FakePhone, stepIndex: Int) {
+    val packages = phone.getResumedPackages()
+    val isBlocked = VIDEO_APP in packages || GAME_APP in packages
+    assertEquals("step $stepIndex, $packages", isBlocked, phone.blockScreen != null)
   }
 }

@@ -20,6 +20,7 @@ const val VIDEO_APP = "app.video"
 const val GAME_APP = "app.game"
 const val NOTES_APP = "app.notes"
 const val LAUNCHER = "app.launcher"
+const val OWN_APP = "app.mawqut"
 
 /** A plan that blocks [packageNames] for Dhuhr and then for Asr, until Maghrib. */
 fun createPlanJson(
@@ -49,6 +50,13 @@ abstract class PhoneTest {
   fun startPhone(startMs: Long = DHUHR_MS, planJson: String = createPlanJson()): FakePhone {
     val phone = FakePhone(temporaryDirectory.newFolder(), startMs)
     phone.controller.schedulePlan(planJson)
+    return phone
+  }
+
+  fun startPhoneWithCoveredApp(): FakePhone {
+    val phone = startPhone()
+    phone.useApp(VIDEO_APP, FAST_POLL_INTERVAL_MS)
+    checkNotNull(phone.blockScreen) { "$VIDEO_APP is not covered" }
     return phone
   }
 }

@@ -39,9 +39,7 @@ class ServiceLifecycleTest : PhoneTest() {
 
   @Test
   fun `uncovers and stops after clearBlocks`() {
-    val phone = startPhone()
-    phone.openApp(VIDEO_APP)
-    phone.advanceOnePoll()
+    val phone = startPhoneWithCoveredApp()
     phone.controller.clearBlocks()
 
     assertEquals(listOf("Dhuhr", null), phone.titleChanges)
@@ -95,7 +93,7 @@ class ServiceLifecycleTest : PhoneTest() {
   @Test
   fun `reports a stopped service after a refused start`() {
     val phone = startPhone()
-    phone.isServiceStartAllowed = false
+    phone.serviceStartPolicy = ServiceStartPolicy.REFUSE
     phone.rebootDevice()
 
     assertTrue(phone.controller.isServiceStopped())
@@ -103,13 +101,13 @@ class ServiceLifecycleTest : PhoneTest() {
 
   @Test
   fun `reports an accepted start as stopped only when its first tick is overdue`() {
-    val clock = startPhone()
-    val controller = ShieldController(ShieldStore(temporaryDirectory.root), clock) { true }
-    controller.schedulePlan(createPlanJson())
-    assertFalse(controller.isServiceStopped())
+    val phone = FakePhone(temporaryDirectory.root, DHUHR_MS)
+    phone.serviceStartPolicy = ServiceStartPolicy.DROP
+    phone.controller.schedulePlan(createPlanJson())
+    assertFalse(phone.controller.isServiceStopped())
 
-    clock.advanceTime(HEARTBEAT_TIMEOUT_MS + 1)
-    assertTrue(controller.isServiceStopped())
+    phone.advanceTime(HEARTBEAT_TIMEOUT_MS + 1)
+    assertTrue(phone.controller.isServiceStopped())
   }
 
   @Test

@@ -15,6 +15,22 @@ class ShieldAppearanceTest {
   }
 
   @Test
+  fun `finds every label in a current plan`() {
+    val labelsText = decodePlan(getPlanJson("30 days")).appearance.labels.toString()
+    // A data class prints an empty field as "name=" before a comma or a closing parenthesis.
+    val emptyFields = Regex("""\w+=[,)]""").findAll(labelsText).map { it.value }.toList()
+
+    assertEquals(emptyList<String>(), emptyFields)
+  }
+
+  @Test
+  fun `decodes the JSON that it keeps for an intent to the same appearance`() {
+    val appearance = decodePlan(getPlanJson("right to left")).appearance
+
+    assertEquals(appearance, decodeAppearance(appearance.json))
+  }
+
+  @Test
   fun `names a missing field`() {
     val error = assertThrows(IllegalArgumentException::class.java) {
       decodeAppearance("""{"isRightToLeft":false}""")

@@ -10,7 +10,7 @@ class UnreliableEventsTest : PhoneTest() {
   @Test
   fun `covers an app whose event becomes readable several polls late`() {
     val phone = startPhone()
-    phone.eventLatencyMs = 2 * SECOND_MS
+    phone.device.eventLatencyMs = 2 * SECOND_MS
     phone.openApp(VIDEO_APP)
     phone.advanceTime(2 * SECOND_MS)
 
@@ -19,9 +19,7 @@ class UnreliableEventsTest : PhoneTest() {
 
   @Test
   fun `stays visible when an older instance of the resumed activity stops`() {
-    val phone = startPhone()
-    phone.openApp(VIDEO_APP)
-    phone.advanceOnePoll()
+    val phone = startPhoneWithCoveredApp()
     phone.openApp(VIDEO_APP)
     phone.advanceOnePoll()
     phone.recordEvent(UsageEventType.STOPPED, VIDEO_APP)
@@ -32,9 +30,7 @@ class UnreliableEventsTest : PhoneTest() {
 
   @Test
   fun `uncovers when the blocked app is killed without pausing`() {
-    val phone = startPhone()
-    phone.openApp(VIDEO_APP)
-    phone.advanceOnePoll()
+    val phone = startPhoneWithCoveredApp()
     phone.recordEvent(UsageEventType.STOPPED, VIDEO_APP)
     phone.advanceOnePoll()
 
@@ -42,21 +38,19 @@ class UnreliableEventsTest : PhoneTest() {
   }
 
   @Test
-  fun `hides after Close even if the PAUSED event is lost`() {
-    val phone = startPhone()
-    phone.openApp(VIDEO_APP)
-    phone.advanceOnePoll()
+  fun `stays hidden after Close even if the PAUSED event is lost`() {
+    val phone = startPhoneWithCoveredApp()
+    phone.losePauseEvents()
     phone.tapCloseButton()
-    phone.advanceTime(MINUTE_MS)
+    phone.advanceOnePoll()
+    phone.useApp(NOTES_APP, MINUTE_MS)
 
     assertEquals(listOf("Dhuhr", null), phone.titleChanges)
   }
 
   @Test
   fun `covers an app that is reopened after Close`() {
-    val phone = startPhone()
-    phone.openApp(VIDEO_APP)
-    phone.advanceOnePoll()
+    val phone = startPhoneWithCoveredApp()
     phone.tapCloseButton()
     phone.openApp(LAUNCHER)
     phone.advanceOnePoll()
@@ -79,9 +73,7 @@ class UnreliableEventsTest : PhoneTest() {
 
   @Test
   fun `covers again when the screen turns off and on too quickly for the app to pause`() {
-    val phone = startPhone()
-    phone.openApp(VIDEO_APP)
-    phone.advanceOnePoll()
+    val phone = startPhoneWithCoveredApp()
     phone.turnScreenOff(recordsPauses = false)
     phone.advanceTime(200)
     phone.turnScreenOn()
@@ -101,16 +93,25 @@ class UnreliableEventsTest : PhoneTest() {
 
   @Test
   fun `reads the events that it missed while usage access was revoked`() {
-    val phone = startPhone()
-    phone.openApp(VIDEO_APP)
-    phone.advanceOnePoll()
-    phone.hasUsageAccess = false
+    val phone = startPhoneWithCoveredApp()
+    phone.device.hasUsageAccess = false
     phone.openApp(NOTES_APP)
     phone.advanceTime(MINUTE_MS)
-    phone.hasUsageAccess = true
-    phone.advanceOnePoll()
+    phone.device.hasUsageAccess = true
+    phone.advanceTime(DEVICE_CHECK_INTERVAL_MS)
 
     assertEquals(listOf("Dhuhr", null), phone.titleChanges)
+  }
+
+  @Test
+  fun `covers an app that opened before a revocation of usage access was noticed`() {
+    val phone = startPhone()
+    phone.device.hasUsageAccess = false
+    phone.useApp(VIDEO_APP, 2 * MINUTE_MS)
+    phone.device.hasUsageAccess = true
+    phone.advanceTime(DEVICE_CHECK_INTERVAL_MS)
+
+    assertNotNull(phone.blockScreen)
   }
 
   @Test
