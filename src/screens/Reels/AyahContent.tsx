@@ -2,6 +2,8 @@
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { usePlayer } from '../../components/player/PlayerContext';
+import { AyahTranslation } from '../../components/quran/AyahTranslation';
 import { Basmala } from '../../components/quran/Basmala';
 import { SurahHeader } from '../../components/quran/SurahHeader';
 import { AyahWords } from '../../components/reader/AyahWords';
@@ -12,7 +14,6 @@ import { useAppSelector } from '../../store/hooks';
 import { selectShowWordMeanings } from '../../store/preferences/preferencesSlice';
 import { useColors } from '../../theme/ColorsContext';
 import { SPACING } from '../../theme/metrics';
-import { AyahTranslation } from '../Reels/AyahTranslation';
 import { CardDivider } from './CardDivider';
 import { CardPane } from './CardPane';
 import { FeedWord } from './FeedWord';
@@ -45,6 +46,7 @@ function getMinTranslationHeight(wordCount: number, cardHeight: number): number 
 /** Flexbox alone shares the height, so a card's first frame is already its final layout. */
 export const AyahContent = memo(function AyahContent({ ayah, cardHeight }: Props): ReactNode {
   const colors = useColors();
+  const player = usePlayer();
   const textSize = useAppSelector((state) => state.preferences.textSize);
   const showMeaning = useAppSelector(selectShowWordMeanings);
   const wordCount = ayah.words.length;
@@ -105,7 +107,11 @@ export const AyahContent = memo(function AyahContent({ ayah, cardHeight }: Props
           }}
           testID="translation-pane"
         >
-          <AyahTranslation translation={ayah.translation} textSize={textSize} />
+          <AyahTranslation
+            translation={ayah.translation}
+            textSize={textSize}
+            onOpenNotes={player.pausePlayback}
+          />
         </CardPane>
       )}
     </View>

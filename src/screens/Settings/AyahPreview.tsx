@@ -2,6 +2,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 
+import { AyahTranslation } from '../../components/quran/AyahTranslation';
 import { ContentFallback } from '../../components/quran/ContentFallback';
 import { useAyahsQuery } from '../../components/quran/quranQueries';
 import { QuranText } from '../../components/quran/QuranText';
@@ -13,7 +14,6 @@ import type { Ayah } from '../../quran/ayahText';
 import { useAppSelector } from '../../store/hooks';
 import { useColors } from '../../theme/ColorsContext';
 import { RADII, SPACING } from '../../theme/metrics';
-import { AyahTranslation } from '../Reels/AyahTranslation';
 
 const PREVIEW_AYAH_INDEX = getAyahIndex({ surah: 94, ayah: 6 });
 
