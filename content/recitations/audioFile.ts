@@ -1,34 +1,37 @@
-// Checks a surah's audio file against its timeline.
-import { existsSync, statSync } from 'node:fs';
-import { parseFile } from 'music-metadata';
-
-import { MediaError } from '../mediaFiles';
+// Checks a surah's audio file against its timeline, and indexes it.
+import type { SurahTimeline } from '../../src/quran/timeline';
+import { getRecordingEndMs, type Recording } from '../../src/quran/timelineRecording';
+import { createAudioIndex } from './audioIndex';
+import { type Mp3Frames, readMp3Frames } from './mp3Frames';
 
 /** Timings can end slightly after the audio. */
-const DURATION_TOLERANCE_MS = 1000;
+const MAX_SHORTFALL_MS = 1000;
+/** Silence or a closing formula can follow the last ayah. */
+const MAX_EXCESS = { baseMs: 10_000, fraction: 0.01 };
+/** The app derives a piece's position from its byte offset, which may be off by this much. */
+const MAX_OFFSET_ERROR_MS = 10;
 
-/** Returns the file's size, or null if it does not exist. Throws if the highlight could not follow it. */
-export async function measureAudioFile(
-  filePath: string,
-  expectedDurationMs: number,
-): Promise<number | null> {
-  if (!existsSync(filePath)) return null;
-  const byteCount = statSync(filePath).size;
-  const { format } = await parseFile(filePath, { duration: true }).catch((error: Error) => {
-    throw new MediaError(`${filePath}: ${error.message}`);
-  });
+function hasConstantBitRate({ offsets, frameMs }: Mp3Frames, bytesPerMs: number): boolean {
+  for (let index = 0; index < offsets.length; index++) {
+    const derivedMs = ((offsets[index] ?? 0) - (offsets[0] ?? 0)) / bytesPerMs;
+    if (Math.abs(derivedMs - index * frameMs) > MAX_OFFSET_ERROR_MS) return false;
+  }
+  return true;
+}
 
-  // Phones seek by estimate in a variable-bit-rate file, which would offset the highlight.
-  if (format.codecProfile !== 'CBR' || !format.bitrate || !format.duration) {
-    throw new MediaError(`${filePath}: expected an MP3 file with a constant bit rate.`);
+/** Throws if the highlight could not follow the file. */
+export function parseAudioFile(bytes: Buffer, timeline: SurahTimeline): Recording {
+  const { reciterId, surah, ayahs, durationMs } = timeline;
+  const frames = readMp3Frames(bytes);
+  const audioIndex = createAudioIndex(frames, ayahs);
+  if (!hasConstantBitRate(frames, audioIndex.bytesPerMs)) {
+    throw new Error('the bit rate varies. Encode the file with a constant bit rate.');
   }
 
-  // A truncated file's header still states the full duration, so the size bounds it.
-  const durationMs = Math.round(1000 * Math.min(format.duration, (byteCount * 8) / format.bitrate));
-  if (durationMs + DURATION_TOLERANCE_MS < expectedDurationMs) {
-    throw new MediaError(
-      `${filePath}: the audio lasts ${durationMs} ms, but its timings end at ${expectedDurationMs} ms.`,
-    );
+  const audioMs = getRecordingEndMs(audioIndex);
+  const maxAudioMs = durationMs * (1 + MAX_EXCESS.fraction) + MAX_EXCESS.baseMs;
+  if (audioMs < durationMs - MAX_SHORTFALL_MS || audioMs > maxAudioMs) {
+    throw new Error(`the audio lasts ${audioMs} ms, but its timings end at ${durationMs} ms.`);
   }
-  return byteCount;
+  return { reciterId, surah, byteCount: bytes.length, ...audioIndex };
 }

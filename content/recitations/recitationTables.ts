@@ -1,5 +1,6 @@
 // The rows of the reciters and their timelines.
 import { encodeTimings } from '../../src/quran/timeline';
+import { encodeAudioIndex } from '../../src/quran/timelineRecording';
 import type { Content } from '../readContent';
 import type { Tables } from '../serializeContent';
 
@@ -16,9 +17,10 @@ export function createRecitationTables({ reciters }: Content): Tables {
       .map((timeline) => [
         timeline.reciterId,
         timeline.surah,
-        timeline.byteCount,
+        timeline.recording?.byteCount ?? null,
         Number(timeline.hasBasmala),
         encodeTimings(timeline.ayahs),
+        timeline.recording && encodeAudioIndex(timeline.recording),
       ]),
   };
 }

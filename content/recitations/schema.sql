@@ -11,5 +11,6 @@ CREATE TABLE timelines (
   byte_count INTEGER,
   has_basmala INTEGER NOT NULL,
   timings TEXT NOT NULL, -- see encodeTimings
+  audio_index TEXT, -- see encodeAudioIndex
   PRIMARY KEY (reciter_id, surah)
 );

@@ -101,6 +101,7 @@ export function repairSurahTimings(
     const key = formatAyahKey({ surah, ayah: index + 1 });
     const words = getItem(surahWords, index);
     const reportRepair: RepairReporter = (kind) => repairs.push({ kind, key });
+    if (source.hasMissingTime) reportRepair('missingTime');
     const segments = repairWordNumbers(
       source.segments.map((segment) => ({ ...segment })),
       { wordCount: words.length, joinedWord: JOINED_WORDS[key] },

@@ -15,9 +15,12 @@ export interface SourceTiming {
   startMs: number;
   endMs: number;
   segments: Segment[];
+  /** True when a null or absent time was taken from its neighbours. */
+  hasMissingTime?: boolean;
 }
 
 export const REPAIR_DESCRIPTIONS = {
+  missingTime: 'missing time taken from its neighbours',
   trailingStray: 'segment after the last word merged into it',
   leadingStray: 'segment before the first word merged into it',
   joinedPair: 'two segments mapped to one joined word',

@@ -1,5 +1,11 @@
 // Builds a reciter's 114 timelines and describes the repairs that they needed.
-import { getAyahCount, getAyahIndex, hasOpeningBasmala, SURAH_COUNT } from '../../src/quran/ayah';
+import {
+  formatAyahKey,
+  getAyahCount,
+  getAyahIndex,
+  hasOpeningBasmala,
+  SURAH_COUNT,
+} from '../../src/quran/ayah';
 import { getDurationMs, type SurahTimeline } from '../../src/quran/timeline';
 import { getItem } from '../packageData';
 import { type Repair, repairSurahTimings } from './repairSurah';
@@ -7,9 +13,26 @@ import { REPAIR_DESCRIPTIONS, type SourceTiming } from './segment';
 
 /** A shorter interval before ayah 1 is silence. A fast basmala lasts about 2.5 s. */
 const MIN_BASMALA_DURATION_MS = 2000;
+const MIN_LAST_AYAH_MS = 100;
 const MAX_EXAMPLE_COUNT = 5;
 
-/** `sourceTimings` and `ayahWords` are by ayah index. Every `byteCount` is null. */
+function describeAyahs(keys: string[]): string {
+  return `${keys.length} (${keys.slice(0, MAX_EXAMPLE_COUNT).join(', ')})`;
+}
+
+/** A surah's last ayah has no successor from which its end could be repaired. */
+function checkLastAyahs(timelines: SurahTimeline[]): void {
+  const keys = timelines
+    .filter(({ ayahs, durationMs }) => durationMs - (ayahs.at(-1)?.startMs ?? 0) < MIN_LAST_AYAH_MS)
+    .map(({ surah, ayahs }) => formatAyahKey({ surah, ayah: ayahs.length }));
+  if (keys.length === 0) return;
+  throw new Error(
+    `surahs whose last ayah does not end after it starts: ${describeAyahs(keys)}. ` +
+      'Set its timestamp_to to the length of the audio file.',
+  );
+}
+
+/** `sourceTimings` and `ayahWords` are by ayah index. Every `recording` is null. */
 export function createTimelines(
   reciterId: string,
   sourceTimings: SourceTiming[],
@@ -30,12 +53,13 @@ export function createTimelines(
       reciterId,
       surah,
       durationMs: getDurationMs(ayahs),
-      byteCount: null,
+      recording: null,
       hasBasmala: hasOpeningBasmala(surah) && getItem(ayahs, 0).startMs >= MIN_BASMALA_DURATION_MS,
       ayahs,
     });
     allRepairs.push(...repairs);
   }
+  checkLastAyahs(timelines);
   return { timelines, repairs: allRepairs };
 }
 
@@ -43,7 +67,6 @@ export function createTimelines(
 export function describeRepairs(repairs: Repair[]): string[] {
   return Object.entries(REPAIR_DESCRIPTIONS).flatMap(([kind, description]) => {
     const keys = new Set(repairs.filter((repair) => repair.kind === kind).map(({ key }) => key));
-    const examples = [...keys].slice(0, MAX_EXAMPLE_COUNT).join(', ');
-    return keys.size > 0 ? `${description}: ${keys.size} (${examples})` : [];
+    return keys.size > 0 ? `${description}: ${describeAyahs([...keys])}` : [];
   });
 }

@@ -2,13 +2,13 @@
 import { buildAsset } from '../../content/buildAsset';
 import type { BundledReciter } from '../../content/recitations/recitations';
 import { createTestReciters } from './testReciters';
-import { getTickAudioByteCount } from './tickAudio';
+import { createTickRecording } from './tickAudio';
 
 /** The stand-in audio host serves tick audio for every surah that has no file. */
-function addTickAudioSizes(reciter: BundledReciter): BundledReciter {
+function addTickRecordings(reciter: BundledReciter): BundledReciter {
   const timelines = reciter.timelines.map((timeline) => ({
     ...timeline,
-    byteCount: timeline.byteCount ?? getTickAudioByteCount(timeline.durationMs),
+    recording: timeline.recording ?? createTickRecording(timeline),
   }));
   return { ...reciter, timelines };
 }
@@ -18,7 +18,7 @@ void buildAsset({
   transformContent: (content) => ({
     ...content,
     reciters: [...content.reciters, ...createTestReciters(content.ayahWords)].map(
-      addTickAudioSizes,
+      addTickRecordings,
     ),
   }),
 });

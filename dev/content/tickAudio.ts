@@ -1,5 +1,7 @@
 // Synthesises an MP3 with a soft tick at each word's start, from one silent and one audible frame.
-import { type AyahTiming, getDurationMs } from '../../src/quran/timeline';
+import { createAudioIndex } from '../../content/recitations/audioIndex';
+import { type AyahTiming, getDurationMs, type SurahTimeline } from '../../src/quran/timeline';
+import type { Recording } from '../../src/quran/timelineRecording';
 
 /** MPEG-2 Layer III, 8 kbit/s, 24 kHz, mono. The constant bit rate makes seeking exact. */
 const FRAME_HEADER = 0xfff314c0;
@@ -33,7 +35,7 @@ function createFrame(spectrumBits: string): Buffer {
   return Buffer.from(BigInt(`0b${bits.padEnd(FRAME_BYTE_COUNT * 8, '0')}`).toString(16), 'hex');
 }
 
-export function getTickAudioByteCount(durationMs: number): number {
+function getTickAudioByteCount(durationMs: number): number {
   return Math.ceil(durationMs / FRAME_DURATION_MS) * FRAME_BYTE_COUNT;
 }
 
@@ -44,4 +46,17 @@ export function createTickAudio(ayahs: AyahTiming[]): Buffer {
     tickFrame.copy(audio, Math.floor(startMs / FRAME_DURATION_MS) * FRAME_BYTE_COUNT);
   }
   return audio;
+}
+
+/** Indexes the result of `createTickAudio` without generating it. */
+export function createTickRecording({ reciterId, surah, ayahs }: SurahTimeline): Recording {
+  const byteCount = getTickAudioByteCount(getDurationMs(ayahs));
+  const frameCount = byteCount / FRAME_BYTE_COUNT;
+  const frames = {
+    offsets: new Uint32Array(frameCount + 1).map((_offset, index) => index * FRAME_BYTE_COUNT),
+    gains: new Uint8Array(frameCount),
+    frameMs: FRAME_DURATION_MS,
+    delayMs: 0,
+  };
+  return { reciterId, surah, byteCount, ...createAudioIndex(frames, ayahs) };
 }

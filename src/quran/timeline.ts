@@ -1,5 +1,6 @@
 // Queries a reciter's timings for one surah, and defines their stored encoding.
 import type { Database } from '../sqlite/database';
+import { getRecording, type Recording } from './timelineRecording';
 
 export interface WordStart {
   /** Counts from 1 within the ayah. */
@@ -24,8 +25,8 @@ export interface SurahTimeline {
   surah: number;
   /** The last ayah's `endMs`. */
   durationMs: number;
-  /** The audio file's size, or null when the publisher supplied no file. */
-  byteCount: number | null;
+  /** Null when the publisher supplied no audio file. */
+  recording: Recording | null;
   /** Whether the audio file contains the basmala before ayah 1. */
   hasBasmala: boolean;
   /** Ayah number n is `ayahs[n - 1]`. */
@@ -36,13 +37,12 @@ export interface SurahTimeline {
 type StoredAyah = [startMs: number, endMs: number, words: number[], offsetsMs: number[]];
 
 interface TimelineRow {
-  byteCount: number | null;
   hasBasmala: number;
   timings: string;
 }
 
 const TIMELINE_SQL = `
-  SELECT byte_count AS byteCount, has_basmala AS hasBasmala, timings
+  SELECT has_basmala AS hasBasmala, timings
   FROM timelines WHERE reciter_id = ? AND surah = ?`;
 
 export function encodeTimings(ayahs: AyahTiming[]): string {
@@ -74,14 +74,17 @@ export async function getSurahTimeline(
   reciterId: string,
   surah: number,
 ): Promise<SurahTimeline | null> {
-  const row = await database.getFirstAsync<TimelineRow>(TIMELINE_SQL, [reciterId, surah]);
+  const [row, recording] = await Promise.all([
+    database.getFirstAsync<TimelineRow>(TIMELINE_SQL, [reciterId, surah]),
+    getRecording(database, reciterId, surah),
+  ]);
   if (!row) return null;
   const ayahs = decodeTimings(row.timings);
   return {
     reciterId,
     surah,
     durationMs: getDurationMs(ayahs),
-    byteCount: row.byteCount,
+    recording,
     hasBasmala: row.hasBasmala === 1,
     ayahs,
   };
