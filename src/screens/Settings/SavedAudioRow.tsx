@@ -1,49 +1,36 @@
 // The size of the downloaded recitations, and the way to delete them.
-import { useFocusEffect } from '@react-navigation/native';
-import { type ReactNode, useCallback, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 
+import { useAudioByteCountQuery } from '../../components/audio/audioQueries';
+import { useAudioStorage } from '../../components/audio/AudioStorageContext';
+import { formatAudioSize } from '../../components/audio/formatAudioSize';
+import { useAudioDeletion } from '../../components/audio/useAudioDeletion';
 import { ConfirmDialog } from '../../components/ui/ConfirmDialog';
 import { IconButton } from '../../components/ui/IconButton';
 import { ListRow } from '../../components/ui/ListRow';
-import { showToast } from '../../components/ui/ToastHost';
 import { useTranslator } from '../../i18n/TranslatorContext';
 import { useServices } from '../../services/ServicesContext';
-
-const BYTES_PER_MEGABYTE = 1_000_000;
 
 export function SavedAudioRow(): ReactNode {
   const { audioHost } = useServices();
   const { t } = useTranslator();
-  // The total size of the saved files, or the state of the request for it.
-  const [byteCount, setByteCount] = useState<number | 'loading' | 'failed'>('loading');
+  const { library, saver } = useAudioStorage();
+  const { data: byteCount, isError } = useAudioByteCountQuery();
+  const deleteAudio = useAudioDeletion(() => {
+    saver.cancelAllSaves();
+    return library.deleteAllPieces();
+  });
   // Whether the deletion awaits confirmation.
   const [isConfirming, setIsConfirming] = useState(false);
 
-  const refreshByteCount = useCallback(() => {
-    audioHost?.getSavedByteCount().then(setByteCount, () => setByteCount('failed'));
-  }, [audioHost]);
-  useFocusEffect(refreshByteCount);
-
-  async function deleteAudio(): Promise<void> {
-    setIsConfirming(false);
-    try {
-      await audioHost?.deleteSavedFiles();
-      showToast(t('settings.audio.deleted'));
-    } catch {
-      showToast(t('settings.audio.deleteFailed'));
-    }
-    refreshByteCount();
-  }
-
   function describeSize(): string {
     if (!audioHost) return t('settings.audio.unavailable');
-    if (byteCount === 'loading') return t('common.loading');
-    if (byteCount === 'failed') return t('settings.audio.sizeFailed');
-    if (byteCount === 0) return t('settings.audio.empty');
-    return t('settings.audio.size', { size: Math.ceil(byteCount / BYTES_PER_MEGABYTE) });
+    if (isError) return t('settings.audio.sizeFailed');
+    if (byteCount === undefined) return t('common.loading');
+    return byteCount === 0 ? t('settings.audio.empty') : formatAudioSize(byteCount, t);
   }
 
-  const canDelete = byteCount !== 'loading' && byteCount !== 0;
+  const canDelete = isError || Boolean(byteCount);
   return (
     <>
       <ListRow
@@ -66,7 +53,10 @@ export function SavedAudioRow(): ReactNode {
           title={t('settings.audio.deleteTitle')}
           message={t('settings.audio.deleteMessage')}
           confirmLabel={t('common.delete')}
-          onConfirm={deleteAudio}
+          onConfirm={() => {
+            setIsConfirming(false);
+            deleteAudio();
+          }}
           onCancel={() => setIsConfirming(false)}
         />
       )}
