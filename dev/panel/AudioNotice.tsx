@@ -2,7 +2,6 @@
 import type { ReactNode } from 'react';
 
 import { Text } from '../../src/components/ui/Text';
-import { getAudioPath } from '../../src/services/audioHost';
 import { useObservableState } from '../phone/hooks';
 import type { HttpAudioSource } from '../standIns/httpAudioSource';
 
@@ -19,7 +18,7 @@ export function AudioNotice({ audioSource }: Props): ReactNode {
   return (
     <Text testID="phone-audio-notice" variant="caption" color="accent">
       {lastTransfer
-        ? `${getAudioPath(lastTransfer.file)} is ${audioLabel}.`
+        ? `${lastTransfer.path} is ${audioLabel}.`
         : `Without a file in MEDIA_DIR you hear ${GENERATED_AUDIO_LABEL}.`}
     </Text>
   );

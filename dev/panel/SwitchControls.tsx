@@ -57,6 +57,12 @@ export function SwitchControls({ phone }: Props): ReactNode {
         onChange={(mode) => phone.setSwitches({ audioHost: { mode } })}
       />
       <OptionGroup
+        title="Network speed (kbit/s)"
+        options={['unlimited', 2000, 300, 50]}
+        value={audioHost.kilobitsPerSecond}
+        onChange={(kilobitsPerSecond) => phone.setSwitches({ audioHost: { kilobitsPerSecond } })}
+      />
+      <OptionGroup
         title="Position"
         options={['found', 'denied', 'unavailable']}
         value={locator.outcome}

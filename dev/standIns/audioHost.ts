@@ -1,71 +1,86 @@
-// An audio host with network errors. It records which files are saved and plays them from `source`.
-import type { AudioFile, AudioHost, DownloadOptions } from '../../src/services/audioHost';
-import type { Clock } from '../../src/services/clock';
-import { waitForDelay } from './clock';
+// Adds a network's speed and its errors to an audio host.
+import type { AudioHost } from '../../src/services/audioHost';
+import { type Clock, startSystemTimer } from '../../src/services/clock';
 import { createObservableState, type ObservableState } from './observableState';
 
 interface AudioHostState {
-  /** A `slow` download reports progress for 10 seconds. A `stalled` one never reports any. */
+  /** A `slow` host answers after 10 seconds. A `stalled` one sends nothing until the mode changes. */
   mode: 'working' | 'slow' | 'stalled' | 'failing' | 'offline';
-  /** The size of each saved file, by URI. */
-  savedByteCounts: Record<string, number>;
-}
-
-/** Where the audio really is. */
-export interface AudioSource {
-  getUri(file: AudioFile): string;
-  /** Transfers the file and resolves to its actual size. */
-  fetchByteCount(file: AudioFile, signal: AbortSignal): Promise<number>;
+  /** Shared by concurrent requests. A limited network also has a latency of 100 ms. */
+  kilobitsPerSecond: number | 'unlimited';
 }
 
 export interface SimulatedAudioHost extends AudioHost {
   state: ObservableState<AudioHostState>;
 }
 
-export const INITIAL_AUDIO_HOST_STATE: AudioHostState = { mode: 'working', savedByteCounts: {} };
+export const INITIAL_AUDIO_HOST_STATE: AudioHostState = {
+  mode: 'working',
+  kilobitsPerSecond: 'unlimited',
+};
 
-const SLOW_STEP_COUNT = 10;
-const SLOW_STEP_MS = 1000;
+const SLOW_RESPONSE_MS = 10_000;
+const LATENCY_MS = 100;
+const TRANSFER_STEP_MS = 50;
 
-export function createSimulatedAudioHost(clock: Clock, source: AudioSource): SimulatedAudioHost {
+function waitUnlessAborted(
+  delayMs: number,
+  signal: AbortSignal,
+  startTimer = startSystemTimer,
+): Promise<void> {
+  return new Promise((resolve, reject) => {
+    const cancelTimer = startTimer(() => {
+      signal.removeEventListener('abort', handleAbort);
+      resolve();
+    }, delayMs);
+    function handleAbort(): void {
+      cancelTimer();
+      reject(new Error('The request was aborted.'));
+    }
+    if (signal.aborted) handleAbort();
+    signal.addEventListener('abort', handleAbort);
+  });
+}
+
+/** Only the `slow` mode follows `clock`. The transfer runs in real time, as audio does. */
+export function createSimulatedAudioHost(
+  clock: Pick<Clock, 'startTimer'>,
+  source: AudioHost,
+): SimulatedAudioHost {
   const state = createObservableState(INITIAL_AUDIO_HOST_STATE);
+  let transferCount = 0;
 
-  async function simulateNetwork({ signal, onProgress }: DownloadOptions): Promise<void> {
+  async function waitForConnection(signal: AbortSignal): Promise<void> {
+    while (state.getSnapshot().mode === 'stalled')
+      await waitUnlessAborted(TRANSFER_STEP_MS, signal);
     const { mode } = state.getSnapshot();
     if (mode === 'offline') throw new Error('The simulated network is offline.');
     if (mode === 'failing') throw new Error('The simulated audio host returned HTTP status 500.');
-
-    const abortEvent = new Promise((resolve) => signal.addEventListener('abort', resolve));
-    if (mode === 'stalled' && !signal.aborted) await abortEvent;
-    if (mode === 'slow') {
-      for (let step = 0; step < SLOW_STEP_COUNT && !signal.aborted; step += 1) {
-        onProgress(step / SLOW_STEP_COUNT);
-        await Promise.race([waitForDelay(clock, SLOW_STEP_MS), abortEvent]);
-      }
-    }
-    if (signal.aborted) throw new Error('The download was aborted.');
   }
 
   return {
     state,
-    async getSavedUri(file) {
-      const uri = source.getUri(file);
-      return state.getSnapshot().savedByteCounts[uri] === file.byteCount ? uri : null;
-    },
-    async downloadFile(file, options) {
-      await simulateNetwork(options);
-      const uri = source.getUri(file);
-      const byteCount = await source.fetchByteCount(file, options.signal);
-      if (byteCount !== file.byteCount) {
-        throw new Error(`${uri} has ${byteCount} bytes, expected ${file.byteCount}.`);
+    async fetchRange(range, { signal, onProgress }) {
+      await waitForConnection(signal);
+      const { mode, kilobitsPerSecond } = state.getSnapshot();
+      if (mode === 'slow') await waitUnlessAborted(SLOW_RESPONSE_MS, signal, clock.startTimer);
+      if (kilobitsPerSecond === 'unlimited')
+        return source.fetchRange(range, { signal, onProgress });
+
+      const bytes = await source.fetchRange(range, { signal, onProgress() {} });
+      await waitUnlessAborted(LATENCY_MS, signal);
+      transferCount += 1;
+      try {
+        for (let byteCount = 0; byteCount < bytes.length;) {
+          await waitUnlessAborted(TRANSFER_STEP_MS, signal);
+          await waitForConnection(signal);
+          byteCount += Math.ceil(((kilobitsPerSecond / 8) * TRANSFER_STEP_MS) / transferCount);
+          onProgress(Math.min(byteCount, bytes.length));
+        }
+        return bytes;
+      } finally {
+        transferCount -= 1;
       }
-      options.onProgress(1);
-      const { savedByteCounts } = state.getSnapshot();
-      state.updateFields({ savedByteCounts: { ...savedByteCounts, [uri]: byteCount } });
-      return uri;
     },
-    getSavedByteCount: async () =>
-      Object.values(state.getSnapshot().savedByteCounts).reduce((sum, count) => sum + count, 0),
-    deleteSavedFiles: async () => state.updateFields({ savedByteCounts: {} }),
   };
 }

@@ -1,5 +1,6 @@
 // Creates one of each stand-in, sharing one clock. Uses no React or Expo API, so Jest can run it.
-import { type AudioSource, createSimulatedAudioHost, type SimulatedAudioHost } from './audioHost';
+import type { AudioHost } from '../../src/services/audioHost';
+import { createSimulatedAudioHost, type SimulatedAudioHost } from './audioHost';
 import { createSimulatedBilling, type SimulatedBilling } from './billing';
 import { type ClockOptions, createSimulatedClock, type SimulatedClock } from './clock';
 import { createSimulatedDisk, type SimulatedDisk } from './disk';
@@ -22,7 +23,7 @@ export interface StandIns {
 export function createStandIns(
   clockOptions: ClockOptions,
   shieldDialogs: ShieldDialogs,
-  audioSource: AudioSource,
+  audioSource: AudioHost,
 ): StandIns {
   const clock = createSimulatedClock(clockOptions);
 

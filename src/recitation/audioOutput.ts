@@ -1,105 +1,124 @@
-// Plays one range of one recording at a time, and samples its position at each word's start.
-import type { StopReason } from './audioTrack';
-import type { Recording } from './surahCache';
+// Plays one clip at a time, samples its position at each word's start, and times the join.
+import type { StopReason } from '../services/audioPlayer';
+import type { Clip } from './clipQueue';
+import type { ClipTrack } from './clipTrack';
 import { findNextStartMs } from './timelineLookup';
 
 /** Keeps the seek bar moving during a long word. */
 const MAX_SAMPLE_DELAY_MS = 250;
 const MIN_SAMPLE_DELAY_MS = 4;
+/** The time from `playAudio` to sound. Each join measures it for the next one. */
+const START_LATENCY_MS = { initial: 40, max: 250 };
+/** A player's position is unsteady just after it starts. */
+const LATENCY_MEASUREMENT_DELAY_MS = 500;
 
-export type PlaybackOutcome = StopReason | 'aborted';
-
-interface RangeOptions {
-  startMs: number;
-  /** Infinity plays to the end of the file. */
-  endMs: number;
-  signal: AbortSignal;
-  /** Receives each interval that was played, beginning with an empty one at `startMs`. */
+export interface ClipListeners {
+  /** Receives each interval that was played, in whole milliseconds, from the clip's start on. */
   onProgress: (fromMs: number, toMs: number) => void;
+  /** The track of the following clip, if it is ready. It is started just before this clip ends. */
+  getNextTrack: () => ClipTrack | undefined;
+  onStop: (reason: StopReason) => void;
 }
 
-interface ActiveRange extends Recording, RangeOptions {
+interface ActiveClip extends Clip, ClipListeners {
+  track: ClipTrack;
   positionMs: number;
-  endRange: (outcome: PlaybackOutcome) => void;
 }
 
 export interface AudioOutput {
-  playRange(recording: Recording, options: RangeOptions): Promise<PlaybackOutcome>;
+  playClip(clip: Clip, track: ClipTrack, listeners: ClipListeners): void;
+  /** Reports the last progress and stops sampling. The track's owner releases it. */
+  detachClip(): void;
+  getSpeed: () => number;
   setSpeed: (speed: number) => void;
-  /** The total length of audio played. It advances only while audio does: never on a seek. */
+  /** The total length of audio played. It advances only while audio does: never in silence. */
   getPlayedMs: () => number;
+}
+
+/** A player can report slightly less than it was sought to, which would highlight the wrong word. */
+function readPositionMs({ track, positionMs, endMs }: ActiveClip): number {
+  return Math.min(Math.max(Math.round(track.getPositionMs()), positionMs), endMs);
 }
 
 export function createAudioOutput(initialSpeed: number): AudioOutput {
   let speed = initialSpeed;
   let playedMs = 0;
-  let activeRange: ActiveRange | null = null;
+  let activeClip: ActiveClip | null = null;
   let sampleTimerId: ReturnType<typeof setTimeout> | undefined;
+  let startLatencyMs = START_LATENCY_MS.initial;
+  /** A track that was started ahead of its clip, until its latency has been measured. */
+  let earlyStart: { track: ClipTrack; monotonicMs: number } | null = null;
 
-  /** A player can report slightly less than it was sought to, which would light the wrong word. */
-  function readPositionMs({ track, positionMs, endMs }: ActiveRange): number {
-    return Math.min(Math.max(track.getPositionMs(), positionMs), endMs);
+  function reportProgress(clip: ActiveClip, toMs: number): void {
+    const fromMs = clip.positionMs;
+    clip.positionMs = toMs;
+    if (clip.piece) playedMs += toMs - fromMs;
+    clip.onProgress(fromMs, toMs);
   }
 
-  function reportProgress(range: ActiveRange): void {
-    const fromMs = range.positionMs;
-    range.positionMs = readPositionMs(range);
-    playedMs += range.positionMs - fromMs;
-    if (range.positionMs < range.endMs) range.onProgress(fromMs, range.positionMs);
+  function detachClip(reason?: StopReason): void {
+    const clip = activeClip;
+    activeClip = null;
+    clearTimeout(sampleTimerId);
+    if (!clip) return;
+    reportProgress(clip, reason === 'ended' ? clip.endMs : readPositionMs(clip));
+    if (reason) clip.onStop(reason);
+  }
+
+  function measureStartLatency({ track, cursor, piece }: ActiveClip, positionMs: number): void {
+    if (!piece || earlyStart?.track !== track) return;
+    const elapsedMs = performance.now() - earlyStart.monotonicMs;
+    if (elapsedMs < LATENCY_MEASUREMENT_DELAY_MS) return;
+    const latencyMs = elapsedMs - (positionMs - cursor.positionMs) / speed;
+    startLatencyMs = Math.min(Math.max(latencyMs, 0), START_LATENCY_MS.max);
+    earlyStart = null;
+  }
+
+  function startTrackEarly(track: ClipTrack | undefined): void {
+    if (!track || track === earlyStart?.track) return;
+    earlyStart = { track, monotonicMs: performance.now() };
+    track.setSpeed(speed);
+    void track.playAudio();
   }
 
   // On Android each position read blocks on the UI thread, so this does not run on every frame.
   function samplePosition(): void {
-    const range = activeRange;
+    const clip = activeClip;
     clearTimeout(sampleTimerId);
-    if (!range) return;
-    reportProgress(range);
-    if (range !== activeRange) return;
-    if (range.positionMs >= range.endMs) return range.endRange('ended');
+    if (!clip) return;
+    const positionMs = readPositionMs(clip);
+    const joinMs = clip.endMs - startLatencyMs * speed;
+    if (positionMs >= joinMs) startTrackEarly(clip.getNextTrack());
+    else measureStartLatency(clip, positionMs);
+    if (positionMs >= clip.endMs) return detachClip('ended');
 
-    const nextMs = Math.min(findNextStartMs(range.timeline, range.positionMs), range.endMs);
-    const delayMs = Math.max(Math.ceil((nextMs - range.positionMs) / speed), MIN_SAMPLE_DELAY_MS);
+    const nextWordMs = findNextStartMs(clip.cursor.timeline, positionMs);
+    const nextMs = Math.min(nextWordMs, positionMs < joinMs ? joinMs : clip.endMs);
+    const delayMs = Math.max(Math.ceil((nextMs - positionMs) / speed), MIN_SAMPLE_DELAY_MS);
     sampleTimerId = setTimeout(samplePosition, Math.min(delayMs, MAX_SAMPLE_DELAY_MS));
-  }
-
-  function startRange(recording: Recording, options: RangeOptions): Promise<PlaybackOutcome> {
-    return new Promise((resolve) => {
-      const range = { ...recording, ...options, positionMs: options.startMs, endRange };
-      const handleAbort = () => endRange('aborted');
-
-      function endRange(outcome: PlaybackOutcome): void {
-        activeRange = null;
-        clearTimeout(sampleTimerId);
-        range.signal.removeEventListener('abort', handleAbort);
-        range.track.pauseAudio();
-        reportProgress(range);
-        resolve(outcome);
-      }
-
-      activeRange = range;
-      range.signal.addEventListener('abort', handleAbort);
-      range.track.setSpeed(speed);
-      range.track.playAudio(endRange);
-      samplePosition();
-    });
+    reportProgress(clip, positionMs);
   }
 
   return {
-    async playRange(recording, options) {
-      if (options.signal.aborted) return 'aborted';
-      try {
-        await recording.track.seekToPosition(options.startMs);
-      } catch {
-        return 'failed';
-      }
-      return options.signal.aborted ? 'aborted' : startRange(recording, options);
+    playClip(clip, track, listeners) {
+      const startedClip = { ...clip, ...listeners, track, positionMs: clip.cursor.positionMs };
+      activeClip = startedClip;
+      track.setSpeed(speed);
+      void track.playAudio().then((reason) => {
+        if (activeClip === startedClip) detachClip(reason);
+      });
+      samplePosition();
     },
+    detachClip,
+    getSpeed: () => speed,
     setSpeed(nextSpeed) {
+      if (nextSpeed === speed) return;
       speed = nextSpeed;
-      activeRange?.track.setSpeed(speed);
+      earlyStart = null;
+      activeClip?.track.setSpeed(speed);
       samplePosition();
     },
     getPlayedMs: () =>
-      playedMs + (activeRange ? readPositionMs(activeRange) - activeRange.positionMs : 0),
+      playedMs + (activeClip?.piece ? readPositionMs(activeClip) - activeClip.positionMs : 0),
   };
 }

@@ -1,11 +1,11 @@
 // The player's observable state. It changes on every word, so it is kept outside Redux.
 import type { AyahReference } from '../quran/ayah';
 import type { SurahTimeline } from '../quran/timeline';
+import type { RepeatMode } from './playOrder';
 import type { RecitedWord } from './timelineLookup';
 
 /** `unavailable` follows a failed download or an unplayable file. `finished` follows An-Nas. */
-export type PlaybackStatus =
-  'paused' | 'loading' | 'downloading' | 'playing' | 'unavailable' | 'finished';
+export type PlaybackStatus = 'paused' | 'loading' | 'playing' | 'unavailable' | 'finished';
 
 /** `surah` and `ayah` are the current ayah, which moves with or without audio. */
 export interface PlayerState extends AyahReference {
@@ -21,8 +21,8 @@ export interface PlayerState extends AyahReference {
   positionMs: number;
   /** The current surah's timings. Null while they load, and when no reciter is bundled. */
   timeline: SurahTimeline | null;
-  /** From 0 to 1 while `status` is `downloading`. */
-  downloadFraction: number;
+  /** What the repeat button shows. It is not stored, so a later launch never loops by surprise. */
+  repeatMode: RepeatMode;
 }
 
 export interface PlayerStore {
@@ -43,7 +43,7 @@ export function createPlayerStore({ surah, ayah }: AyahReference): PlayerStore {
     isBasmala: false,
     positionMs: 0,
     timeline: null,
-    downloadFraction: 0,
+    repeatMode: 'off',
   };
 
   return {
@@ -59,9 +59,9 @@ export function createPlayerStore({ surah, ayah }: AyahReference): PlayerStore {
   };
 }
 
-/** True while audio plays or is about to. */
+/** True while the recitation advances or is about to, with or without sound. */
 export function isPlaybackActive({ status }: PlayerState): boolean {
-  return status === 'loading' || status === 'downloading' || status === 'playing';
+  return status === 'loading' || status === 'playing';
 }
 
 function includesWord(highlightedWord: PlayerState['highlightedWord'], word: number): boolean {

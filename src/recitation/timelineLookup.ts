@@ -79,6 +79,17 @@ export function getTargetPositionMs(timeline: SurahTimeline, target: SeekTarget)
 
 /** Clamps `requestedMs` to the playable range. */
 export function getTargetAtPosition(timeline: SurahTimeline, requestedMs: number): SeekTarget {
-  const positionMs = Math.max(Math.min(requestedMs, timeline.durationMs - END_MARGIN_MS), 0);
+  const positionMs = Math.max(
+    Math.min(Math.round(requestedMs), timeline.durationMs - END_MARGIN_MS),
+    0,
+  );
   return { surah: timeline.surah, ayah: findAyah(timeline, positionMs), positionMs };
+}
+
+/** Replaces a position, which holds for one reciter only, with the word that is recited there. */
+export function getWordTarget(timeline: SurahTimeline | null, target: SeekTarget): SeekTarget {
+  const { positionMs, ...wordTarget } = target;
+  if (!timeline || !positionMs) return wordTarget;
+  const { word } = findRecitedWord(timeline, positionMs, target.ayah);
+  return word === 'all' ? wordTarget : { ...wordTarget, word };
 }

@@ -1,4 +1,4 @@
-// The interface to recitation files: downloading them and keeping them on the device.
+// The interface to the host that serves one audio file for each reciter and surah.
 
 export interface AudioFile {
   reciterId: string;
@@ -14,19 +14,15 @@ export interface AudioRange {
   endByte: number;
 }
 
-export interface DownloadOptions {
+export interface FetchOptions {
   signal: AbortSignal;
-  /** Receives a fraction from 0 to 1. */
-  onProgress: (fraction: number) => void;
+  /** Receives the number of bytes that have arrived so far. */
+  onProgress: (byteCount: number) => void;
 }
 
 export interface AudioHost {
-  /** The playable URI of a completely saved file, or null. */
-  getSavedUri(file: AudioFile): Promise<string | null>;
-  /** Resolves to the saved file's URI. A rejected download leaves no file behind. */
-  downloadFile(file: AudioFile, options: DownloadOptions): Promise<string>;
-  getSavedByteCount(): Promise<number>;
-  deleteSavedFiles(): Promise<void>;
+  /** Rejects unless the host sends exactly `range`, from a file of the expected size. */
+  fetchRange(range: AudioRange, options: FetchOptions): Promise<Uint8Array<ArrayBuffer>>;
 }
 
 /** The file's path relative to the audio host's base URL. */

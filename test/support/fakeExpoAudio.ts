@@ -1,19 +1,38 @@
 // Replaces expo-audio under Jest's fake timers. A player's position follows `Date.now()`.
+import fs from 'node:fs';
+
 import type { AudioMode, AudioStatus } from 'expo-audio';
 
 type StatusListener = (status: Partial<AudioStatus>) => void;
 
 const LOAD_MS = 20;
 const SEEK_MS = 10;
+/** The tick audio's rate. A player's duration follows from its file's size. */
+const BYTES_PER_SECOND = 1000;
 
-export const audioSystem = {
-  players: [] as FakeAudioPlayer[],
-  mode: {} as Partial<AudioMode>,
-  durationSeconds: 0,
-  corruptUris: [] as string[],
-  /** iOS refuses to play during a call. */
-  isCallActive: false,
-};
+function createAudioSystem() {
+  return {
+    players: [] as FakeAudioPlayer[],
+    mode: {} as Partial<AudioMode>,
+    /** Each argument of `setIsAudioActiveAsync`. Other apps can play after a false one. */
+    activeStates: [] as boolean[],
+    decoder: 'working' as 'working' | 'failing' | 'hanging',
+    /** The time from `play` to sound. */
+    startLatencyMs: 40,
+    /** iOS refuses to play during a call. */
+    isCallActive: false,
+  };
+}
+
+export const audioSystem = createAudioSystem();
+
+export function resetAudioSystem(): void {
+  Object.assign(audioSystem, createAudioSystem());
+}
+
+export function getAudiblePlayers(): FakeAudioPlayer[] {
+  return audioSystem.players.filter(({ isAudible }) => isAudible);
+}
 
 export class FakeAudioPlayer {
   isLoaded = false;
@@ -22,7 +41,7 @@ export class FakeAudioPlayer {
   paused = true;
   playbackRate = 1;
   pitchCorrectionQuality: string | undefined;
-  readonly duration = audioSystem.durationSeconds;
+  readonly duration: number;
   readonly uri: string;
   private readonly listeners = new Set<StatusListener>();
   private anchor = { seconds: 0, epochMs: 0 };
@@ -30,15 +49,22 @@ export class FakeAudioPlayer {
 
   constructor(uri: string) {
     this.uri = uri;
+    this.duration = (fs.statSync(uri, { throwIfNoEntry: false })?.size ?? 0) / BYTES_PER_SECOND;
+    if (audioSystem.decoder === 'hanging') return;
     setTimeout(() => {
-      this.isLoaded = !audioSystem.corruptUris.includes(uri);
+      this.isLoaded = this.duration > 0 && audioSystem.decoder === 'working';
       this.emitStatus({ error: this.isLoaded ? null : 'The file cannot be decoded.' });
     }, LOAD_MS);
   }
 
   get currentTime(): number {
-    const elapsedMs = this.paused || this.isBuffering ? 0 : Date.now() - this.anchor.epochMs;
+    const elapsedMs =
+      this.paused || this.isBuffering ? 0 : Math.max(Date.now() - this.anchor.epochMs, 0);
     return Math.min(this.anchor.seconds + (elapsedMs * this.playbackRate) / 1000, this.duration);
+  }
+
+  get isAudible(): boolean {
+    return !this.paused && Date.now() >= this.anchor.epochMs;
   }
 
   addListener(_eventName: string, listener: StatusListener) {
@@ -54,7 +80,12 @@ export class FakeAudioPlayer {
 
   play(): void {
     if (audioSystem.isCallActive) throw new Error('The audio session cannot be activated.');
-    this.applyChange(() => (this.paused = false));
+    // Android ignores `play` while audio is inactive.
+    if (!audioSystem.activeStates.at(-1)) return;
+    this.applyChange(() => {
+      this.paused = false;
+      this.anchor.epochMs += audioSystem.startLatencyMs;
+    });
   }
 
   pause(): void {
@@ -87,17 +118,20 @@ export class FakeAudioPlayer {
 
   private applyChange(changeFields: () => void): void {
     if (this.isReleased) throw new Error(`The player of ${this.uri} was used after its release.`);
-    this.anchor = { seconds: this.currentTime, epochMs: Date.now() };
+    this.anchor = { seconds: this.currentTime, epochMs: Math.max(Date.now(), this.anchor.epochMs) };
     changeFields();
     clearTimeout(this.endTimerId);
     this.emitStatus();
     if (this.paused || this.isBuffering) return;
 
     const remainingMs = ((this.duration - this.anchor.seconds) * 1000) / this.playbackRate;
-    this.endTimerId = setTimeout(() => {
-      this.pause();
-      this.emitStatus({ didJustFinish: true });
-    }, remainingMs);
+    this.endTimerId = setTimeout(
+      () => {
+        this.pause();
+        this.emitStatus({ didJustFinish: true });
+      },
+      this.anchor.epochMs - Date.now() + remainingMs,
+    );
   }
 }
 
@@ -109,5 +143,8 @@ export const fakeExpoAudio = {
   },
   async setAudioModeAsync(mode: Partial<AudioMode>): Promise<void> {
     audioSystem.mode = mode;
+  },
+  async setIsAudioActiveAsync(isActive: boolean): Promise<void> {
+    audioSystem.activeStates.push(isActive);
   },
 };

@@ -1,19 +1,26 @@
-// The part of expo-file-system that the audio host uses, on Node's file system and HTTP client.
-// As in the Android implementation, a download streams into its destination and stays on failure.
-import { once } from 'node:events';
+// The part of expo-file-system that the audio store uses, in a new temporary directory for each test.
 import fs from 'node:fs';
-import http, { type IncomingMessage } from 'node:http';
+import os from 'node:os';
 import path from 'node:path';
 
-interface DownloadOptions {
-  signal: AbortSignal;
-  onProgress: (progress: { bytesWritten: number; totalBytes: number }) => void;
+let rootPath: string | undefined;
+
+/** A write that exceeds `availableDiskSpace` fails and leaves part of its file. */
+export const Paths = { cache: '', document: '', availableDiskSpace: Infinity };
+
+export function deleteFileSystem(): void {
+  if (rootPath) fs.rmSync(rootPath, { recursive: true, force: true });
 }
 
-/** A test assigns both fields. A download that exceeds `availableDiskSpace` fails. */
-export const Paths = { cache: '', availableDiskSpace: Infinity };
+export function resetFileSystem(): void {
+  deleteFileSystem();
+  rootPath = fs.mkdtempSync(path.join(os.tmpdir(), 'mawqut-files-'));
+  Paths.cache = fs.mkdirSync(path.join(rootPath, 'cache'), { recursive: true });
+  Paths.document = fs.mkdirSync(path.join(rootPath, 'document'), { recursive: true });
+  Paths.availableDiskSpace = Infinity;
+}
 
-export function listFilePaths(directoryPath: string): string[] {
+export function listFilePaths(directoryPath = rootPath): string[] {
   return fs
     .readdirSync(directoryPath, { recursive: true, withFileTypes: true })
     .filter((entry) => entry.isFile())
@@ -23,8 +30,12 @@ export function listFilePaths(directoryPath: string): string[] {
 class Entry {
   uri: string;
 
-  constructor(parent: string | Entry, name: string) {
-    this.uri = path.join(typeof parent === 'string' ? parent : parent.uri, name);
+  constructor(parent: string | Entry, ...names: string[]) {
+    this.uri = path.join(typeof parent === 'string' ? parent : parent.uri, ...names);
+  }
+
+  get name() {
+    return path.basename(this.uri);
   }
 
   get exists() {
@@ -41,32 +52,30 @@ export class Directory extends Entry {
     return listFilePaths(this.uri).reduce((sum, filePath) => sum + fs.statSync(filePath).size, 0);
   }
 
-  create({ idempotent = false } = {}) {
-    if (!idempotent || !this.exists) fs.mkdirSync(this.uri);
+  create({ idempotent = false, intermediates = false } = {}) {
+    if (!idempotent || !this.exists) fs.mkdirSync(this.uri, { recursive: intermediates });
+  }
+
+  list() {
+    return fs.readdirSync(this.uri).map((name) => new Entry(this, name));
   }
 }
 
 export class File extends Entry {
-  static async downloadFileAsync(url: string, file: File, { signal, onProgress }: DownloadOptions) {
-    const [response] = (await once(http.get(url, { signal }), 'response')) as [IncomingMessage];
-    if (response.statusCode !== 200) throw new Error(`response has status: ${response.statusCode}`);
-
-    const totalBytes = Number(response.headers['content-length'] ?? -1);
-    fs.writeFileSync(file.uri, '', { flag: 'wx' });
-    for await (const chunk of response) {
-      if (file.size + chunk.length > Paths.availableDiskSpace) {
-        throw new Error('write failed: ENOSPC (No space left on device)');
-      }
-      fs.appendFileSync(file.uri, chunk);
-      onProgress({ bytesWritten: file.size, totalBytes });
-    }
-  }
-
   get size() {
     return fs.statSync(this.uri).size;
   }
 
-  async move(destination: File, { overwrite = false } = {}) {
+  get parentDirectory() {
+    return new Directory(path.dirname(this.uri));
+  }
+
+  write(bytes: Uint8Array) {
+    fs.writeFileSync(this.uri, bytes.subarray(0, Paths.availableDiskSpace));
+    if (this.size < bytes.length) throw new Error('write failed: ENOSPC (No space left on device)');
+  }
+
+  moveSync(destination: File, { overwrite = false } = {}) {
     if (destination.exists && !overwrite) throw new Error('Destination already exists');
     fs.renameSync(this.uri, destination.uri);
     this.uri = destination.uri;

@@ -1,52 +1,74 @@
-// Builds a player on regular timelines: every surah has 3 ayahs of 4 words of 1 second.
+// Builds a player on regular timelines: ayahs of 4 words of 1 second, and 3 ayahs in most surahs.
 import { createSimulatedAudioHost } from '../../dev/standIns/audioHost';
 import { formatAyahKey } from '../../src/quran/ayah';
+import { createAudioLibrary } from '../../src/recitation/audioLibrary';
 import { createPlayer, type PlayerOptions } from '../../src/recitation/player';
-import { systemClock } from '../../src/services/clock';
-import { audioSystem, type FakeAudioPlayer } from './fakeExpoAudio';
-import { createTimeline, SURAH_MS } from './testTimeline';
+import { createSurahSaver } from '../../src/recitation/surahSaver';
+import type { AudioRange } from '../../src/services/audioHost';
+import { startSystemTimer } from '../../src/services/clock';
+import { createExpoAudioPlayer } from '../../src/services/expoAudioPlayer';
+import { createFileAudioStore } from '../../src/services/fileAudioStore';
+import { type FakeAudioPlayer, getAudiblePlayers, resetAudioSystem } from './fakeExpoAudio';
+import { deleteFileSystem, resetFileSystem } from './nodeFileSystem';
+import { createTimeline } from './testTimeline';
 
-/** Long enough for the fake to load a file and seek in it. */
+jest.mock('expo-audio', () => jest.requireActual('./fakeExpoAudio').fakeExpoAudio);
+jest.mock('expo-file-system', () => jest.requireActual('./nodeFileSystem'));
+
+afterAll(deleteFileSystem);
+
+/** Long enough for the fake to load a file, seek in it and start. */
 export const SETTLE_MS = 100;
+/** Surah 3 has all of its 200 ayahs, which last over 13 minutes. */
+export const LONG_TIMELINE = createTimeline({ surah: 3, ayahCount: 200 });
 
 export function advanceTime(durationMs: number): Promise<void> {
   return jest.advanceTimersByTimeAsync(durationMs);
 }
 
-export function getAudiblePlayers(): FakeAudioPlayer[] {
-  return audioSystem.players.filter(({ paused }) => !paused);
-}
-
-/** A file's URI is `<reciterId>/<surah>`. */
-export function getAudibleUris(): string[] {
-  return getAudiblePlayers().map(({ uri }) => uri);
+/** Returns `<reciterId>/<surah>` for each piece that sounds. */
+export function getAudibleFiles(): string[] {
+  return getAudiblePlayers().map(({ uri }) => uri.replace(/.*recitations\/(\w+)-(\d+).*/, '$1/$2'));
 }
 
 export function getAudiblePlayer(): FakeAudioPlayer {
-  const [audioPlayer] = getAudiblePlayers();
+  const audioPlayer = getAudiblePlayers().at(-1);
   if (!audioPlayer) throw new Error('No audio is playing.');
   return audioPlayer;
+}
+
+/** The position in the surah that sounds. A byte of tick audio lasts one millisecond. */
+export function getAudiblePositionMs(): number {
+  const { uri, currentTime } = getAudiblePlayer();
+  return Number(/\/(\d+)-\d+\.mp3$/.exec(uri)?.[1] ?? 0) + currentTime * 1000;
 }
 
 export function createTestPlayer(overrides: Partial<PlayerOptions> = {}) {
   jest.useFakeTimers();
   jest.clearAllTimers();
-  Object.assign(audioSystem, {
-    players: [],
-    durationSeconds: SURAH_MS / 1000,
-    corruptUris: [],
-    isCallActive: false,
-  });
-  const audioHost = createSimulatedAudioHost(systemClock, {
-    getUri: ({ reciterId, surah }) => `${reciterId}/${surah}`,
-    fetchByteCount: async ({ byteCount }) => byteCount,
-  });
+  resetAudioSystem();
+  resetFileSystem();
+  const requestedRanges: AudioRange[] = [];
+  const audioHost = createSimulatedAudioHost(
+    { startTimer: startSystemTimer },
+    {
+      async fetchRange(range) {
+        requestedRanges.push(range);
+        return new Uint8Array(range.endByte - range.startByte);
+      },
+    },
+  );
+  const audioStore = createFileAudioStore(async () => {});
+  const library = createAudioLibrary({ audioHost, audioStore, onChange() {} });
   const player = createPlayer({
     initialAyah: { surah: 103, ayah: 2 },
     reciterId: 'first',
     speed: 1,
-    audioHost,
-    queryTimeline: async (reciterId, surah) => createTimeline({ reciterId: `${reciterId}`, surah }),
+    isSoundEnabled: true,
+    audioPlayer: createExpoAudioPlayer(),
+    library,
+    queryTimeline: async (reciterId, surah) =>
+      surah === LONG_TIMELINE.surah ? LONG_TIMELINE : createTimeline({ reciterId, surah }),
     ...overrides,
   });
 
@@ -66,5 +88,16 @@ export function createTestPlayer(overrides: Partial<PlayerOptions> = {}) {
   const heardAyahs: string[] = [];
   player.addHeardListener((reference) => heardAyahs.push(formatAyahKey(reference)));
 
-  return { player, audioHost, getHighlightedWord, highlightedWords, heardAyahs };
+  return {
+    player,
+    saver: createSurahSaver(library),
+    audioHost,
+    audioStore,
+    requestedRanges,
+    getRequestedByteCount: () =>
+      requestedRanges.reduce((sum, range) => sum + range.endByte - range.startByte, 0),
+    getHighlightedWord,
+    highlightedWords,
+    heardAyahs,
+  };
 }

@@ -1,10 +1,11 @@
-// The reader's main button: play, pause, cancel a download, retry one, or begin again.
-import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+// The reader's main button: play, pause, retry a download, or begin again.
+import { type ReactNode, useEffect, useState } from 'react';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import type { MessageKey } from '../../i18n/catalogs';
 import { useTranslator } from '../../i18n/TranslatorContext';
 import type { PlaybackStatus } from '../../recitation/playerState';
+import { startSystemTimer } from '../../services/clock';
 import { useColors } from '../../theme/ColorsContext';
 import { SPACING } from '../../theme/metrics';
 import { Icon, type IconName } from '../ui/Icon';
@@ -13,10 +14,13 @@ import { Touchable } from '../ui/Touchable';
 import { usePlayer, usePlayerState } from './PlayerContext';
 
 const BUTTON_SIZE = 56;
+const ICON_SIZE = 28;
+/** Most loads end sooner, and a spinner would only flash. */
+const SPINNER_DELAY_MS = 600;
 
 interface ButtonMode {
   labelKey: MessageKey;
-  command: 'startPlayback' | 'pausePlayback' | 'stopPlayback';
+  command: 'startPlayback' | 'pausePlayback';
   /** Without an icon, the button shows its label. */
   icon?: IconName;
 }
@@ -25,7 +29,6 @@ const MODES: Record<PlaybackStatus, ButtonMode> = {
   paused: { labelKey: 'reader.play', command: 'startPlayback', icon: 'play' },
   loading: { labelKey: 'reader.pause', command: 'pausePlayback', icon: 'pause' },
   playing: { labelKey: 'reader.pause', command: 'pausePlayback', icon: 'pause' },
-  downloading: { labelKey: 'reader.cancelDownload', command: 'stopPlayback', icon: 'close' },
   unavailable: { labelKey: 'reader.audioNotDownloaded', command: 'startPlayback' },
   finished: { labelKey: 'reader.beginAgain', command: 'startPlayback' },
 };
@@ -34,20 +37,16 @@ interface Props {
   onInteraction: () => void;
 }
 
-function DownloadProgress(): ReactNode {
+function LoadingIcon(): ReactNode {
   const colors = useColors();
-  const { t } = useTranslator();
-  const percent = usePlayerState((state) => Math.floor(state.downloadFraction * 100));
+  // Whether the load has outlasted `SPINNER_DELAY_MS`.
+  const [isSlow, setIsSlow] = useState(false);
+  useEffect(() => startSystemTimer(() => setIsSlow(true), SPINNER_DELAY_MS), []);
 
-  return (
-    <View style={styles.progress}>
-      <Text variant="caption" color="onAccent" isCentered maxFontSizeMultiplier={1.2}>
-        {t('reader.percent', { percent })}
-      </Text>
-      <View style={[styles.progressTrack, { borderColor: colors.onAccent }]}>
-        <View style={{ width: `${percent}%`, backgroundColor: colors.onAccent }} />
-      </View>
-    </View>
+  return isSlow ? (
+    <ActivityIndicator aria-hidden color={colors.onAccent} />
+  ) : (
+    <Icon name="pause" size={ICON_SIZE} color="onAccent" />
   );
 }
 
@@ -66,20 +65,22 @@ export function PlayButton({ onInteraction }: Props): ReactNode {
   return (
     <Touchable
       aria-label={t(labelKey)}
+      aria-busy={status === 'loading'}
       accessibilityHint={status === 'unavailable' ? t('common.retry') : undefined}
       onPress={handlePress}
       testID="play-pause"
       style={[styles.button, { backgroundColor: colors.accent }]}
     >
-      {status === 'downloading' && <DownloadProgress />}
-      {icon ? (
-        <Icon name={icon} size={28} color="onAccent" />
-      ) : (
+      {status === 'loading' && <LoadingIcon />}
+      {icon && status !== 'loading' && <Icon name={icon} size={ICON_SIZE} color="onAccent" />}
+      {!icon && (
         <Text
           variant="caption"
           color="onAccent"
           isCentered
           maxFontSizeMultiplier={1.2}
+          numberOfLines={2}
+          adjustsFontSizeToFit
           style={styles.label}
         >
           {t(labelKey)}
@@ -93,13 +94,11 @@ const styles = StyleSheet.create({
   button: {
     flexShrink: 1,
     minWidth: BUTTON_SIZE,
-    minHeight: BUTTON_SIZE,
+    height: BUTTON_SIZE,
     flexDirection: 'row',
     alignItems: 'center',
     borderRadius: BUTTON_SIZE / 2,
     paddingHorizontal: SPACING.md,
   },
   label: { flexShrink: 1 },
-  progress: { width: 56, gap: 2, marginHorizontal: SPACING.sm },
-  progressTrack: { height: 6, flexDirection: 'row', borderWidth: 1, borderRadius: 3 },
 });

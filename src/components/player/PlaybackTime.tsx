@@ -1,4 +1,4 @@
-// A time beside the seek bar.
+// A time under the seek bar.
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -18,19 +18,12 @@ export function PlaybackTime({ positionMs }: Props): ReactNode {
   const time = usePlayerState((state) => formatPlaybackTime(positionMs ?? state.positionMs));
 
   return (
-    <Text
-      variant="caption"
-      color="textMuted"
-      isCentered
-      maxFontSizeMultiplier={1.2}
-      style={styles.time}
-    >
+    <Text variant="caption" color="textMuted" maxFontSizeMultiplier={1.2} style={styles.time}>
       {localizeDigits(time, language)}
     </Text>
   );
 }
 
 const styles = StyleSheet.create({
-  // Wide enough for "2:00:00", so that the bar does not resize during a drag.
-  time: { minWidth: 56, fontVariant: ['tabular-nums'] },
+  time: { fontVariant: ['tabular-nums'] },
 });

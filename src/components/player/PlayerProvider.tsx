@@ -1,64 +1,100 @@
-// Owns the player. It is created when a reader first opens, so start-up loads no audio code.
+// Owns the stored audio and the player. The player is created when a reader first opens.
+import type { Store } from '@reduxjs/toolkit';
+import { type QueryClient, useQueryClient } from '@tanstack/react-query';
 import { type ReactNode, useEffect, useState } from 'react';
 import { useStore } from 'react-redux';
 
+import { createAudioLibrary } from '../../recitation/audioLibrary';
 import { createPlayer, type Player } from '../../recitation/player';
 import { getReciterTimeline } from '../../recitation/reciterTimeline';
+import { createSurahSaver } from '../../recitation/surahSaver';
 import type { Services } from '../../services/services';
 import { useServices } from '../../services/ServicesContext';
 import type { RootState } from '../../store/createAppStore';
-import { useAppSelector } from '../../store/hooks';
 import { selectCurrentAyah } from '../../store/reading/readingPositionSlice';
+import { invalidateAudioQueries } from '../audio/audioQueries';
+import { type AudioStorage, AudioStorageContext } from '../audio/AudioStorageContext';
 import { PlayerContext } from './PlayerContext';
 
 interface Props {
   children: ReactNode;
 }
 
-interface LazyPlayer {
+interface Recitation {
+  storage: AudioStorage;
   getPlayer: () => Player;
   getExistingPlayer: () => Player | undefined;
 }
 
-function createLazyPlayer(services: Services, getAppState: () => RootState): LazyPlayer {
+function createRecitation(
+  { audioHost, audioStore, audioPlayer, getContentDatabase }: Services,
+  store: Store<RootState>,
+  queryClient: QueryClient,
+): Recitation {
+  const library = createAudioLibrary({
+    audioHost,
+    audioStore,
+    onChange: (surah) => invalidateAudioQueries(queryClient, surah),
+  });
   let player: Player | undefined;
 
+  function createConfiguredPlayer(): Player {
+    const { preferences } = store.getState();
+    return createPlayer({
+      initialAyah: selectCurrentAyah(store.getState()),
+      reciterId: preferences.reciterId,
+      speed: preferences.speed,
+      isSoundEnabled: preferences.isSoundEnabled,
+      audioPlayer,
+      library,
+      queryTimeline: (reciterId, surah) =>
+        queryClient.fetchQuery({
+          queryKey: ['timeline', reciterId, surah],
+          queryFn: async () => getReciterTimeline(await getContentDatabase(), reciterId, surah),
+        }),
+    });
+  }
+
   return {
+    storage: { library, saver: createSurahSaver(library) },
     getExistingPlayer: () => player,
-    getPlayer() {
-      player ??= createPlayer({
-        initialAyah: selectCurrentAyah(getAppState()),
-        reciterId: getAppState().preferences.reciterId,
-        speed: getAppState().preferences.speed,
-        audioHost: services.audioHost,
-        queryTimeline: async (reciterId, surah) =>
-          getReciterTimeline(await services.getContentDatabase(), reciterId, surah),
-      });
-      return player;
-    },
+    getPlayer: () => (player ??= createConfiguredPlayer()),
   };
+}
+
+function applyPreferences(player: Player | undefined, { preferences }: RootState): void {
+  player?.setReciter(preferences.reciterId);
+  player?.setSpeed(preferences.speed);
+  player?.setSoundEnabled(preferences.isSoundEnabled);
 }
 
 export function PlayerProvider({ children }: Props): ReactNode {
   const services = useServices();
   const store = useStore<RootState>();
-  const reciterId = useAppSelector((state) => state.preferences.reciterId);
-  const speed = useAppSelector((state) => state.preferences.speed);
-  const [{ getPlayer, getExistingPlayer }] = useState(() =>
-    createLazyPlayer(services, store.getState),
+  const queryClient = useQueryClient();
+  const [{ storage, getPlayer, getExistingPlayer }] = useState(() =>
+    createRecitation(services, store, queryClient),
   );
 
-  useEffect(() => getExistingPlayer()?.setReciter(reciterId), [getExistingPlayer, reciterId]);
-  useEffect(() => getExistingPlayer()?.setSpeed(speed), [getExistingPlayer, speed]);
+  // A subscription, unlike a render, applies a preference before the next command can run.
+  useEffect(
+    () => store.subscribe(() => applyPreferences(getExistingPlayer(), store.getState())),
+    [getExistingPlayer, store],
+  );
   useEffect(() => {
     const removeListener = services.lifecycle.addChangeListener((isForeground) => {
-      if (!isForeground) getExistingPlayer()?.pausePlayback();
+      if (!isForeground) getExistingPlayer()?.stopPlayback();
     });
     return () => {
       removeListener();
       getExistingPlayer()?.stopPlayback();
+      storage.saver.cancelAllSaves();
     };
-  }, [getExistingPlayer, services.lifecycle]);
+  }, [getExistingPlayer, services.lifecycle, storage]);
 
-  return <PlayerContext value={getPlayer}>{children}</PlayerContext>;
+  return (
+    <AudioStorageContext value={storage}>
+      <PlayerContext value={getPlayer}>{children}</PlayerContext>
+    </AudioStorageContext>
+  );
 }

@@ -11,7 +11,9 @@ import { IconButton } from '../ui/IconButton';
 import { PlayButton } from './PlayButton';
 import { usePlayer, usePlayerState } from './PlayerContext';
 import { ReciterPicker } from './ReciterPicker';
+import { RepeatButton } from './RepeatButton';
 import { SeekBar } from './SeekBar';
+import { SilentPlayOffer, SoundSwitch } from './SoundControls';
 import { SpeedButton } from './SpeedButton';
 
 interface Props {
@@ -25,6 +27,9 @@ export const PlayerSheet = memo(function PlayerSheet({ onInteraction }: Props): 
   const player = usePlayer();
   const isFirstAyah = usePlayerState((state) => getPreviousAyah(state) === null);
   const isLastAyah = usePlayerState((state) => getNextAyah(state) === null);
+  const canPlaySilently = usePlayerState(
+    (state) => state.status === 'unavailable' && state.timeline !== null,
+  );
   // Whether the list of reciters is shown.
   const [isReciterPickerOpen, setIsReciterPickerOpen] = useState(false);
 
@@ -38,10 +43,30 @@ export const PlayerSheet = memo(function PlayerSheet({ onInteraction }: Props): 
   // Media controls run left to right in every language, on both iOS and Android.
   return (
     <DirectionView isRightToLeft={false} style={[styles.sheet, { backgroundColor: colors.sheet }]}>
-      <SeekBar onStep={stepAyah} onInteraction={onInteraction} />
-      <View style={styles.controls}>
+      <View style={styles.row}>
         <View style={styles.side}>
           <SpeedButton />
+        </View>
+        <View style={styles.center}>
+          {canPlaySilently ? (
+            <SilentPlayOffer onInteraction={onInteraction} />
+          ) : (
+            <SeekBar onStep={stepAyah} onInteraction={onInteraction} />
+          )}
+        </View>
+        <View style={styles.side}>
+          <IconButton
+            icon="headset-outline"
+            label={t('reader.reciter')}
+            color="textMuted"
+            onPress={() => setIsReciterPickerOpen(true)}
+            testID="reciter-button"
+          />
+        </View>
+      </View>
+      <View style={styles.row}>
+        <View style={styles.side}>
+          <RepeatButton />
         </View>
         <View style={styles.transport}>
           <IconButton
@@ -61,12 +86,7 @@ export const PlayerSheet = memo(function PlayerSheet({ onInteraction }: Props): 
           />
         </View>
         <View style={styles.side}>
-          <IconButton
-            icon="headset-outline"
-            label={t('reader.reciter')}
-            onPress={() => setIsReciterPickerOpen(true)}
-            testID="reciter-button"
-          />
+          <SoundSwitch />
         </View>
       </View>
       {isReciterPickerOpen && <ReciterPicker onClose={() => setIsReciterPickerOpen(false)} />}
@@ -79,15 +99,16 @@ const styles = StyleSheet.create({
     borderTopStartRadius: RADII.card,
     borderTopEndRadius: RADII.card,
     paddingHorizontal: SPACING.sm,
-    paddingBottom: SPACING.sm,
+    paddingVertical: SPACING.xs,
   },
-  controls: { flexDirection: 'row', alignItems: 'center' },
-  side: { flex: 1, minWidth: MIN_TOUCH_SIZE, alignItems: 'center' },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  side: { flexBasis: 60, flexShrink: 1, minWidth: MIN_TOUCH_SIZE, alignItems: 'center' },
+  center: { flex: 1 },
   transport: {
+    flexGrow: 1,
     flexShrink: 1,
-    minWidth: 184,
     flexDirection: 'row',
     alignItems: 'center',
-    justifyContent: 'space-between',
+    justifyContent: 'space-evenly',
   },
 });

@@ -17,7 +17,7 @@ interface Props {
   onClose: () => void;
 }
 
-function useSelectedReciter(): Reciter | undefined {
+export function useSelectedReciter(): Reciter | undefined {
   const reciterId = useAppSelector((state) => state.preferences.reciterId);
   const { data: reciters = [] } = useRecitersQuery();
   return resolveReciter(reciters, reciterId);

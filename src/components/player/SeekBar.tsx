@@ -1,13 +1,14 @@
 // A draggable bar across the current surah, which names the ayah under the finger.
 import { type ReactNode, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { GestureDetector } from 'react-native-gesture-handler';
 
 import { useTranslator } from '../../i18n/TranslatorContext';
 import { getAyahCount } from '../../quran/ayah';
 import { MIN_TOUCH_SIZE, SPACING } from '../../theme/metrics';
 import { PlaybackTime } from './PlaybackTime';
 import { usePlayer, usePlayerState } from './PlayerContext';
+import { createSeekGesture, type SeekDrag } from './seekGesture';
 import { SeekTrack } from './SeekTrack';
 
 const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
@@ -23,30 +24,23 @@ export function SeekBar({ onStep, onInteraction }: Props): ReactNode {
   const player = usePlayer();
   const ayah = usePlayerState((state) => state.ayah);
   const ayahCount = usePlayerState((state) => getAyahCount(state.surah));
-  const durationMs = usePlayerState((state) => state.timeline?.durationMs ?? 0);
+  const currentTimeline = usePlayerState((state) => state.timeline);
   // The measured width of the bar.
   const [width, setWidth] = useState(1);
-  // The finger's position along the bar, from 0 to 1. Null outside a drag.
-  const [dragFraction, setDragFraction] = useState<number | null>(null);
-
-  const dragGesture = useMemo(() => {
-    const getFraction = (x: number) => Math.min(Math.max(x / width, 0), 1);
-    return Gesture.Pan()
-      .runOnJS(true)
-      .minDistance(0)
-      .onBegin(({ x }) => setDragFraction(getFraction(x)))
-      .onUpdate(({ x }) => setDragFraction(getFraction(x)))
-      .onTouchesUp(({ changedTouches: [touch] }) => {
-        // A tap never activates a pan, so `onEnd` would miss it.
-        if (touch) player.seekToPosition(getFraction(touch.x) * durationMs);
-        onInteraction();
-      })
-      .onFinalize(() => setDragFraction(null));
-  }, [durationMs, onInteraction, player, width]);
+  // Null outside a drag.
+  const [drag, setDrag] = useState<SeekDrag | null>(null);
+  const dragGesture = useMemo(
+    () => createSeekGesture({ player, width, onDrag: setDrag, onSeek: onInteraction }),
+    [onInteraction, player, width],
+  );
+  const durationMs = (drag?.timeline ?? currentTimeline)?.durationMs ?? 0;
 
   return (
-    <View style={styles.row}>
-      <PlaybackTime positionMs={dragFraction === null ? undefined : dragFraction * durationMs} />
+    <View>
+      <View style={styles.times}>
+        <PlaybackTime positionMs={drag ? drag.fraction * durationMs : undefined} />
+        <PlaybackTime positionMs={durationMs} />
+      </View>
       <GestureDetector gesture={dragGesture}>
         <View
           accessible
@@ -65,15 +59,22 @@ export function SeekBar({ onStep, onInteraction }: Props): ReactNode {
           testID="seek-bar"
           style={styles.touchArea}
         >
-          <SeekTrack width={width} dragFraction={dragFraction} />
+          <SeekTrack width={width} drag={drag} />
         </View>
       </GestureDetector>
-      <PlaybackTime positionMs={durationMs} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
-  touchArea: { flex: 1, height: MIN_TOUCH_SIZE, justifyContent: 'center' },
+  times: {
+    position: 'absolute',
+    bottom: 0,
+    width: '100%',
+    height: SPACING.lg,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
+  touchArea: { height: MIN_TOUCH_SIZE, justifyContent: 'center', paddingBottom: SPACING.xs },
 });

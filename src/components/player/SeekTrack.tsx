@@ -6,9 +6,10 @@ import { useTranslator } from '../../i18n/TranslatorContext';
 import type { PlayerState } from '../../recitation/playerState';
 import { getTargetAtPosition } from '../../recitation/timelineLookup';
 import { useColors } from '../../theme/ColorsContext';
-import { MIN_TOUCH_SIZE, RADII, SPACING } from '../../theme/metrics';
+import { RADII, SPACING } from '../../theme/metrics';
 import { Text } from '../ui/Text';
 import { usePlayerState } from './PlayerContext';
+import type { SeekDrag } from './seekGesture';
 
 const THUMB_SIZE = 14;
 const BUBBLE_AREA_WIDTH = 160;
@@ -16,48 +17,49 @@ const BUBBLE_AREA_WIDTH = 160;
 interface Props {
   width: number;
   /** Replaces the player's position during a drag. */
-  dragFraction: number | null;
+  drag: SeekDrag | null;
 }
 
 function getPlayedFraction({ timeline, positionMs }: PlayerState): number {
   return timeline ? Math.min(positionMs / timeline.durationMs, 1) : 0;
 }
 
-export function SeekTrack({ width, dragFraction }: Props): ReactNode {
+export function SeekTrack({ width, drag }: Props): ReactNode {
   const colors = useColors();
   const { t } = useTranslator();
-  const timeline = usePlayerState((state) => state.timeline);
   const offset = usePlayerState((state) =>
-    Math.round((dragFraction ?? getPlayedFraction(state)) * width),
+    Math.round((drag?.fraction ?? getPlayedFraction(state)) * width),
   );
 
   return (
-    <>
+    <View style={styles.container}>
       <View style={[styles.track, { backgroundColor: colors.border }]} />
       <View style={[styles.elapsed, { width: offset, backgroundColor: colors.accent }]} />
       <View
         style={[
           styles.thumb,
-          dragFraction !== null && styles.draggedThumb,
+          drag && styles.draggedThumb,
           { start: offset, backgroundColor: colors.accent },
         ]}
       />
-      {timeline && dragFraction !== null && (
+      {drag && (
         <View style={[styles.bubbleArea, { start: offset }]}>
           <View style={[styles.bubble, { backgroundColor: colors.paper }]}>
             <Text variant="label" color="ink" maxFontSizeMultiplier={1.2} testID="seek-preview">
               {t('reader.ayah', {
-                ayah: getTargetAtPosition(timeline, dragFraction * timeline.durationMs).ayah,
+                ayah: getTargetAtPosition(drag.timeline, drag.fraction * drag.timeline.durationMs)
+                  .ayah,
               })}
             </Text>
           </View>
         </View>
       )}
-    </>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  container: { height: THUMB_SIZE, justifyContent: 'center' },
   track: { height: 4, borderRadius: 2, opacity: 0.45 },
   elapsed: { position: 'absolute', height: 4, borderRadius: 2 },
   thumb: {
@@ -70,7 +72,7 @@ const styles = StyleSheet.create({
   draggedThumb: { transform: [{ scale: 1.5 }] },
   bubbleArea: {
     position: 'absolute',
-    bottom: MIN_TOUCH_SIZE,
+    bottom: THUMB_SIZE + SPACING.lg,
     width: BUBBLE_AREA_WIDTH,
     marginStart: -BUBBLE_AREA_WIDTH / 2,
     alignItems: 'center',

@@ -35,7 +35,7 @@ export function SpeedButton(): ReactNode {
         onPress={() => setIsOpen(true)}
         testID="speed-button"
       >
-        <Text variant="label" isCentered maxFontSizeMultiplier={1.2}>
+        <Text variant="label" color="textMuted" isCentered maxFontSizeMultiplier={1.2}>
           {formatSpeed(currentSpeed)}
         </Text>
       </Touchable>

@@ -13,8 +13,9 @@ const ALLOWED_PATH_PATTERNS = [
 export function isAllowedRequest(
   request: Pick<Request, 'url' | 'method' | 'isNavigationRequest'>,
 ): boolean {
-  const { origin, pathname, search } = new URL(request.url());
+  const { origin, protocol, pathname, search } = new URL(request.url());
   if (origin !== PREVIEW_URL || request.method() !== 'GET') return false;
-  if (request.isNavigationRequest()) return true;
+  // A blob is a stored piece, which never leaves the browser.
+  if (request.isNavigationRequest() || protocol === 'blob:') return true;
   return search === '' && ALLOWED_PATH_PATTERNS.some((pattern) => pattern.test(pathname));
 }
