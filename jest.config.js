@@ -10,7 +10,6 @@ const PACKAGES_TO_TRANSFORM = [
   'immer',
   'adhan',
   '@ghoran',
-  'kfgqpc',
 ];
 
 const SHARED_OPTIONS = {
