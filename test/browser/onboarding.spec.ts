@@ -3,8 +3,8 @@ import { expect, test } from './support/fixtures';
 import type { PhoneDriver } from './support/PhoneDriver';
 
 /** Continues past, or skips, each step before the one named `title`. */
-async function advanceToStep({ page }: PhoneDriver, title: string): Promise<void> {
-  const heading = page.getByTestId('screen-Onboarding').getByRole('heading').first();
+async function advanceToStep(phone: PhoneDriver, title: string): Promise<void> {
+  const heading = phone.page.getByTestId('screen-Onboarding').getByRole('heading').first();
   while ((await heading.innerText()) !== title) await phone.continueOnboarding();
 }
 
