@@ -127,7 +127,6 @@ describe('in the editor', () => {
   test('an added app is ticked', async () => {
     shieldDialogs.showAppPicker.mockResolvedValue({
       apps: [{ token: 'app-7', label: 'App 7' }],
-      hasWholeCategory: false,
     });
     await pressElement('add-apps');
 

@@ -19,6 +19,8 @@ const RESULT_MESSAGE_KEYS: Partial<Record<PurchaseResult, MessageKey>> = {
 interface Purchase {
   /** The product for which the store has not answered yet. */
   awaitedProductId: string | undefined;
+  /** True while the store can still complete the request. */
+  isUnresolved: boolean;
   notice: { severity: 'error' | 'info'; message: string } | undefined;
   purchaseProduct: (productId: string) => void;
 }
@@ -45,9 +47,11 @@ export function usePurchase(): Purchase {
   const request = useMutationState<MutationState<PurchaseResult, Error, string>>({
     filters: { mutationKey: MUTATION_KEY },
   }).at(-1);
+  const isWaiting = request?.status === 'pending';
 
   return {
-    awaitedProductId: request?.status === 'pending' ? request.variables : undefined,
+    awaitedProductId: isWaiting ? request.variables : undefined,
+    isUnresolved: isWaiting || request?.data === 'pending' || request?.data === 'timedOut',
     notice: request?.data && createNotice(request.data),
     purchaseProduct: mutate,
   };
