@@ -1,99 +1,69 @@
-// Selects the bundled cities from GeoNames and derives their search keys.
-import { createSearchKey } from '../../src/places/searchKey';
+// Selects the bundled cities from two editions of GeoNames.
 import type { Location } from '../../src/prayer/types';
+import { type CityName, createCityNames } from './cityNames';
 import { readSourceCities, type SourceCity } from './geoNames';
+import { mergeNewerEdition, readRegionNames } from './newerEdition';
 
-const MIN_POPULATION = 15_000;
-/** For a time zone's largest town, so that a position in Bermuda or Nuuk gets its own zone. */
-const MIN_ZONE_TOWN_POPULATION = 1000;
-/** A city's own name outranks an alternate name of a city up to this many times larger. */
-const PRIMARY_NAME_FACTOR = 10;
-/** GeoNames lists airport codes (all upper case) and machine romanisations (all lower case). */
-const GENERATED_NAME = /^([A-Z]+|[a-z][^A-Z]*)$/;
-const LATIN_LETTER = /\p{Script=Latin}/u;
-
-interface CityName {
-  searchKey: string;
-  /** The name to display when this key matches. Null selects the city's primary name. */
-  spelling: string | null;
-  weight: number;
-}
+const MIN_POPULATION = 5000;
+/** The seats of countries, regions and districts, whose populations are often 0 or far too low. */
+const SEAT_FEATURE_CODES = ['PPLC', 'PPLA', 'PPLA2'];
+/** A section of a city, and a place of unknown kind, which is often one too. */
+const SEARCH_ONLY_FEATURE_CODES = ['PPLX', ''];
+/** A cell's diagonal is at most 79 km, within the radius that `findNearestCity` gives a zone. */
+const CELL_SIZE_DEGREES = 0.5;
 
 export interface BundledCity extends Location {
-  region: string | null;
+  regionCode: string;
+  regionName: string | null;
+  /** True for a place that never gives a position its name. */
+  isSearchOnly: boolean;
   names: CityName[];
 }
 
+function isSearchOnly({ featureCode }: SourceCity): boolean {
+  return SEARCH_ONLY_FEATURE_CODES.includes(featureCode);
+}
+
+function getCellKey({ lat, lng, countryCode, timeZone }: SourceCity): string {
+  const row = Math.floor(lat / CELL_SIZE_DEGREES);
+  const column = Math.floor(lng / CELL_SIZE_DEGREES);
+  return `${row} ${column} ${countryCode} ${timeZone}`;
+}
+
+/** Adds each grid cell's largest village, so that every village has a town of its zone nearby. */
 function selectCities(cities: SourceCity[]): SourceCity[] {
-  const coveredZones = new Set<string>();
-  return cities
-    .sort((first, second) => second.population - first.population)
-    .filter((city) => {
-      const isLargestInZone = !coveredZones.has(city.timezone);
-      coveredZones.add(city.timezone);
-      return city.population >= (isLargestInZone ? MIN_ZONE_TOWN_POPULATION : MIN_POPULATION);
-    });
-}
-
-function createNames(city: SourceCity): CityName[] {
-  const primaryNames = [city.name, city.asciiName];
-  const alternateNames = city.alternateNames
-    .split(',')
-    .filter((name) => !GENERATED_NAME.test(name));
-  const namesByKey = new Map<string, CityName>();
-  for (const name of [...primaryNames, ...alternateNames]) {
-    const searchKey = createSearchKey(name);
-    if (searchKey === '' || namesByKey.has(searchKey)) continue;
-    const factor = primaryNames.includes(name) ? PRIMARY_NAME_FACTOR : 1;
-    namesByKey.set(searchKey, {
-      searchKey,
-      spelling: LATIN_LETTER.test(name) ? null : name,
-      weight: Math.round((city.population * factor) / 1000),
-    });
-  }
-  return [...namesByKey.values()];
-}
-
-function groupCities(
-  cities: SourceCity[],
-  getKey: (city: SourceCity) => string,
-): Map<string, SourceCity[]> {
-  const groups = new Map<string, SourceCity[]>();
+  const largestByCell = new Map<string, SourceCity>();
   for (const city of cities) {
-    const key = getKey(city);
-    const group = groups.get(key) ?? [];
-    group.push(city);
-    groups.set(key, group);
+    if (isSearchOnly(city)) continue;
+    const cellKey = getCellKey(city);
+    const largestCity = largestByCell.get(cellKey);
+    if (!largestCity || city.population > largestCity.population) largestByCell.set(cellKey, city);
   }
-  return groups;
+
+  const largestCities = new Set(largestByCell.values());
+  return cities.filter(
+    (city) =>
+      city.population >= MIN_POPULATION ||
+      SEAT_FEATURE_CODES.includes(city.featureCode) ||
+      largestCities.has(city),
+  );
 }
 
-/** The package has no region names, so use a postal-style code ("IL") or the region's capital. */
-function getRegionLabel(city: SourceCity, regionCities: SourceCity[]): string | null {
-  if (/^[A-Z]+$/.test(city.admin1Code)) return city.admin1Code;
-  const capital = regionCities.find((candidate) => candidate.featureCode === 'PPLA');
-  return (capital ?? regionCities[0])?.name ?? null;
-}
-
-/** Returns the cities in descending order of population. */
 export function readCities(): BundledCity[] {
-  const cities = selectCities(readSourceCities());
-  const getNameKey = (city: SourceCity) => `${city.countryCode}:${createSearchKey(city.name)}`;
-  const getRegionKey = (city: SourceCity) => `${city.countryCode}:${city.admin1Code}`;
-  const citiesByName = groupCities(cities, getNameKey);
-  const citiesByRegion = groupCities(cities, getRegionKey);
+  const sourceCities = readSourceCities();
+  const selectedCities = selectCities(sourceCities);
+  const addedTowns = mergeNewerEdition(sourceCities, selectedCities);
+  const regionNames = readRegionNames();
 
-  return cities.map((city) => {
-    const hasNamesake = citiesByName.get(getNameKey(city))?.length !== 1;
-    const regionCities = citiesByRegion.get(getRegionKey(city)) ?? [];
-    return {
-      city: city.name,
-      lat: city.latitude,
-      lng: city.longitude,
-      countryCode: city.countryCode,
-      timeZone: city.timezone,
-      region: hasNamesake ? getRegionLabel(city, regionCities) : null,
-      names: createNames(city),
-    };
-  });
+  return [...selectedCities, ...addedTowns].map((city) => ({
+    city: city.name,
+    lat: city.lat,
+    lng: city.lng,
+    countryCode: city.countryCode,
+    timeZone: city.timeZone,
+    regionCode: city.regionCode,
+    regionName: regionNames.get(city.regionCode) ?? null,
+    isSearchOnly: isSearchOnly(city),
+    names: createCityNames(city),
+  }));
 }

@@ -1,36 +1,40 @@
-// Reads the GeoNames table. The package's own loader throws on a row without a feature code.
+// Reads the GeoNames table of 2023. The package's own loader throws on a row without a feature code.
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
+import type { Coordinates } from '../../src/prayer/types';
 import { getItem } from '../packageData';
 
-export interface SourceCity {
+export interface SourceCity extends Coordinates {
   name: string;
-  asciiName: string;
+  /** Other forms of `name` that rank as high: its ASCII form, and its present name. */
+  primaryNames: string[];
   /** Comma-separated. */
   alternateNames: string;
-  latitude: number;
-  longitude: number;
+  /** Empty where it is unknown. */
   featureCode: string;
   countryCode: string;
-  admin1Code: string;
+  /** The country code, a dot and GeoNames' admin1 code, such as "US.ME". */
+  regionCode: string;
+  /** 0 where it is unknown. */
   population: number;
-  timezone: string;
+  timeZone: string;
 }
 
 function parseRow(row: string): SourceCity {
   const columns = row.split('\t');
+  const countryCode = getItem(columns, 8);
   return {
     name: getItem(columns, 1),
-    asciiName: getItem(columns, 2),
+    primaryNames: [getItem(columns, 2)],
     alternateNames: getItem(columns, 3),
-    latitude: Number(getItem(columns, 4)),
-    longitude: Number(getItem(columns, 5)),
+    lat: Number(getItem(columns, 4)),
+    lng: Number(getItem(columns, 5)),
     featureCode: getItem(columns, 7),
-    countryCode: getItem(columns, 8),
-    admin1Code: getItem(columns, 10),
+    countryCode,
+    regionCode: `${countryCode}.${getItem(columns, 10)}`,
     population: Number(getItem(columns, 14)),
-    timezone: getItem(columns, 17),
+    timeZone: getItem(columns, 17),
   };
 }
 

@@ -2,113 +2,142 @@
 import type { Language } from '../i18n/languages';
 import type { Coordinates, Location } from '../prayer/types';
 import type { Database } from '../sqlite/database';
+import { decodeSpellings } from './cityEncoding';
+import { type City, type NameMatch, queryCitiesByName, queryNearestTown } from './cityQueries';
+import { countCoveredWords, findQualifiers } from './qualifiers';
 import { createSearchKey } from './searchKey';
 
-export interface City extends Location {
-  id: number;
-  /** In the requested language. */
-  countryName: string;
-  /** Distinguishes namesakes within one country. Null for a name that is unique there. */
-  region: string | null;
+interface Candidate {
+  match: NameMatch;
+  /** How many of the query's words the city's name, region and country account for. */
+  matchedWordCount: number;
 }
 
+export const MAX_QUERY_LENGTH = 100;
+/** Bounds the SQL queries of one search. Later words are ignored. */
+const MAX_WORD_COUNT = 12;
 const MAX_RESULT_COUNT = 10;
-/** The cities among which a typed country or region selects. */
-const MAX_CANDIDATE_COUNT = 20;
-/** One letter matches up to 20,000 names. Only this many of the best are grouped by city. */
-const MAX_NAME_COUNT = 200;
-const EXACT_MATCH_FACTOR = 100;
-const MAX_CODE_POINT = '\u{10ffff}';
-/** Each latitude band is searched only if the previous one has no city within its radius. */
-const SEARCH_RADII_DEGREES = [0.5, 5, 360];
+/** The cities among which a qualifier selects. The most common name has fewer. */
+const MAX_CANDIDATE_COUNT = 100;
+const WORD_SEPARATORS = /[\s,،;/()-]+/;
 
-const CITY_COLUMNS = `
-  cities.id, lat, lng, cities.country_code AS countryCode, time_zone AS timeZone, region,
-  countries.name AS countryName`;
-const COUNTRY_JOIN = `
-  CROSS JOIN countries ON countries.country_code = cities.country_code AND language = ?1`;
+/** The device's time zone applies to a position if it has a town within this distance. */
+const DEVICE_ZONE_RADIUS_KM = 100;
+/** A small radius reads few rows, so it is tried first. The last one covers the Earth. */
+const SEARCH_RADII_KM = [50, 500, 30_000];
 
-// With MAX, SQLite takes `spelling` from the row that has the highest score.
-const SEARCH_SQL = `
-  SELECT COALESCE(spelling, cities.name) AS city, ${CITY_COLUMNS}
-  FROM (
-    SELECT city_id, spelling, MAX(name_score) AS score
-    FROM (
-      SELECT city_id, spelling, weight * IIF(search_key = ?2, ${EXACT_MATCH_FACTOR}, 1) AS name_score
-      FROM city_names WHERE search_key BETWEEN ?2 AND ?3
-      ORDER BY name_score DESC LIMIT ${MAX_NAME_COUNT}
-    )
-    GROUP BY city_id ORDER BY score DESC LIMIT ${MAX_CANDIDATE_COUNT}
-  )
-  CROSS JOIN cities ON cities.id = city_id ${COUNTRY_JOIN}
-  ORDER BY score DESC`;
-
-// An equirectangular distance in degrees, with the longitude difference wrapped at 180.
-const NEAREST_SQL = `
-  SELECT cities.name AS city, ${CITY_COLUMNS}
-  FROM (
-    SELECT id AS city_id, lat - ?2 AS y, MIN(ABS(lng - ?3), 360 - ABS(lng - ?3)) * ?4 AS x
-    FROM cities WHERE lat BETWEEN ?2 - ?5 AND ?2 + ?5
-  )
-  CROSS JOIN cities ON cities.id = city_id ${COUNTRY_JOIN}
-  WHERE x * x + y * y <= ?5 * ?5
-  ORDER BY x * x + y * y LIMIT 1`;
-
-async function searchByPrefix(
+/** Reads `words` as a name followed by qualifiers, from the longest name to the shortest. */
+async function findCandidates(
   database: Database,
-  name: string,
+  words: string[],
   language: Language,
-): Promise<City[]> {
-  const key = createSearchKey(name);
-  if (key === '') return [];
-  return database.getAllAsync<City>(SEARCH_SQL, [language, key, key + MAX_CODE_POINT]);
+  signal?: AbortSignal,
+): Promise<Candidate[]> {
+  const allQualifiers = await findQualifiers(database, words);
+  const candidates: Candidate[] = [];
+
+  for (let nameWordCount = words.length; nameWordCount > 0 && !signal?.aborted; nameWordCount--) {
+    const qualifiers = allQualifiers.filter(({ startIndex }) => startIndex >= nameWordCount);
+    // "Salem OR" also starts other names. After a first match, a shorter name counts only if it is
+    // whole and its own region or country follows it.
+    const isFirstMatch = candidates.length === 0;
+    const isFollowedByArea = qualifiers.some(
+      ({ startIndex, isComplete }) => startIndex === nameWordCount && isComplete,
+    );
+    if (!isFirstMatch && !isFollowedByArea) continue;
+
+    const matches = await queryCitiesByName(database, {
+      searchKey: words.slice(0, nameWordCount).join(''),
+      isPrefix: isFirstMatch,
+      language,
+      maxCityCount: qualifiers.length > 0 ? MAX_CANDIDATE_COUNT : MAX_RESULT_COUNT,
+    });
+    for (const match of matches) {
+      const areaWordCount = countCoveredWords(
+        qualifiers.filter(({ areaCode }) =>
+          [match.regionCode, match.countryCode].includes(areaCode),
+        ),
+      );
+      if (isFirstMatch || areaWordCount > 0) {
+        candidates.push({ match, matchedWordCount: nameWordCount + areaWordCount });
+      }
+    }
+  }
+  return candidates;
 }
 
-function matchesQualifier(city: City, qualifier: string): boolean {
-  const qualifierKey = createSearchKey(qualifier);
-  return [city.countryName, city.countryCode, city.region ?? ''].some((name) =>
-    createSearchKey(name).startsWith(qualifierKey),
+function countCommonLetters(first: string, second: string): number {
+  let length = 0;
+  while (length < first.length && first[length] === second[length]) length++;
+  return length;
+}
+
+/** Of the spellings that share the matched key, such as Koln and Köln, the nearest to `query`. */
+function selectSpelling({ city, spellings, searchKey }: NameMatch, query: string): string {
+  if (spellings === null) return city;
+  const typedText = query.trim().normalize().toLowerCase();
+  const getSimilarity = (spelling: string) => countCommonLetters(spelling.toLowerCase(), typedText);
+  return decodeSpellings(spellings, searchKey).reduce((best, spelling) =>
+    getSimilarity(spelling) > getSimilarity(best) ? spelling : best,
   );
 }
 
 /**
- * Finds cities by a prefix of any of their names, ranked by population, with a boost for exact matches.
- * A country or region may follow the name, as in "London, Canada". A city matched in a non-Latin
- * script is named in that script.
+ * Finds cities by a prefix of any of their names, and names each as it was typed. Words after the
+ * name rank the results by region and country, and never remove one. Returns no cities for a
+ * `query` over `MAX_QUERY_LENGTH`. Once `signal` is aborted, it starts no further SQL query.
  */
 export async function searchCities(
   database: Database,
   query: string,
   language: Language,
+  signal?: AbortSignal,
 ): Promise<City[]> {
-  const words = query.trim().split(/[\s,،]+/);
-  for (let nameLength = words.length; nameLength > 0; nameLength--) {
-    const cities = await searchByPrefix(database, words.slice(0, nameLength).join(' '), language);
-    const qualifier = words.slice(nameLength).join(' ');
-    const matches = cities.filter((city) => matchesQualifier(city, qualifier));
-    if (matches.length > 0) return matches.slice(0, MAX_RESULT_COUNT);
+  if (query.length > MAX_QUERY_LENGTH || signal?.aborted) return [];
+  const words = query.split(WORD_SEPARATORS).map(createSearchKey).filter(Boolean);
+  const candidates = await findCandidates(
+    database,
+    words.slice(0, MAX_WORD_COUNT),
+    language,
+    signal,
+  );
+  candidates.sort(
+    (first, second) =>
+      second.matchedWordCount - first.matchedWordCount || second.match.score - first.match.score,
+  );
+
+  const cities = new Map<number, City>();
+  for (const { match } of candidates) {
+    if (cities.size === MAX_RESULT_COUNT) break;
+    if (cities.has(match.id)) continue;
+    const { id, lat, lng, region, countryCode, countryName, timeZone } = match;
+    const city = selectSpelling(match, query);
+    cities.set(id, { id, city, lat, lng, region, countryCode, countryName, timeZone });
   }
-  // The list has no state names, so an unknown qualifier after a comma is ignored.
-  const commaIndex = query.search(/[,،]/);
-  return commaIndex < 0 ? [] : searchCities(database, query.slice(0, commaIndex), language);
+  return [...cities.values()];
 }
 
-/** Returns the nearest city's name, country and time zone, with `coordinates` as its position. */
+/**
+ * The location at `coordinates`, with `deviceTimeZone` and the name and country of the nearest town
+ * in that zone. With no such town within 100 km, the nearest town of any zone gives all three.
+ */
 export async function findNearestCity(
   database: Database,
-  { lat, lng }: Coordinates,
-  language: Language,
-): Promise<City> {
-  const longitudeScale = Math.cos((lat * Math.PI) / 180);
-  for (const radius of SEARCH_RADII_DEGREES) {
-    const city = await database.getFirstAsync<City>(NEAREST_SQL, [
-      language,
-      lat,
-      lng,
-      longitudeScale,
-      radius,
-    ]);
-    if (city) return { ...city, lat, lng };
+  coordinates: Coordinates,
+  deviceTimeZone: string,
+): Promise<Location> {
+  const { lat, lng } = coordinates;
+  const zoneTown = await queryNearestTown(
+    database,
+    coordinates,
+    DEVICE_ZONE_RADIUS_KM,
+    deviceTimeZone,
+  );
+  if (zoneTown) return { ...zoneTown, lat, lng, timeZone: deviceTimeZone };
+
+  for (const radiusKm of SEARCH_RADII_KM) {
+    const town = await queryNearestTown(database, coordinates, radiusKm, null);
+    if (town) return { ...town, lat, lng };
   }
   throw new RangeError(`No city was found for lat ${lat}, lng ${lng}.`);
 }

@@ -4,8 +4,10 @@ import { memo, type ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { shallowEqual } from 'react-redux';
 
+import { LANGUAGES } from '../../i18n/languages';
 import { useTranslator } from '../../i18n/TranslatorContext';
-import { type City, searchCities } from '../../places/cities';
+import { MAX_QUERY_LENGTH, searchCities } from '../../places/cities';
+import type { City } from '../../places/cityQueries';
 import { useServices } from '../../services/ServicesContext';
 import { SPACING } from '../../theme/metrics';
 import { EmptyState } from '../ui/EmptyState';
@@ -19,18 +21,23 @@ interface Props {
 
 interface CityRowProps extends Pick<Props, 'onSelect'> {
   city: City;
+  description: string;
 }
 
 /** Each query returns new objects, also for the cities that it shares with the previous one. */
 function areRowPropsEqual(previous: CityRowProps, next: CityRowProps): boolean {
-  return previous.onSelect === next.onSelect && shallowEqual(previous.city, next.city);
+  return (
+    previous.onSelect === next.onSelect &&
+    previous.description === next.description &&
+    shallowEqual(previous.city, next.city)
+  );
 }
 
-const CityRow = memo(function CityRow({ city, onSelect }: CityRowProps): ReactNode {
+const CityRow = memo(function CityRow({ city, description, onSelect }: CityRowProps): ReactNode {
   return (
     <ListRow
       title={city.city}
-      description={city.region ? `${city.region} · ${city.countryName}` : city.countryName}
+      description={description}
       onPress={() => onSelect(city)}
       testID="city-result"
     />
@@ -47,12 +54,27 @@ export function CityResults({ query, onSelect }: Props): ReactNode {
     refetch,
   } = useQuery({
     queryKey: ['cities', query, language],
-    queryFn: async () => searchCities(await getContentDatabase(), query, language),
+    // A newer `query` aborts `signal`.
+    queryFn: async ({ signal }) =>
+      searchCities(await getContentDatabase(), query, language, signal),
     // The list would flicker if it were empty while the next query runs.
     placeholderData: keepPreviousData,
   });
 
+  /** Region names are English, so other scripts show one only to tell namesakes apart. */
+  function describeCity({ id, city, region, countryName }: City): string {
+    const hasNamesake = cities.some(
+      (other) => other.id !== id && other.city === city && other.countryName === countryName,
+    );
+    const showsRegion = hasNamesake || LANGUAGES[language].script === 'latin';
+    return region && showsRegion ? `${region} · ${countryName}` : countryName;
+  }
+
   function renderContent(): ReactNode {
+    if (query.length > MAX_QUERY_LENGTH) {
+      const message = t('setup.place.tooLong', { limit: MAX_QUERY_LENGTH });
+      return <EmptyState icon="alert-circle-outline" message={message} />;
+    }
     if (query.trim() === '') {
       return <EmptyState icon="search-outline" message={t('setup.place.prompt')} />;
     }
@@ -67,7 +89,9 @@ export function CityResults({ query, onSelect }: Props): ReactNode {
     }
     if (cities.length > 0) {
       // Keyed by index, so that a keystroke updates the rows instead of remounting them.
-      return cities.map((city, index) => <CityRow key={index} city={city} onSelect={onSelect} />);
+      return cities.map((city, index) => (
+        <CityRow key={index} city={city} description={describeCity(city)} onSelect={onSelect} />
+      ));
     }
     if (isFetching) return <LoadingState />;
     return <EmptyState icon="map-outline" message={t('setup.place.noMatch')} />;

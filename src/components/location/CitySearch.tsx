@@ -3,7 +3,7 @@ import { memo, type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useTranslator } from '../../i18n/TranslatorContext';
-import type { City } from '../../places/cities';
+import type { City } from '../../places/cityQueries';
 import { SPACING } from '../../theme/metrics';
 import { ModalCard } from '../ui/ModalCard';
 import { TextField } from '../ui/TextField';
