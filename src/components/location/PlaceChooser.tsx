@@ -3,47 +3,44 @@ import { type ReactNode, useRef, useState } from 'react';
 
 import { useTranslator } from '../../i18n/TranslatorContext';
 import { findNearestCity } from '../../places/cities';
-import { isKnownTimeZone } from '../../prayer/calendar';
 import type { Location } from '../../prayer/types';
-import { getDeviceTimeZone } from '../../services/clock';
 import { useServices } from '../../services/ServicesContext';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { updatePreferences } from '../../store/preferences/preferencesSlice';
-import { TimesPreview } from '../prayers/TimesPreview';
+import { chooseLocation } from '../../store/location/locationThunks';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
-import { Card } from '../ui/Card';
 import { Hero } from '../ui/Hero';
-import { Text } from '../ui/Text';
+import { showToast } from '../ui/ToastHost';
 import { CitySearch } from './CitySearch';
+import { PlaceCard } from './PlaceCard';
+
+interface Props {
+  /** Drawn in the location's card, under its times. */
+  cardFooter?: ReactNode;
+}
 
 type LocateFailure = 'denied' | 'unavailable';
 
-/** An older device may not know a renamed zone, such as Europe/Kyiv. */
-function resolveTimeZone(timeZone: string): string {
-  return isKnownTimeZone(timeZone) ? timeZone : getDeviceTimeZone();
-}
-
-export function PlaceChooser(): ReactNode {
+export function PlaceChooser({ cardFooter }: Props): ReactNode {
   const dispatch = useAppDispatch();
-  const { locator, getContentDatabase } = useServices();
-  const { t, language } = useTranslator();
+  const { clock, locator, getContentDatabase } = useServices();
+  const { t } = useTranslator();
   const location = useAppSelector((state) => state.preferences.location);
   // The action in progress, or why the last position request failed.
   const [status, setStatus] = useState<'idle' | 'locating' | 'searching' | LocateFailure>('idle');
   // Incremented by each action, so that a late position cannot replace a city chosen after it.
   const actionCount = useRef(0);
 
-  function saveLocation({ lat, lng, city, countryCode, timeZone }: Location): void {
-    const newLocation = { lat, lng, city, countryCode, timeZone: resolveTimeZone(timeZone) };
-    dispatch(updatePreferences({ location: newLocation }));
+  function saveLocation(newLocation: Location): void {
+    const { areAdjustmentsCleared } = dispatch(chooseLocation(newLocation));
+    if (areAdjustmentsCleared) showToast(t('setup.place.adjustmentsCleared'));
     setStatus('idle');
   }
 
   async function findDeviceLocation(): Promise<Location | LocateFailure> {
     const position = await locator.getPosition();
     if (position.outcome !== 'found') return position.outcome;
-    return findNearestCity(await getContentDatabase(), position.coordinates, language);
+    return findNearestCity(await getContentDatabase(), position.coordinates, clock.getTimeZone());
   }
 
   async function locateDevice(): Promise<void> {
@@ -63,12 +60,7 @@ export function PlaceChooser(): ReactNode {
   return (
     <>
       {location ? (
-        <Card testID="chosen-place">
-          <Text variant="title" isCentered aria-live="polite">
-            {location.city}
-          </Text>
-          <TimesPreview />
-        </Card>
+        <PlaceCard city={location.city} footer={cardFooter} />
       ) : (
         <Hero icon="location-outline" message={t('setup.place.body')} />
       )}

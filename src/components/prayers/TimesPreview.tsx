@@ -1,10 +1,13 @@
-// Today's five times side by side, to compare with a mosque's timetable.
+// Today's five times side by side, under the pending suggestion if there is one.
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useTranslator } from '../../i18n/TranslatorContext';
 import { PRAYERS } from '../../prayer/types';
+import { useAppSelector } from '../../store/hooks';
+import { selectPendingSuggestion } from '../../store/location/locationSelectors';
 import { SPACING } from '../../theme/metrics';
+import { ClockDifferenceNote } from '../location/ClockDifferenceNote';
 import { Icon } from '../ui/Icon';
 import { Note } from '../ui/Note';
 import { Text } from '../ui/Text';
@@ -14,7 +17,7 @@ import { useTodayTimes } from './useTodayTimes';
 
 export function TimesPreview(): ReactNode {
   const { t } = useTranslator();
-  const day = useTodayTimes();
+  const day = useTodayTimes(useAppSelector(selectPendingSuggestion));
 
   if (!day) return null;
   return (
@@ -37,6 +40,7 @@ export function TimesPreview(): ReactNode {
       {PRAYERS.some((prayer) => day.isEstimated[prayer]) && (
         <Note>{t('setup.place.estimatedNote')}</Note>
       )}
+      <ClockDifferenceNote />
     </>
   );
 }

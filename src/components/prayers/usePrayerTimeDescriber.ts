@@ -1,14 +1,16 @@
 // Today's time of a prayer as one line of text, for a row's description.
 import { useTranslator } from '../../i18n/TranslatorContext';
-import type { Prayer } from '../../prayer/types';
+import type { Calculation, Prayer } from '../../prayer/types';
 import { useTimeFormatter } from '../time/useTimeFormatter';
 import { useTodayTimes } from './useTodayTimes';
 
 /** The returned function gives undefined when no location is set. */
-export function usePrayerTimeDescriber(): (prayer: Prayer) => string | undefined {
+export function usePrayerTimeDescriber(
+  changes?: Partial<Calculation>,
+): (prayer: Prayer) => string | undefined {
   const { t } = useTranslator();
   const formatTime = useTimeFormatter();
-  const day = useTodayTimes();
+  const day = useTodayTimes(changes);
 
   return (prayer) => {
     if (!day) return undefined;

@@ -7,18 +7,20 @@ import { Screen } from '../../components/ui/Screen';
 import { useTranslator } from '../../i18n/TranslatorContext';
 import { useGoBack } from '../../navigation/routes';
 import { useAppSelector } from '../../store/hooks';
+import { selectPlace } from '../../store/preferences/preferencesSlice';
 import { AdjustmentList } from './AdjustmentList';
+import { SuggestionButtons } from './SuggestionButtons';
 
 export function LocationScreen(): ReactNode {
   const goBack = useGoBack();
   const { t } = useTranslator();
-  const hasLocation = useAppSelector((state) => state.preferences.location !== null);
+  const place = useAppSelector(selectPlace);
 
   return (
     <Screen title={t('setup.method.title')} onBack={goBack} testID="screen-Location">
-      <PlaceChooser />
+      <PlaceChooser cardFooter={<SuggestionButtons />} />
       <MethodChooser />
-      {hasLocation && <AdjustmentList />}
+      {place && <AdjustmentList place={place} />}
     </Screen>
   );
 }
