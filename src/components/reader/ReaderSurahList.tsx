@@ -8,6 +8,7 @@ import { useAppSelector } from '../../store/hooks';
 import { selectRecentPositions } from '../../store/reading/readingPositionSlice';
 import { selectSurahName } from '../../store/surahs/surahsSlice';
 import { SPACING } from '../../theme/metrics';
+import { SurahAudioButton } from '../audio/SurahAudioButton';
 import { SurahList } from '../surahs/SurahList';
 import { Text } from '../ui/Text';
 import { MAX_CONTROL_FONT_SCALE, PillButton } from './PillButton';
@@ -59,6 +60,7 @@ export function ReaderSurahList({ currentSurah, onSelect }: Props): ReactNode {
     <SurahList
       currentSurah={currentSurah}
       header={recentPositions}
+      renderAccessory={({ number, title }) => <SurahAudioButton surah={number} surahName={title} />}
       onSelect={(surah) => onSelect({ surah, ayah: 1 })}
     />
   );
