@@ -5,7 +5,7 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 
 const PROJECT_ROOT = path.resolve(__dirname, '../..');
-const SOURCE_DIRECTORIES = ['modules/shield/ios', 'targets'];
+const SOURCE_DIRECTORIES = ['modules/backup/ios', 'modules/shield/ios', 'targets'];
 const CORE_DIRECTORY = 'modules/shield/ios/Shared/Core';
 
 /** A root file system with Swift installed, for a host that has no Swift package. */
