@@ -2,13 +2,13 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useDueAzkar } from '../../components/azkar/useDueAzkar';
 import { Icon, type IconName } from '../../components/ui/Icon';
 import { Star } from '../../components/ui/Star';
 import { Text } from '../../components/ui/Text';
 import { Touchable } from '../../components/ui/Touchable';
 import { useTranslator } from '../../i18n/TranslatorContext';
 import { useAppNavigation } from '../../navigation/routes';
-import { selectAzkarPeriod } from '../../store/azkar/azkarSelectors';
 import { useAppSelector } from '../../store/hooks';
 import { selectHasLockData } from '../../store/lock/lockSelectors';
 import { selectStreak } from '../../store/progress/progress';
@@ -49,7 +49,7 @@ export function Shortcuts(): ReactNode {
   const { t } = useTranslator();
   const streakDayCount = useAppSelector((state) => selectStreak(state).current);
   const isStreakKnown = useAppSelector(selectHasLockData);
-  const azkarPeriod = useAppSelector(selectAzkarPeriod);
+  const azkarPeriod = useDueAzkar().period;
 
   return (
     <View style={styles.row}>
