@@ -9,7 +9,7 @@ export const INITIAL_SUMMARY: LockSummary = {
   activatedAtMs: null,
   restoredAtMs: null,
   pauseEndedAtMs: null,
-  kahfReading: null,
+  kahfReadTimesMs: {},
   archivedBeforeDate: '0000-01-01',
   archivedStreak: NO_STREAK,
   metRuleCount: 0,

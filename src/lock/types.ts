@@ -25,7 +25,7 @@ export interface PrayerWindow {
   isPaused: boolean;
   /** True if it had locked before a change moved its start into the future. */
   hasLocked: boolean;
-  /** True if it had passed as skipped before the clock moved back. It can't be missed. */
+  /** True if it can't be missed: it was skipped until the user started it or the clock moved back. */
   isExcused: boolean;
   readMs: number;
   metAtMs: number | null;
@@ -122,8 +122,8 @@ export interface LockSummary {
   restoredAtMs: number | null;
   /** When the user last ended or undid a running pause. */
   pauseEndedAtMs: number | null;
-  /** The ayahs of Al-Kahf read on the latest day on which any was read. */
-  kahfReading: { date: CalendarDate; ayahs: number[] } | null;
+  /** By ayah number, when it was last read, over the latest 24 hours in which Al-Kahf was read. */
+  kahfReadTimesMs: Record<number, number>;
   /** Earlier days are archived: stored, but not held in `LockData.days`. */
   archivedBeforeDate: CalendarDate;
   /** The streak over the archived days. It is a cache, recomputable from their windows. */

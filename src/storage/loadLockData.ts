@@ -32,7 +32,7 @@ async function loadSummary(database: Database): Promise<LockSummary> {
   const row = await database.getFirstAsync<Row<LockSummary>>(
     `SELECT settings_key AS settingsKey, scheduled_at_ms AS scheduledAtMs, clock_jump AS clockJump,
        activated_at_ms AS activatedAtMs, restored_at_ms AS restoredAtMs,
-       pause_ended_at_ms AS pauseEndedAtMs, kahf_reading AS kahfReading,
+       pause_ended_at_ms AS pauseEndedAtMs, kahf_read_times_ms AS kahfReadTimesMs,
        archived_before_date AS archivedBeforeDate, archived_streak AS archivedStreak,
        met_rule_count AS metRuleCount, are_tokens_voided AS areTokensVoided,
        offset_time_zone AS offsetTimeZone, accepted_offset_minutes AS acceptedOffsetMinutes
@@ -43,7 +43,7 @@ async function loadSummary(database: Database): Promise<LockSummary> {
   return {
     ...row,
     clockJump: JSON.parse(row.clockJump),
-    kahfReading: JSON.parse(row.kahfReading),
+    kahfReadTimesMs: JSON.parse(row.kahfReadTimesMs),
     archivedStreak: JSON.parse(row.archivedStreak),
     areTokensVoided: row.areTokensVoided === 1,
   };

@@ -82,7 +82,7 @@ const MIGRATIONS = [
       ALTER TABLE summary ADD COLUMN clock_jump TEXT NOT NULL DEFAULT 'null';
       ALTER TABLE summary ADD COLUMN restored_at_ms INTEGER;
       ALTER TABLE summary ADD COLUMN pause_ended_at_ms INTEGER;
-      ALTER TABLE summary ADD COLUMN kahf_reading TEXT NOT NULL DEFAULT 'null';`,
+      ALTER TABLE summary ADD COLUMN kahf_read_times_ms TEXT NOT NULL DEFAULT '{}';`,
   },
 ];
 

@@ -56,7 +56,7 @@ function saveSummary(database: Database, summary: LockSummary): Promise<void> {
     activated_at_ms: summary.activatedAtMs,
     restored_at_ms: summary.restoredAtMs,
     pause_ended_at_ms: summary.pauseEndedAtMs,
-    kahf_reading: JSON.stringify(summary.kahfReading),
+    kahf_read_times_ms: JSON.stringify(summary.kahfReadTimesMs),
     archived_before_date: summary.archivedBeforeDate,
     archived_streak: JSON.stringify(summary.archivedStreak),
     met_rule_count: summary.metRuleCount,

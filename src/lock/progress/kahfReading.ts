@@ -1,25 +1,28 @@
-// Tracks a whole reading of Al-Kahf within one day, on any weekday, for its badge.
-import { getCalendarDate } from '../../prayer/calendar';
+// Tracks a whole reading of Al-Kahf within 24 hours, on any weekday, for its badge.
+import { millisecondsInDay } from 'date-fns/constants';
+
 import { type AyahKey, getAyahCount } from '../../quran/ayah';
 import { addReadAyahs } from '../reading/readAyahs';
 import { updateSummary } from '../records';
-import { FRIDAY_RULE } from '../rules/rules';
-import { findPresentDay } from '../schedule/windows';
+import { AL_KAHF, FRIDAY_RULE } from '../rules/rules';
 import type { LockData } from '../types';
 
-const AL_KAHF = 18;
-
 export function creditKahfReading(data: LockData, ayahKeys: AyahKey[], nowMs: number): LockData {
-  const { kahfReading } = data.summary;
-  const date = findPresentDay(data.days, nowMs)?.date ?? getCalendarDate(nowMs, 'UTC');
-  const previousAyahs = kahfReading?.date === date ? kahfReading.ayahs : [];
-  const ayahs = addReadAyahs(previousAyahs, AL_KAHF, ayahKeys);
-  return ayahs === previousAyahs ? data : updateSummary(data, { kahfReading: { date, ayahs } });
+  const ayahs = addReadAyahs([], AL_KAHF, ayahKeys);
+  if (ayahs.length === 0) return data;
+
+  const recentEntries = Object.entries(data.summary.kahfReadTimesMs).filter(
+    ([, readAtMs]) => Math.abs(nowMs - readAtMs) < millisecondsInDay,
+  );
+  const newEntries = ayahs.map((ayah) => [ayah, nowMs] as const);
+  const kahfReadTimesMs = Object.fromEntries([...recentEntries, ...newEntries]);
+  return updateSummary(data, { kahfReadTimesMs });
 }
 
+/** The Friday rule's progress can be older than `kahfReadTimesMs`, which format 1 does not have. */
 export function hasReadAlKahf({ occurrences, summary }: LockData): boolean {
   return (
-    summary.kahfReading?.ayahs.length === getAyahCount(AL_KAHF) ||
+    Object.keys(summary.kahfReadTimesMs).length === getAyahCount(AL_KAHF) ||
     occurrences.some(({ ruleId, metAtMs }) => ruleId === FRIDAY_RULE.id && metAtMs !== null)
   );
 }

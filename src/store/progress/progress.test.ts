@@ -154,6 +154,67 @@ describe('badges', () => {
     expect(getEarnedBadges(phone)).toEqual(['firstKahf']);
   });
 
+  test('a streak badge is not earned by switching the later prayers off and on', async () => {
+    const phone = await TestPhone.createOnboarded({ doneDayCount: 2 });
+    await phone.playAudio(300);
+    for (const isEnabled of [false, true]) {
+      for (const prayer of ['asr', 'maghrib', 'isha'] as const) {
+        await phone.dispatchAction(setPrayerEnabled({ prayer, isEnabled }));
+      }
+    }
+    expect(getEarnedBadges(phone)).toEqual([]);
+  });
+
+  test('a streak badge is earned at the Fajr that ends its last day', async () => {
+    const phone = await TestPhone.createOnboarded({ doneDayCount: 2, preferences: DHUHR_ONLY });
+    await phone.playAudio(300);
+    await phone.advanceTo(getPrayerMs(TUESDAY, 'fajr'));
+    expect(getEarnedBadges(phone)).toEqual(['streak3']);
+  });
+
+  test('a streak badge is earned at once when all five prayers are met', async () => {
+    const phone = await TestPhone.createOnboarded({
+      nowMs: getPrayerMs(MONDAY, 'isha'),
+      doneDayCount: 2,
+    });
+    await phone.playAudio(300);
+    expect(getEarnedBadges(phone)).toEqual(['streak3']);
+  });
+
+  test('Al-Kahf read on Thursday night earns one, across midnight and a relaunch', async () => {
+    const phone = await TestPhone.createOnboarded({ nowMs: getPrayerMs('2027-03-04', 'isha') });
+    await phone.hearAyahs(18, 1, 50);
+    await phone.advanceTime(6 * HOUR_MS);
+    await phone.relaunchApp();
+    await phone.hearAyahs(18, 51, 110);
+    expect(getEarnedBadges(phone)).toEqual(['firstKahf']);
+  });
+
+  test('Al-Kahf begun on Thursday night and finished after Fajr earns one', async () => {
+    const phone = await TestPhone.createOnboarded({ nowMs: getPrayerMs('2027-03-04', 'isha') });
+    await phone.hearAyahs(18, 1, 50);
+    await phone.advanceTo(getPrayerMs(FRIDAY, 'dhuhr'));
+    await phone.hearAyahs(18, 51, 110);
+    expect(getEarnedBadges(phone)).toEqual(['firstKahf']);
+  });
+
+  test('Al-Kahf read over two days earns none', async () => {
+    const phone = await TestPhone.createOnboarded();
+    await phone.hearAyahs(18, 1, 50);
+    await phone.advanceTime(DAY_MS);
+    await phone.hearAyahs(18, 51, 110);
+    expect(getEarnedBadges(phone)).toEqual([]);
+  });
+
+  test('the Friday rule is not one of the ten custom rules', async () => {
+    const rules = Array.from({ length: 9 }, () => createRule());
+    const nowMs = getPrayerMs(FRIDAY, 'dhuhr');
+    const phone = await TestPhone.createOnboarded({ nowMs, entitlement: PREMIUM, rules });
+    await phone.hearAyahs(2, 1, 10);
+    await phone.hearAyahs(18, 1, 110);
+    expect(getEarnedBadges(phone)).toEqual(['firstKahf']);
+  });
+
   test('the tenth custom rule met earns one', async () => {
     const rules = Array.from({ length: 10 }, (_, index) =>
       createRule({ goal: { type: 'ayahs', surah: 2, ayahCount: index + 1 } }),
