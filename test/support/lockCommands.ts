@@ -17,6 +17,7 @@ import { PRAYERS } from '../../src/prayer/types';
 import { pickAndAddApps, removeApp } from '../../src/store/blockedApps/blockedAppThunks';
 import { selectBlockedApps } from '../../src/store/lock/lockSlice';
 import { startLockNow } from '../../src/store/lock/lockThunks';
+import { endPause } from '../../src/store/lock/pause';
 import { setPrayerEnabled, updatePreferences } from '../../src/store/preferences/preferencesSlice';
 import { deleteRule, saveRule } from '../../src/store/rules/ruleThunks';
 import {
@@ -41,6 +42,10 @@ export interface LockCommand {
 const location = constantFrom(CAIRO, LONDON, JAKARTA, AUCKLAND, HONOLULU, LONGYEARBYEN);
 const ruleId = constantFrom('rule-0', 'rule-1', 'rule-2', 'rule-3');
 const durationMs = oneof(nat(HOUR_MS), nat(8 * HOUR_MS), nat(3 * DAY_MS));
+const clockOffsetMs = record({
+  distanceMs: oneof(durationMs, nat(40 * DAY_MS)),
+  sign: constantFrom(1, -1),
+}).map(({ distanceMs, sign }) => sign * distanceMs);
 const ruleFields = record({
   goal: constantFrom(
     { type: 'surah', surah: 112 },
@@ -86,13 +91,20 @@ export const lockCommand = oneof(
   defineCommand('killAtWrite', 12, nat(30), ({ phone }, writeCount) => {
     phone.writesUntilKill = writeCount;
   }),
-  defineCommand(
-    'moveClock',
-    6,
-    record({ distanceMs: oneof(durationMs, nat(40 * DAY_MS)), sign: constantFrom(1, -1) }),
-    ({ phone }, { distanceMs, sign }) =>
-      phone.setWallClock(phone.clock.getEpochMs() + sign * distanceMs),
+  defineCommand('moveClock', 6, clockOffsetMs, ({ phone }, offsetMs) =>
+    phone.setWallClock(phone.clock.getEpochMs() + offsetMs),
   ),
+  defineCommand('visitWrongTime', 2, clockOffsetMs, (model, offsetMs) =>
+    model.visitWrongTime(offsetMs),
+  ),
+  defineCommand('restoreBackup', 1, durationMs, (model, ageMs) => model.restoreBackup(ageMs)),
+  defineCommand(
+    'pause',
+    3,
+    record({ dayCount: constantFrom(1, 1, 2, 2, 3, 6, 40), waitsForEnd: boolean() }),
+    (model, { dayCount, waitsForEnd }) => model.pauseFor(dayCount, waitsForEnd),
+  ),
+  defineCommand('endPause', 5, constant(null), ({ phone }) => phone.dispatchAction(endPause())),
   defineCommand('setDeviceZone', 3, location, ({ phone }, { timeZone }) =>
     phone.changeSystemSetting(() => phone.clock.setTimeZone(timeZone)),
   ),

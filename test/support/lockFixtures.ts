@@ -29,6 +29,7 @@ function createLocation(timeZone: string, countryCode: string, lat: number, lng:
 
 export const CAIRO = createLocation('Africa/Cairo', 'EG', 30.04, 31.24);
 export const LONDON = createLocation('Europe/London', 'GB', 51.51, -0.13);
+export const NEW_YORK = createLocation('America/New_York', 'US', 40.71, -74.01);
 export const RIYADH = createLocation('Asia/Riyadh', 'SA', 24.69, 46.72);
 export const JAKARTA = createLocation('Asia/Jakarta', 'ID', -6.21, 106.85);
 export const AUCKLAND = createLocation('Pacific/Auckland', 'NZ', -36.85, 174.76);

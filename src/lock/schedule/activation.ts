@@ -14,8 +14,9 @@ export function activateLocking(data: LockData, nowMs: number): LockData {
   const firstActivationMs = activatedAtMs ?? locks[0]?.startMs;
   if (firstActivationMs === undefined) return updateSummary(data, { activatedAtMs: nowMs });
 
-  const lastMetAtMs = locks.findLast(({ window }) => window.metAtMs !== null)?.window.metAtMs;
-  const lastUseMs = Math.min(Math.max(scheduledAtMs ?? 0, lastMetAtMs ?? 0), nowMs);
+  // An instant after `nowMs` was stored under another setting of the clock.
+  const useTimesMs = [scheduledAtMs ?? 0, ...locks.map(({ window }) => window.metAtMs ?? 0)];
+  const lastUseMs = Math.max(0, ...useTimesMs.filter((timeMs) => timeMs <= nowMs));
   const settledLocks = locks.filter(({ endMs }) => endMs <= lastUseMs);
   const settledWindows = new Set(settledLocks.map(({ window }) => window));
   const days = data.days.map((day) =>

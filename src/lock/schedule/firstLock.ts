@@ -37,7 +37,8 @@ export function findStartableWindow(
   return isEligible && !isLockRunning ? window : null;
 }
 
+/** The lock is voluntary, so leaving it unmet breaks no streak. */
 export function enableStartableWindow(data: LockData, context: LockContext): LockData {
   const window = findStartableWindow(data, context.enabledPrayers, context.nowMs);
-  return window ? replaceWindow(data, { ...window, isEnabled: true }) : data;
+  return window ? replaceWindow(data, { ...window, isEnabled: true, isExcused: true }) : data;
 }

@@ -13,6 +13,8 @@ import { findPresentDay } from './windows';
 /** Windows exist from yesterday until this many days after today, or after the end of a pause. */
 export const SCHEDULED_DAY_COUNT = 30;
 export const MAX_PAUSE_DAY_COUNT = 40;
+/** Two time zones are at most 26 hours apart. */
+const MAX_ZONE_DIFFERENCE_DAYS = 2;
 
 function createSettingsKey({ place, enabledPrayers }: LockSettings): string | null {
   return place && JSON.stringify({ place, enabledPrayers });
@@ -27,6 +29,21 @@ export function getLastScheduledDate(days: LockDay[], today: CalendarDate): Cale
   return addCalendarDays(firstLockedDate, SCHEDULED_DAY_COUNT);
 }
 
+/** The dates from `yesterday` to `lastDate`, and the stored ones that travel can make overlap them. */
+function listAffectedDates(
+  days: LockDay[],
+  yesterday: CalendarDate,
+  lastDate: CalendarDate,
+  nowMs: number,
+): CalendarDate[] {
+  const maxDate = addCalendarDays(lastDate, MAX_ZONE_DIFFERENCE_DAYS);
+  const runningDay = days.find(({ date, endMs }) => date < yesterday && endMs > nowMs);
+  const laterDay = days.findLast(({ date }) => date > lastDate && date <= maxDate);
+  const firstDate = runningDay?.date ?? yesterday;
+  const length = countDaysBetween(firstDate, laterDay?.date ?? lastDate) + 1;
+  return Array.from({ length }, (_, index) => addCalendarDays(firstDate, index));
+}
+
 /**
  * Returns the days with the current settings applied through `lastDate`. A day that is over under
  * both its stored and its new times is history, and an unchanged day keeps its reference.
@@ -38,16 +55,13 @@ export function generateDays(
 ): LockDay[] {
   const { place, enabledPrayers, nowMs } = context;
   const yesterday = addCalendarDays(getCalendarDate(nowMs, place.timeZone), -1);
-  // After travel east, the day whose lock is running can be earlier than yesterday.
-  const firstDate =
-    days.find((day) => day.endMs > nowMs && day.date < yesterday)?.date ?? yesterday;
-  const generatedDays = Array.from(
-    { length: countDaysBetween(firstDate, lastDate) + 1 },
-    (_, index) => createDay(addCalendarDays(firstDate, index), place, enabledPrayers),
+  const generatedDays = listAffectedDates(days, yesterday, lastDate, nowMs).map((date) =>
+    createDay(date, place, enabledPrayers),
   );
 
   const haveSettingsChanged = createSettingsKey(context) !== summary.settingsKey;
   const nextFajrMs = findPresentDay(generatedDays, nowMs)?.endMs ?? nowMs;
+  const isPauseRunning = findPresentDay(days, nowMs)?.windows.isha.isPaused;
   const latestClockMs = Math.max(summary.scheduledAtMs ?? 0, summary.clockJump?.fromMs ?? 0);
 
   function mergeDay(generated: LockDay, stored: LockDay | undefined): LockDay {
@@ -60,8 +74,11 @@ export function generateDays(
 
     const isRewound =
       nowMs < latestClockMs && stored.date <= getCalendarDate(latestClockMs, place.timeZone);
+    // Travel west can reopen the day before a running pause, which then includes it.
+    const joinsPause = isPauseRunning && stored.endMs <= nowMs;
+    const previous = joinsPause ? updateWindows(stored, () => ({ isPaused: true })) : stored;
     const day = {
-      ...rescheduleDay(stored, generated, { nowMs, isRewound }),
+      ...rescheduleDay(previous, generated, { nowMs, isRewound }),
       // A day that is over at the new place lasts until the next Fajr, so that its lock goes on.
       endMs: Math.max(generated.endMs, nextFajrMs),
     };

@@ -1,5 +1,5 @@
 // LOCK_TEST_DAYS sets how many days to simulate, and LOCK_TEST_SEED which ones.
-import { array, assert, asyncProperty, nat, subarray } from 'fast-check';
+import { array, assert, asyncProperty, limitShrink, nat, subarray } from 'fast-check';
 
 import { lockCommand } from '../../../test/support/lockCommands';
 import { createApps, DAY_MS } from '../../../test/support/lockFixtures';
@@ -10,15 +10,17 @@ import { PRAYERS } from '../../prayer/types';
 const DAY_COUNT = Number(process.env.LOCK_TEST_DAYS ?? 400);
 const FIRST_SEED = Number(process.env.LOCK_TEST_SEED ?? 4103);
 const TIMEOUT_MS_PER_DAY = 1000;
+/** Each step replays the commands, so unlimited shrinking reports a failure only after minutes. */
+const MAX_SHRINK_COUNT = 40;
 
 test(
-  `the lock's invariants block through ${DAY_COUNT} days of random use`,
+  `the lock's invariants are true through ${DAY_COUNT} days of random use`,
   async () => {
     const totals = { days: 0, commands: 0, kills: 0 };
     const keepsInvariants = asyncProperty(
       nat(365 * DAY_MS),
       subarray([...PRAYERS], { minLength: 1 }),
-      array(lockCommand, { maxLength: 120, size: 'max' }),
+      limitShrink(array(lockCommand, { maxLength: 120, size: 'max' }), MAX_SHRINK_COUNT),
       async (startOffsetMs, enabledPrayers, commands) => {
         const phone = await TestPhone.createOnboarded({
           nowMs: Date.parse('2027-01-01') + startOffsetMs,

@@ -21,7 +21,7 @@ export function startTickListener(store: AppStore, scope: StoreScope): void {
     const data = selectLockData(state);
     if (!data) return;
     const boundaryMs = findNextBoundaryMs(data, getLockContext(state, clock));
-    cancelTimer = clock.startTimer(handleTrigger, boundaryMs - selectNowMs(state));
+    cancelTimer = clock.startTimer(handleTrigger, Math.max(0, boundaryMs - clock.getEpochMs()));
   }
 
   store.dispatch(

@@ -2,7 +2,7 @@ import { FRIDAY, getPrayerMs, MINUTE_MS, MONDAY } from '../../../test/support/lo
 import { TestPhone } from '../../../test/support/TestPhone';
 import { removeApp } from '../blockedApps/blockedAppThunks';
 import { retryAfterError, selectErrors } from '../errors/errorsSlice';
-import { selectShieldStatus } from '../lock/lockSlice';
+import { selectIsShieldClear, selectShieldStatus } from '../lock/lockSlice';
 import { SHIELD_TIMEOUT_MS } from './shieldListener';
 
 let phone: TestPhone;
@@ -28,6 +28,20 @@ test('leaving the app refreshes what is left on the block screen', async () => {
   await phone.hearAyahs(18, 1, 10);
   await phone.setForeground(false);
   expect(phone.getBlockScreen()).toBe('Friday Al-Kahf: 100 ayahs left');
+});
+
+test('on Friday the block screen names the prayer and Al-Kahf, with the app killed', () => {
+  phone.killApp();
+  phone.clock.setEpochMs(getPrayerMs(FRIDAY, 'dhuhr'));
+  expect(phone.getBlockScreen()).toBe(
+    'Dhuhr: 5 minutes left to read\nFriday Al-Kahf · 110 ayahs left',
+  );
+});
+
+test('the shield is clear once it has accepted an unlock', async () => {
+  expect(phone.selectState(selectIsShieldClear)).toBe(false);
+  await phone.playAudio(300);
+  expect(phone.selectState(selectIsShieldClear)).toBe(true);
 });
 
 test('reading updates the shield once a minute', async () => {
@@ -57,6 +71,10 @@ describe.each(['rejecting', 'hanging'] as const)('a %s shield', (mode) => {
   test('is reported to the user, and to telemetry once', () => {
     expect(getErrorKinds()).toEqual(['shieldFailed']);
     expect(phone.telemetry.flags).toEqual(['shieldFailed']);
+  });
+
+  test('is not reported as clear', () => {
+    expect(phone.selectState(selectIsShieldClear)).toBe(false);
   });
 
   test('does not delay saving', async () => {
