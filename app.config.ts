@@ -42,6 +42,8 @@ const config: ExpoConfig = {
   ios: {
     bundleIdentifier: APP_IDENTIFIER,
     appleTeamId: process.env.APPLE_TEAM_ID,
+    // EAS sets the app's build number itself, but the extensions take theirs from this field.
+    buildNumber: process.env.EAS_BUILD_IOS_BUILD_NUMBER,
     deploymentTarget: '16.4',
     config: { usesNonExemptEncryption: false },
     // The three extensions in targets/ copy these entitlements.
@@ -60,6 +62,8 @@ const config: ExpoConfig = {
     },
     // Auto Backup would upload the reading history and the location.
     allowBackup: false,
+    // Without it, expo-notifications sets inexact alarms, which can be an hour late.
+    permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
     // Expo's template and libraries declare these, and the app uses none of them.
     blockedPermissions: [
       'android.permission.ACCESS_FINE_LOCATION',
@@ -69,14 +73,22 @@ const config: ExpoConfig = {
   },
   extra: { eas: { projectId: process.env.EAS_PROJECT_ID } },
   plugins: [
+    './plugins/withoutUnusedCapabilities.ts',
     '@bacons/apple-targets',
     ['./plugins/withShieldExtensions.ts', { appGroupIdentifier: APP_GROUP_IDENTIFIER }],
     [
       'expo-audio',
       { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false },
     ],
-    // The block screen's overlay window type requires API level 26.
-    ['expo-build-properties', { android: { minSdkVersion: 26 } }],
+    [
+      'expo-build-properties',
+      {
+        // The block screen's overlay window type requires API level 26.
+        android: { minSdkVersion: 26 },
+        // A build from Xcode 27 crashes at launch without the scene life cycle.
+        ios: { enableSceneSupport: true },
+      },
+    ],
     ['expo-dev-client', { addGeneratedScheme: false }],
     'expo-iap',
     // The app sets the `direction` style from its own language setting.
@@ -89,6 +101,13 @@ const config: ExpoConfig = {
         locationAlwaysAndWhenInUsePermission: false,
         // Never shown. expo-location links Core Motion, so App Store Connect requires this key.
         motionUsagePermission: 'Mawqut does not use motion data and never asks for it.',
+      },
+    ],
+    [
+      'expo-notifications',
+      {
+        icon: './modules/shield/android/src/main/res/drawable-xxxhdpi/shield_notification.png',
+        color: colors.header,
       },
     ],
     [

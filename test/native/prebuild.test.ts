@@ -11,6 +11,12 @@ import { createTranslator } from '../../src/i18n/translator';
 import { createProjectCopy, type ProjectCopy } from '../support/projectCopy';
 
 const APPLE_TEAM_ID = 'AB12CD34EF';
+const BUILD_NUMBER = '42';
+const RELEASE_ENVIRONMENT = {
+  APPLE_TEAM_ID,
+  EAS_BUILD_PROFILE: 'production',
+  EAS_BUILD_IOS_BUILD_NUMBER: BUILD_NUMBER,
+};
 const EXTENSION_POINTS_BY_TARGET = {
   MawqutMonitor: 'com.apple.deviceactivity.monitor-extension',
   MawqutShieldAction: 'com.apple.ManagedSettings.shield-action-service',
@@ -21,8 +27,8 @@ const APP_MANIFEST_PATH = 'android/app/src/main/AndroidManifest.xml';
 
 let project: ProjectCopy;
 
-function runCommand(command: string): string {
-  const { status, stdout, stderr } = project.runCommand(command, { APPLE_TEAM_ID });
+function runCommand(command: string, environment = RELEASE_ENVIRONMENT): string {
+  const { status, stdout, stderr } = project.runCommand(command, environment);
   if (status !== 0) throw new Error(`"${command}" exited with status ${status}:\n${stderr}`);
   return stdout;
 }
@@ -74,6 +80,19 @@ describe('iOS', () => {
     expect(String(buildSettings.IPHONEOS_DEPLOYMENT_TARGET)).toBe('16.4');
   });
 
+  test('adopts the scene life cycle, without which a build from Xcode 27 crashes at launch', () => {
+    const { UISceneConfigurations } = readAppInfoPlist().UIApplicationSceneManifest;
+
+    expect(UISceneConfigurations.UIWindowSceneSessionRoleApplication).toHaveLength(1);
+    expect(readText('ios/Mawqut/AppDelegate.swift')).toContain('ExpoReactNativeFactoryProvider');
+  });
+
+  test("names the block screen's extension as its check for the app's own token expects", () => {
+    expect(readBuildSettings('MawqutShieldConfiguration').PRODUCT_BUNDLE_IDENTIFIER).toBe(
+      `${readBuildSettings('Mawqut').PRODUCT_BUNDLE_IDENTIFIER}.shield-configuration`,
+    );
+  });
+
   describe.each(Object.entries(EXTENSION_POINTS_BY_TARGET))('%s', (name, extensionPoint) => {
     test('names its extension point and a class that it defines', () => {
       const infoPlistPath = readBuildSettings(name).INFOPLIST_FILE;
@@ -84,6 +103,16 @@ describe('iOS', () => {
       expect(readText('ios', path.dirname(infoPlistPath), `${className}.swift`)).toContain(
         `class ${className}:`,
       );
+    });
+
+    test("has the app's version and build number", () => {
+      const { CURRENT_PROJECT_VERSION, MARKETING_VERSION } = readBuildSettings(name);
+
+      expect(String(CURRENT_PROJECT_VERSION)).toBe(BUILD_NUMBER);
+      expect(readAppInfoPlist()).toMatchObject({
+        CFBundleVersion: BUILD_NUMBER,
+        CFBundleShortVersionString: MARKETING_VERSION,
+      });
     });
 
     test('compiles the shared Swift sources', () => {
@@ -100,17 +129,27 @@ describe('iOS', () => {
     });
   });
 
-  test('has no microphone or background location prompt', () => {
+  test('has no microphone, local network or background location prompt', () => {
     const promptKeys = Object.keys(readAppInfoPlist()).filter((key) =>
       key.endsWith('UsageDescription'),
     );
-    // expo-dev-client adds the local network prompt and removes it from release builds.
     // App Store Connect requires the motion key, which the app never prompts for.
     expect(promptKeys.sort()).toEqual([
-      'NSLocalNetworkUsageDescription',
       'NSLocationWhenInUseUsageDescription',
       'NSMotionUsageDescription',
     ]);
+  });
+
+  test('browses for no Bonjour service', () => {
+    expect(readAppInfoPlist().NSBonjourServices).toBeUndefined();
+  });
+
+  test('keeps the local network prompt in a development build', () => {
+    const configJson = runCommand('npx --no -- expo config --type introspect --json', {
+      APPLE_TEAM_ID,
+      EAS_BUILD_PROFILE: 'development',
+    });
+    expect(JSON.parse(configJson).ios.infoPlist).toHaveProperty('NSLocalNetworkUsageDescription');
   });
 
   test('requests approximate location', () => {
@@ -137,11 +176,11 @@ describe('iOS', () => {
     expect(readAppInfoPlist().ExpoLocalization_forcesRTL).toBeUndefined();
   });
 
-  test('autolinks the Shield module', () => {
+  test.each(['Shield', 'Backup'])('autolinks the %s module', (name) => {
     expect(listLinkedModules('apple')).toContainEqual(
       expect.objectContaining({
-        swiftModuleNames: ['MawqutShield'],
-        modules: [expect.objectContaining({ class: 'ShieldModule' })],
+        swiftModuleNames: [`Mawqut${name}`],
+        modules: [expect.objectContaining({ class: `${name}Module` })],
       }),
     );
   });
@@ -174,11 +213,21 @@ describe('Android', () => {
       'android.permission.INTERNET',
       'android.permission.MODIFY_AUDIO_SETTINGS',
       'android.permission.PACKAGE_USAGE_STATS',
+      'android.permission.POST_NOTIFICATIONS',
       'android.permission.RECEIVE_BOOT_COMPLETED',
+      'android.permission.SCHEDULE_EXACT_ALARM',
       'android.permission.SYSTEM_ALERT_WINDOW',
       'android.permission.VIBRATE',
       'com.android.vending.BILLING',
     ]);
+  });
+
+  test("removes the push permission that expo-notifications' Firebase library declares", () => {
+    expect(readText(APP_MANIFEST_PATH)).toMatch(/c2dm\.permission\.RECEIVE" tools:node="remove"/);
+  });
+
+  test('has a monochrome icon for reminders', () => {
+    expect(readText(APP_MANIFEST_PATH)).toContain('notifications.default_notification_icon');
   });
 
   test('has no background audio service', () => {
