@@ -4,6 +4,8 @@ import { readContentBytes } from '../../test/support/contentDatabase';
 import {
   assetFiles,
   databaseFiles,
+  defaultDatabaseDirectory,
+  disk,
   importDatabaseFromAssetAsync,
 } from '../../test/support/sqliteFiles';
 import { createContentOpener } from './contentOpener';
@@ -17,12 +19,21 @@ jest.mock('@react-native-async-storage/async-storage', () =>
 const ASSET = { assetId: 1, version: 'first' };
 const UPDATED_ASSET = { assetId: 1, version: 'second' };
 
+/** Resolves once the import has begun. It never finishes, as if the process were killed. */
+function startUnfinishedImport(asset): Promise<void> {
+  return new Promise((resolve) => {
+    importDatabaseFromAssetAsync.mockImplementationOnce(() => new Promise(() => resolve()));
+    void createContentOpener(asset)();
+  });
+}
+
 beforeAll(() => {
   assetFiles.set(ASSET.assetId, readContentBytes());
 });
 
 beforeEach(async () => {
   databaseFiles.clear();
+  disk.maxFileCount = Infinity;
   importDatabaseFromAssetAsync.mockClear();
   await AsyncStorage.clear();
 });
@@ -47,6 +58,42 @@ test('a new version replaces the old copy', async () => {
   await createContentOpener(UPDATED_ASSET)();
 
   expect([...databaseFiles.keys()]).toEqual(['content-second.db']);
+});
+
+test('the old copy outlasts the import of its replacement', async () => {
+  await createContentOpener(ASSET)();
+  await startUnfinishedImport(UPDATED_ASSET);
+
+  expect(databaseFiles.has('content-first.db')).toBe(true);
+});
+
+test('the old copy is deleted when an interrupted replacement is repeated', async () => {
+  await createContentOpener(ASSET)();
+  await startUnfinishedImport(UPDATED_ASSET);
+  await createContentOpener(UPDATED_ASSET)();
+
+  expect([...databaseFiles.keys()]).toEqual(['content-second.db']);
+});
+
+test('a new version opens on a disk with room for one copy', async () => {
+  await createContentOpener(ASSET)();
+  disk.maxFileCount = 1;
+
+  expect(await getSurahs(await createContentOpener(UPDATED_ASSET)())).toHaveLength(114);
+});
+
+test('a copy that is already imported is excluded from backup', async () => {
+  const excludeFromBackup = jest.fn(async () => {});
+  await createContentOpener(ASSET)();
+  await createContentOpener(ASSET, excludeFromBackup)();
+
+  expect(excludeFromBackup).toHaveBeenCalledWith(`${defaultDatabaseDirectory}/content-first.db`);
+});
+
+test('a copy that cannot be excluded from backup still opens', async () => {
+  const getDatabase = createContentOpener(ASSET, () => Promise.reject(new Error('read-only')));
+
+  expect(await getSurahs(await getDatabase())).toHaveLength(114);
 });
 
 test('a new version opens when the old copy is already absent', async () => {

@@ -5,6 +5,8 @@ import { openSqlJsDatabase } from './sqlJsDatabase';
 export const databaseFiles = new Map<string, Uint8Array>();
 /** Bundled assets by module id. */
 export const assetFiles = new Map<number, Uint8Array>();
+export const disk = { maxFileCount: Infinity };
+export const defaultDatabaseDirectory = '/Documents/SQLite';
 
 export function openDatabaseAsync(name: string) {
   if (!databaseFiles.has(name)) databaseFiles.set(name, new Uint8Array());
@@ -16,5 +18,8 @@ export async function deleteDatabaseAsync(name: string) {
 }
 
 export const importDatabaseFromAssetAsync = jest.fn(async (name: string, { assetId }) => {
-  if (!databaseFiles.has(name)) databaseFiles.set(name, assetFiles.get(assetId));
+  if (databaseFiles.has(name)) return;
+  databaseFiles.set(name, new Uint8Array());
+  if (databaseFiles.size > disk.maxFileCount) throw new Error('No space left on device.');
+  databaseFiles.set(name, assetFiles.get(assetId));
 });
