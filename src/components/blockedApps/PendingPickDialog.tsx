@@ -20,7 +20,7 @@ import { KeepAppsDialog } from './KeepAppsDialog';
 export function PendingPickDialog(): ReactNode {
   const dispatch = useAppDispatch();
   const { t } = useTranslator();
-  const { awaitedProductId } = usePurchase();
+  const purchase = usePurchase();
   const storedApps = useAppSelector(selectBlockedApps);
   const hasOmittedApps = useAppSelector(selectHasOmittedApps);
   const pick = useAppSelector(selectPendingPick);
@@ -34,7 +34,7 @@ export function PendingPickDialog(): ReactNode {
       </ModalCard>
     );
   }
-  if (!pick || pick !== pickOnMount || awaitedProductId) return null;
+  if (!pick || pick !== pickOnMount || purchase.isUnresolved) return null;
 
   const freeChoice = getFreeChoice(storedApps, pick);
   return (
