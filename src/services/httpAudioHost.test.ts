@@ -62,6 +62,14 @@ test('accepts a base URL with a trailing slash', async () => {
   expect(await fetchRange()).toHaveLength(PIECE.length);
 });
 
+test("forbids the system's URL cache to store the range", async () => {
+  const requestReceived = once(server, 'request');
+
+  await fetchRange();
+
+  expect((await requestReceived)[0].headers['cache-control']).toBe('no-store');
+});
+
 test('reports progress as bytes arrive', async () => {
   const byteCounts: number[] = [];
 

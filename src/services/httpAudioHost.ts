@@ -11,7 +11,8 @@ export function createHttpAudioHost(
       const range = `${startByte}-${endByte - 1}`;
       const transferController = new AbortController();
       const { status, headers, body } = await sendRequest(url, {
-        headers: { Range: `bytes=${range}` },
+        // iOS's URL cache ignores Range, and would answer with the range that it stored earlier.
+        headers: { Range: `bytes=${range}`, 'Cache-Control': 'no-store' },
         credentials: 'omit',
         signal: AbortSignal.any([signal, transferController.signal]),
       });
