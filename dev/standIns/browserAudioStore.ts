@@ -1,5 +1,5 @@
 // Stores pieces in the browser's Cache Storage, because expo-file-system has no web version.
-import { getAudioPath } from '../../src/services/audioHost';
+import { type AudioRange, getAudioPath } from '../../src/services/audioHost';
 import { type AudioStore, getAudioFileKey, type StoredPiece } from '../../src/services/audioStore';
 
 const CACHE_NAME = 'recitations';
@@ -25,9 +25,11 @@ async function listEntries(): Promise<(Omit<StoredPiece, 'file'> & { fileKey?: s
   });
 }
 
-async function readEntry(piece: StoredPiece): Promise<Response> {
-  const response = await caches.match(getEntryPath(piece), { cacheName: CACHE_NAME });
-  if (!response) throw new Error(`The piece ${getEntryPath(piece)} is not stored.`);
+async function readEntry(range: AudioRange): Promise<Response> {
+  const findEntry = (isPinned: boolean) =>
+    caches.match(getEntryPath({ ...range, isPinned }), { cacheName: CACHE_NAME });
+  const response = (await findEntry(false)) ?? (await findEntry(true));
+  if (!response) throw new Error(`The piece at byte ${range.startByte} is not stored.`);
   return response;
 }
 
@@ -40,9 +42,11 @@ export const browserAudioStore: AudioStore = {
     const response = new Response(bytes, { headers: { 'Content-Type': 'audio/mpeg' } });
     await (await openCache()).put(getEntryPath({ ...range, isPinned: false }), response);
   },
-  // The fragment tells tests and the browser's tools which file an audio element plays.
-  getPieceUri: async (piece) =>
-    `${URL.createObjectURL(await (await readEntry(piece)).blob())}#${getAudioPath(piece.file)}`,
+  async getPieceUri(range) {
+    const url = URL.createObjectURL(await (await readEntry(range)).blob());
+    // The fragment tells tests and the browser's tools which piece an audio element plays.
+    return `${url}#${range.startByte}/${getAudioPath(range.file)}`;
+  },
   async pinPiece(piece) {
     const cache = await openCache();
     await cache.put(getEntryPath({ ...piece, isPinned: true }), await readEntry(piece));

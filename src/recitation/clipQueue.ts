@@ -82,19 +82,20 @@ export function createClipQueue(options: ClipQueueOptions, signal: AbortSignal):
 
   async function loadBasmalaClip(cursor: Cursor, surahStart: Cursor): Promise<Clip | OrderEnd> {
     const { recording } = cursor.timeline;
-    const findStoredPiece = async () =>
-      recording && pieceLoader.findStoredPiece(recording, cursor.positionMs);
     const loadBasmala = () =>
       callWithTimeout({ startTimer: startSystemTimer }, BASMALA_TIMEOUT_MS, () =>
         loadPiece(cursor),
       );
 
     // A basmala must not open a surah that cannot follow. A download shows that the host works.
-    const storedPiece = await findStoredPiece();
+    const storedPiece =
+      recording && (await pieceLoader.findStoredPiece(recording, cursor.positionMs));
     const downloadedPiece = storedPiece ? null : await loadBasmala();
     if (downloadedPiece) return addClip(cursor, downloadedPiece);
     if (!(await loadPieceWithRetries(surahStart))) return createUnavailableEnd(cursor);
-    if (storedPiece) return addClip(cursor, storedPiece);
+    // An outage that failed the first attempt may have ended while the surah was retried.
+    const piece = storedPiece ?? (queuedMs > 0 ? await loadBasmala() : null);
+    if (piece) return addClip(cursor, piece);
 
     const silenceStartMs = getPassageEndMs(cursor, repeatMode) - SILENCE_MS;
     return addClip({ ...cursor, positionMs: Math.max(cursor.positionMs, silenceStartMs) }, null);

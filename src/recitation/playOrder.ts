@@ -5,7 +5,7 @@ import { getRecordingEndMs } from '../quran/timelineRecording';
 import { findAyah, getTargetPositionMs, isSurahStart, type SeekTarget } from './timelineLookup';
 
 /** The surah whose first ayah is the basmala. */
-const BASMALA_SURAH = 1;
+export const BASMALA_SURAH = 1;
 const AYAH_PLAY_COUNT = 3;
 
 /** `ayah` plays each ayah `AYAH_PLAY_COUNT` times. `surah` plays the same surah without end. */

@@ -15,6 +15,7 @@ import {
   type PlayerStore,
 } from './playerState';
 import { getCursorTarget, getStartCursor, needsBasmala, type RepeatMode } from './playOrder';
+import type { TimelineQuery } from './reciterTimeline';
 import {
   findRecitedWord,
   getTargetAtPosition,
@@ -32,7 +33,7 @@ export interface PlayerOptions extends TrackSources {
   reciterId: string | null;
   speed: number;
   isSoundEnabled: boolean;
-  queryTimeline: (reciterId: string | null, surah: number) => Promise<SurahTimeline | null>;
+  queryTimeline: TimelineQuery;
 }
 
 export interface Player extends Pick<PlayerStore, 'getState' | 'addStateListener'> {
@@ -114,7 +115,7 @@ export function createPlayer(options: PlayerOptions): Player {
     updateState({ ...location, status: 'playing', highlightedWord, isBasmala: true });
   }
 
-  /** A piece can be purged, moved by a save or corrupt, so it is loaded again once. */
+  /** A piece can be purged, deleted or corrupt, so it is loaded again once. */
   async function recoverFromFailure(piece: Piece | null): Promise<void> {
     const controller = requestController;
     controller.abort();

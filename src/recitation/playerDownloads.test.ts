@@ -196,6 +196,19 @@ test('the next surah is downloaded before this one ends', async () => {
   expect(getAudibleFiles()).toEqual(['first/104']);
 });
 
+test('an outage that ends before the surah does keeps the next basmala', async () => {
+  const { player, audioHost } = createTestPlayer();
+  // The surah's own piece arrives after 150 ms, and the basmala would after 300 ms.
+  audioHost.state.updateFields({ kilobitsPerSecond: 2000 });
+  player.startPlayback();
+  await advanceTime(200);
+  audioHost.state.updateFields({ mode: 'offline' });
+  await advanceTime(AYAH_MS);
+  audioHost.state.updateFields({ mode: 'working' });
+  await advanceTime(1.5 * AYAH_MS);
+  expect(getAudibleFiles()).toEqual(['first/1']);
+});
+
 test('offline, saved surah 87 plays to its end and 88 is unavailable', async () => {
   const { player, saver, audioHost, heardAyahs } = createTestPlayer();
   for (const surah of [1, 87]) await saver.saveSurah(createTimeline({ surah }).recording);

@@ -3,10 +3,13 @@ import { getRecordingEndMs, type Recording } from '../quran/timelineRecording';
 import { getAudioFileKey } from '../services/audioStore';
 import type { AudioLibrary } from './audioLibrary';
 import { findPiece, getCoveredMs, type Piece, planRange } from './pieces';
+import { BASMALA_SURAH } from './playOrder';
+import type { TimelineQuery } from './reciterTimeline';
 
 /** Leaving the app or changing network fails a request, which should not end the save. */
 const MAX_ATTEMPT_COUNT = 3;
 const RETRY_DELAY_MS = 2000;
+const BASMALA_PIECE_MS = 20_000;
 
 export type SaveOutcome = 'saved' | 'cancelled' | 'failed';
 
@@ -26,6 +29,7 @@ export interface SurahSaver {
   removeSurah(recording: Recording): Promise<void>;
   /** From 0 to 1, or undefined unless the surah is being saved or is waiting for its turn. */
   getProgress(recording: Recording): number | undefined;
+  isSaving: () => boolean;
   /** Returns a function that removes `listener`. */
   addProgressListener: (listener: () => void) => () => void;
 }
@@ -34,7 +38,7 @@ function getPinnedPieces(pieces: Piece[]): Piece[] {
   return pieces.filter(({ isPinned }) => isPinned);
 }
 
-export function createSurahSaver(library: AudioLibrary): SurahSaver {
+export function createSurahSaver(library: AudioLibrary, queryTimeline: TimelineQuery): SurahSaver {
   const tasks = new Map<string, SaveTask>();
   const listeners = new Set<() => void>();
   let lastSave: Promise<unknown> = Promise.resolve();
@@ -69,6 +73,16 @@ export function createSurahSaver(library: AudioLibrary): SurahSaver {
     return piece.endMs;
   }
 
+  /** Playback opens a surah with 1:1. It is not pinned, or Al-Fatihah would show as saved. */
+  async function cacheBasmala(reciterId: string, signal: AbortSignal): Promise<void> {
+    const recording = (await queryTimeline(reciterId, BASMALA_SURAH))?.recording;
+    if (!recording) return;
+    const pieces = await library.listPieces(recording);
+    if (findPiece(pieces, 0)) return;
+    const range = planRange(recording, pieces, 0, BASMALA_PIECE_MS * recording.bytesPerMs);
+    await library.downloadPiece(recording, range, { signal, onProgress() {} });
+  }
+
   async function runTask(recording: Recording, task: SaveTask): Promise<SaveOutcome> {
     const { signal } = task.controller;
     let positionMs = 0;
@@ -84,7 +98,10 @@ export function createSurahSaver(library: AudioLibrary): SurahSaver {
         await new Promise((resolve) => setTimeout(resolve, RETRY_DELAY_MS));
       }
     }
-    return signal.aborted ? 'cancelled' : 'saved';
+    if (signal.aborted) return 'cancelled';
+    // Without the basmala, the surah still plays, after a short silence.
+    await cacheBasmala(recording.reciterId, signal).catch(() => {});
+    return 'saved';
   }
 
   function endTask(key: string): void {
@@ -113,6 +130,7 @@ export function createSurahSaver(library: AudioLibrary): SurahSaver {
       await Promise.all((await library.listPieces(recording)).map(library.deletePiece));
     },
     getProgress: (recording) => tasks.get(getAudioFileKey(recording))?.fraction,
+    isSaving: () => tasks.size > 0,
     addProgressListener(listener) {
       listeners.add(listener);
       return () => listeners.delete(listener);

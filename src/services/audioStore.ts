@@ -10,8 +10,8 @@ export interface AudioStore {
   listPieces(file: AudioFile): Promise<StoredPiece[]>;
   /** Stores an unpinned piece. A rejected write leaves nothing behind. */
   writePiece(range: AudioRange, bytes: Uint8Array<ArrayBuffer>): Promise<void>;
-  getPieceUri(piece: StoredPiece): Promise<string>;
-  /** Changes the piece's URI. */
+  /** Resolves to where the piece is now. Pinning moves it. */
+  getPieceUri(range: AudioRange): Promise<string>;
   pinPiece(piece: StoredPiece): Promise<void>;
   /** Does nothing if the piece is absent. */
   deletePiece(piece: StoredPiece): Promise<void>;

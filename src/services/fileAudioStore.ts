@@ -60,7 +60,10 @@ export function createFileAudioStore(
       }
     },
 
-    getPieceUri: async (piece) => getPieceFile(piece).uri,
+    async getPieceUri(range) {
+      const isPinned = getPieceFile({ ...range, isPinned: true }).exists;
+      return getPieceFile({ ...range, isPinned }).uri;
+    },
 
     async pinPiece(piece) {
       movePieceFile(getPieceFile(piece), { ...piece, isPinned: true });

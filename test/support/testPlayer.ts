@@ -43,6 +43,10 @@ export function getAudiblePositionMs(): number {
   return Number(/\/(\d+)-\d+\.mp3$/.exec(uri)?.[1] ?? 0) + currentTime * 1000;
 }
 
+async function queryTimeline(reciterId: string, surah: number) {
+  return surah === LONG_TIMELINE.surah ? LONG_TIMELINE : createTimeline({ reciterId, surah });
+}
+
 export function createTestPlayer(overrides: Partial<PlayerOptions> = {}) {
   jest.useFakeTimers();
   jest.clearAllTimers();
@@ -67,8 +71,7 @@ export function createTestPlayer(overrides: Partial<PlayerOptions> = {}) {
     isSoundEnabled: true,
     audioPlayer: createExpoAudioPlayer(),
     library,
-    queryTimeline: async (reciterId, surah) =>
-      surah === LONG_TIMELINE.surah ? LONG_TIMELINE : createTimeline({ reciterId, surah }),
+    queryTimeline,
     ...overrides,
   });
 
@@ -90,7 +93,7 @@ export function createTestPlayer(overrides: Partial<PlayerOptions> = {}) {
 
   return {
     player,
-    saver: createSurahSaver(library),
+    saver: createSurahSaver(library, queryTimeline),
     audioHost,
     audioStore,
     requestedRanges,
@@ -100,4 +103,12 @@ export function createTestPlayer(overrides: Partial<PlayerOptions> = {}) {
     highlightedWords,
     heardAyahs,
   };
+}
+
+/** Returns a test player that has just begun to play 103:2. */
+export async function createPlayingPlayer() {
+  const testPlayer = createTestPlayer();
+  testPlayer.player.startPlayback();
+  await advanceTime(SETTLE_MS);
+  return testPlayer;
 }

@@ -1,12 +1,12 @@
 // Owns the stored audio and the player. The player is created when a reader first opens.
 import type { Store } from '@reduxjs/toolkit';
 import { type QueryClient, useQueryClient } from '@tanstack/react-query';
-import { type ReactNode, useEffect, useState } from 'react';
+import { type ReactNode, useEffect, useState, useSyncExternalStore } from 'react';
 import { useStore } from 'react-redux';
 
 import { createAudioLibrary } from '../../recitation/audioLibrary';
 import { createPlayer, type Player } from '../../recitation/player';
-import { getReciterTimeline } from '../../recitation/reciterTimeline';
+import { getReciterTimeline, type TimelineQuery } from '../../recitation/reciterTimeline';
 import { createSurahSaver } from '../../recitation/surahSaver';
 import type { Services } from '../../services/services';
 import { useServices } from '../../services/ServicesContext';
@@ -14,6 +14,7 @@ import type { RootState } from '../../store/createAppStore';
 import { selectCurrentAyah } from '../../store/reading/readingPositionSlice';
 import { invalidateAudioQueries } from '../audio/audioQueries';
 import { type AudioStorage, AudioStorageContext } from '../audio/AudioStorageContext';
+import { useKeepAwakeWhile } from '../ui/useKeepAwakeWhile';
 import { PlayerContext } from './PlayerContext';
 
 interface Props {
@@ -36,6 +37,11 @@ function createRecitation(
     audioStore,
     onChange: (surah) => invalidateAudioQueries(queryClient, surah),
   });
+  const queryTimeline: TimelineQuery = (reciterId, surah) =>
+    queryClient.fetchQuery({
+      queryKey: ['timeline', reciterId, surah],
+      queryFn: async () => getReciterTimeline(await getContentDatabase(), reciterId, surah),
+    });
   let player: Player | undefined;
 
   function createConfiguredPlayer(): Player {
@@ -47,16 +53,12 @@ function createRecitation(
       isSoundEnabled: preferences.isSoundEnabled,
       audioPlayer,
       library,
-      queryTimeline: (reciterId, surah) =>
-        queryClient.fetchQuery({
-          queryKey: ['timeline', reciterId, surah],
-          queryFn: async () => getReciterTimeline(await getContentDatabase(), reciterId, surah),
-        }),
+      queryTimeline,
     });
   }
 
   return {
-    storage: { library, saver: createSurahSaver(library) },
+    storage: { library, saver: createSurahSaver(library, queryTimeline) },
     getExistingPlayer: () => player,
     getPlayer: () => (player ??= createConfiguredPlayer()),
   };
@@ -76,6 +78,10 @@ export function PlayerProvider({ children }: Props): ReactNode {
     createRecitation(services, store, queryClient),
   );
 
+  // A locked screen would suspend the download.
+  useKeepAwakeWhile(
+    useSyncExternalStore(storage.saver.addProgressListener, storage.saver.isSaving),
+  );
   // A subscription, unlike a render, applies a preference before the next command can run.
   useEffect(
     () => store.subscribe(() => applyPreferences(getExistingPlayer(), store.getState())),
