@@ -3,6 +3,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
 import { createApps, getPrayerMs, MINUTE_MS, MONDAY } from '../support/lockFixtures';
+import { getPendingRequests } from './support/notificationsModule';
 import {
   advanceTime,
   getBlockScreen,
@@ -12,7 +13,6 @@ import {
   pressElement,
   unmountApp,
 } from './support/phoneDriver';
-import { getPendingRequests } from './support/notificationsModule';
 import { shieldDialogs } from './support/shieldModule';
 
 const MAX_STEP_COUNT = 10;
@@ -88,6 +88,12 @@ test('a quick tap elsewhere after Continue is not a double tap', async () => {
   );
 
   expect(getStepTitle()).toBe('Mawqut');
+});
+
+test('the Friday switch says how long Al-Kahf takes', async () => {
+  await advanceToStep('Prayers');
+
+  expect(screen.getByText(/about half an hour/)).toBeOnTheScreen();
 });
 
 if (Platform.OS === 'android') {
