@@ -36,7 +36,7 @@ const services: Services = {
   audioPlayer: createExpoAudioPlayer(),
   preferenceStorage: AsyncStorage,
   ...createUserDatabaseFile(),
-  getContentDatabase: createContentOpener(CONTENT_ASSET),
+  getContentDatabase: createContentOpener(CONTENT_ASSET, excludeFromBackup),
   AppLabel,
   TimeInput: SystemTimeInput,
 };
