@@ -12,6 +12,7 @@ test.each([
   ['control character', { text: 'a\u0092b' }],
   ['control character', { notes: 'a\ufffdb' }],
   ['broken entity', { text: 'a\u07e6#2468; b' }],
+  ['broken entity', { text: 'a?480; b' }],
   ['broken entity', { notes: 'a &qout; b' }],
 ])('reports "%s" for %j', (description, fields) => {
   expect(describeDefects([CLEAN_AYAH, { ...CLEAN_AYAH, ...fields }])).toEqual([

@@ -6,7 +6,8 @@ import type { TranslatedAyah } from './edition';
 const MAX_EXAMPLE_COUNT = 20;
 /** Includes U+FFFD, which replaces undecodable bytes. Excludes tabs and line feeds. */
 const CONTROL_CHARACTER = /[^\P{Cc}\t\n]|\ufffd/u;
-const ENTITY_FRAGMENT = /&#?\w+;|&#\w|#\d+;/;
+/** An entity, or its code after a "&#" that an encoding error replaced. */
+const ENTITY_FRAGMENT = /&#?\w+;|&#\w|#\d+;|[?\p{L}]\d{3,};/u;
 
 const DEFECT_CHECKS: Record<string, (ayah: TranslatedAyah) => boolean> = {
   'empty ayah': ({ text }) => !/\p{L}/u.test(text),

@@ -33,10 +33,15 @@ const PACKAGED_EDITIONS: Partial<Record<Language, PackagedEdition>> = {
 /** The refrain of Ar-Rahman, which the Portuguese edition has as a full stop at 55:28. */
 const REFRAIN_INDEX = getAyahIndex({ surah: 55, ayah: 25 });
 
+/** An entity such as "&#2480;" whose first one to three characters an encoding error replaced. */
+const BROKEN_BENGALI_ENTITY = /[^\p{Script=Bengali}\s]#?2?(\d{3});/gu;
+
 /** Each undoes damage that the edition's text took on its way into the package. */
 const CORRECTIONS: Partial<Record<Language, (text: string, edition: Edition) => string>> = {
-  // An encoding error fused each entity's ampersand with the character before it.
-  bn: (text) => text.replace(/.#(\d+);/g, (_entity, code) => String.fromCodePoint(Number(code))),
+  bn: (text) =>
+    text.replace(BROKEN_BENGALI_ENTITY, (_entity, digits) =>
+      String.fromCodePoint(Number(`2${digits}`)),
+    ),
   en: (text) => text.replace('said to the angles', 'said to the angels'),
   // The package has the numbers of the notes, but not the notes.
   id: (text) => text.replace(/ ?\d+\)(?=\p{L})/gu, ' ').replace(/ ?\d+\)/g, ''),
