@@ -44,7 +44,9 @@ const SOURCES: SourceCredit[] = [
 
 /** Returns a line such as "Helmi Nasr · QuranEnc.com · v1.4.1-csv.1". */
 export function formatEditionCredit({ translator, source, version }: EditionCredit): string {
-  return [translator, source, version].filter(Boolean).join(' · ');
+  // In right-to-left text, a line break between these two would put both dots side by side.
+  const release = [source, version].filter(Boolean).join('\u00a0·\u00a0');
+  return release ? `${translator} · ${release}` : translator;
 }
 
 export async function getCredits(database: Database): Promise<Credits> {

@@ -19,7 +19,7 @@ test('About credits the sources and the translators of the content', async ({ ph
 
   for (const name of expectedNames) await expect(sources).toContainText(name);
   await expect(phone.app.getByTestId('translator-en')).toContainText(
-    /Saheeh International.* · (Tanzil\.net|QuranEnc\.com · v\d)/,
+    /Saheeh International.* · (Tanzil\.net|QuranEnc\.com\s·\sv\d)/,
   );
 });
 

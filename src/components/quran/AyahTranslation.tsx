@@ -1,6 +1,6 @@
 // An ayah's translation and its credit. Where the ayah has notes, a tap opens them.
 import { Fragment, type ReactNode, useState } from 'react';
-import { Text as NativeText, Platform, StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { useTranslator } from '../../i18n/TranslatorContext';
 import type { Translation } from '../../quran/ayahText';
@@ -10,6 +10,7 @@ import { RADII, SPACING } from '../../theme/metrics';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
+import { NoteMark } from './NoteMark';
 import { TranslationNotes } from './TranslationNotes';
 
 const MIN_FONT_SIZE = 16;
@@ -20,20 +21,12 @@ const METRICS = {
 };
 /** iOS can drop the last line of a text whose height is a whole number of pixels. */
 const LINE_HEIGHT_EPSILON = Platform.select({ ios: 0.002, default: 0 });
-/** A native text view cannot raise a span, so a note's mark is written in these. */
-const SUPERSCRIPT_DIGITS = '⁰¹²³⁴⁵⁶⁷⁸⁹';
-const NARROW_NO_BREAK_SPACE = '\u202f';
 
 interface Props {
   translation: Translation;
   /** The user's Quran font size. */
   textSize: number;
   onOpenNotes?: () => void;
-}
-
-function formatNoteMark(noteNumber: number): string {
-  const digits = [...String(noteNumber)].map((digit) => SUPERSCRIPT_DIGITS[Number(digit)]);
-  return NARROW_NO_BREAK_SPACE + digits.join('');
 }
 
 export function AyahTranslation({ translation, textSize, onOpenNotes }: Props): ReactNode {
@@ -59,9 +52,7 @@ export function AyahTranslation({ translation, textSize, onOpenNotes }: Props): 
         <Fragment key={index}>
           {part.text}
           {translation.hasNotes && part.noteNumber !== null && (
-            <NativeText style={{ color: colors.accent }}>
-              {formatNoteMark(part.noteNumber)}
-            </NativeText>
+            <NoteMark noteNumber={part.noteNumber} fontSize={fontSize} />
           )}
         </Fragment>
       ))}

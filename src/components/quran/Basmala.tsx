@@ -1,4 +1,4 @@
-// The basmala above a surah's first ayah. Its words light up as they are recited.
+// The basmala above a surah's first ayah. Its words are highlighted as they are recited.
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 

@@ -33,7 +33,7 @@ export function TranslationNotes({ translation, onClose }: Props): ReactNode {
       <View tabIndex={0} testID="notes" style={styles.notes}>
         {!notesQuery.data && <ContentFallback query={notesQuery} />}
         {notesQuery.data?.map(({ text, noteNumber }, index) => (
-          <Text key={index} accessibilityLanguage={translation.language}>
+          <Text key={index} testID="note" accessibilityLanguage={translation.language}>
             {noteNumber !== null && (
               <Text variant="label" color="accent">
                 {formatNumber(noteNumber) + EN_SPACE}
