@@ -17,6 +17,9 @@ async function loadState(language: Language, getContentDatabase = openContentDat
 test.each<[Language, string]>([
   ['en', 'Al-Kahf'],
   ['ur', 'الكهف'],
+  ['bn', 'আল-কাহফ'],
+  ['hi', 'अल-कहफ़'],
+  ['ru', 'Аль-Кахф'],
 ])('in %s, surah 18 is named %s', async (language, expectedName) => {
   expect(selectSurahName(await loadState(language), 18)).toBe(expectedName);
 });
