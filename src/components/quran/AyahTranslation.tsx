@@ -29,12 +29,21 @@ interface Props {
   onOpenNotes?: () => void;
 }
 
+/** Both values are before the system's font scale. */
+export function getTranslationMetrics(
+  textSize: number,
+  isRightToLeft: boolean,
+): { fontSize: number; lineHeight: number } {
+  const { sizeRatio, lineHeightEm } = isRightToLeft ? METRICS.rightToLeft : METRICS.leftToRight;
+  const fontSize = Math.max(Math.round(textSize * sizeRatio), MIN_FONT_SIZE);
+  return { fontSize, lineHeight: Math.round(fontSize * lineHeightEm) };
+}
+
 export function AyahTranslation({ translation, textSize, onOpenNotes }: Props): ReactNode {
   const colors = useColors();
   const { t, isRightToLeft } = useTranslator();
   const [areNotesOpen, setAreNotesOpen] = useState(false);
-  const { sizeRatio, lineHeightEm } = isRightToLeft ? METRICS.rightToLeft : METRICS.leftToRight;
-  const fontSize = Math.max(Math.round(textSize * sizeRatio), MIN_FONT_SIZE);
+  const { fontSize, lineHeight } = getTranslationMetrics(textSize, isRightToLeft);
 
   function openNotes(): void {
     onOpenNotes?.();
@@ -46,7 +55,7 @@ export function AyahTranslation({ translation, textSize, onOpenNotes }: Props): 
       isCentered
       accessibilityLanguage={translation.language}
       testID="translation"
-      style={{ fontSize, lineHeight: Math.round(fontSize * lineHeightEm) + LINE_HEIGHT_EPSILON }}
+      style={{ fontSize, lineHeight: lineHeight + LINE_HEIGHT_EPSILON }}
     >
       {translation.parts.map((part, index) => (
         <Fragment key={index}>

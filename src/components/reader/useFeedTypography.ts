@@ -7,11 +7,15 @@ import { selectShowTransliteration } from '../../store/preferences/preferencesSl
 
 /** The largest size at which the longest word fits a 320 px screen. */
 const MAX_FONT_SIZE = 55;
+/** On a narrower screen, all text shrinks in proportion. */
+const FULL_SIZE_WIDTH = 360;
 /** A very short ayah is enlarged, so that it is not lost on its card. */
 const SHORT_AYAH = { maxWordCount: 3, scale: 1.3 };
 const TRANSLITERATION = { sizeRatio: 0.46, minFontSize: 14, lineHeightEm: 1.5 };
 
 export interface FeedTypography {
+  /** The user's text size for this screen's width, before the system's font scale. */
+  textSize: number;
   /** The Arabic font size, with the system's font scale applied. */
   fontSize: number;
   transliterationLayout: 'hidden' | 'line' | 'underWords';
@@ -20,8 +24,9 @@ export interface FeedTypography {
 }
 
 export function useFeedTypography(wordCount: number): FeedTypography {
-  const { fontScale } = useWindowDimensions();
-  const textSize = useAppSelector((state) => state.preferences.textSize);
+  const { fontScale, width } = useWindowDimensions();
+  const preferredSize = useAppSelector((state) => state.preferences.textSize);
+  const textSize = Math.round(preferredSize * Math.min(width / FULL_SIZE_WIDTH, 1));
   const transliterationLayout = useAppSelector((state) => {
     if (!selectShowTransliteration(state)) return 'hidden';
     return state.preferences.isTransliterationUnderWords ? 'underWords' : 'line';
@@ -35,6 +40,7 @@ export function useFeedTypography(wordCount: number): FeedTypography {
       TRANSLITERATION.minFontSize,
     );
     return {
+      textSize,
       fontSize: Math.min(Math.round(scaledSize * lengthScale), MAX_FONT_SIZE),
       transliterationLayout,
       transliterationStyle: {

@@ -8,6 +8,7 @@ import type { Ayah } from '../../quran/ayahText';
 import { isWordHighlighted, type PlayerState } from '../../recitation/playerState';
 import { useColors } from '../../theme/ColorsContext';
 import { SPACING } from '../../theme/metrics';
+import { DIVIDER_HEIGHT } from './cardLayout';
 
 const STAR_SIZE = 14;
 /** Keeps the line's height while there is no meaning. */
@@ -66,7 +67,7 @@ const styles = StyleSheet.create({
     flexShrink: 1,
     minWidth: STAR_SIZE,
     fontSize: 15,
-    lineHeight: 24,
+    lineHeight: DIVIDER_HEIGHT,
     textAlign: 'center',
     writingDirection: 'ltr',
   },

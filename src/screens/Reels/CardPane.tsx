@@ -14,6 +14,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 
 import { Icon } from '../../components/ui/Icon';
 import { SPACING } from '../../theme/metrics';
+import { floorToLines } from './cardLayout';
 import { createWordFollower } from './wordFollower';
 
 /** Less hidden content than this is only the spacing of a line. */
@@ -34,13 +35,15 @@ type RevealWord = (wordView: Pick<View, 'measureLayout'>, isForced: boolean) => 
 export const RevealWordContext = createContext<RevealWord | null>(null);
 
 interface Props {
+  /** A pane that overflows shows a whole number of such lines. */
+  lineHeight: number;
   /** How the pane shares the card's height. */
-  style: Pick<ViewStyle, 'flexShrink' | 'minHeight'>;
+  style: Pick<ViewStyle, 'flexShrink' | 'maxHeight'>;
   testID: string;
   children: ReactNode;
 }
 
-export function CardPane({ style, testID, children }: Props): ReactNode {
+export function CardPane({ lineHeight, style, testID, children }: Props): ReactNode {
   const { isOnScreen, onDragChange } = useContext(CardContext);
   const isMotionReduced = useReducedMotion();
   const scrollViewRef = useRef<ScrollView>(null);
@@ -48,21 +51,24 @@ export function CardPane({ style, testID, children }: Props): ReactNode {
   const isDraggingRef = useRef(false);
   const [follower] = useState(createWordFollower);
   // The measured heights of the pane and of its content.
-  const [height, setHeight] = useState(Infinity);
+  const [paneHeight, setPaneHeight] = useState(Infinity);
   const [contentHeight, setContentHeight] = useState(0);
   // Whether the pane is scrolled to its end.
   const [isAtEnd, setIsAtEnd] = useState(false);
-  const isOverflowing = contentHeight > height + OVERFLOW_TOLERANCE;
+  const isOverflowing = contentHeight > paneHeight + OVERFLOW_TOLERANCE;
+  const linesHeight = floorToLines(paneHeight + OVERFLOW_TOLERANCE, lineHeight);
+  const viewportHeight = Math.min(linesHeight, paneHeight);
+  const marginBottom = isOverflowing ? paneHeight - viewportHeight : 0;
 
   const revealWord = useCallback<RevealWord>(
     (wordView, isForced) => {
       if (!contentRef.current || isDraggingRef.current) return;
-      wordView.measureLayout(contentRef.current, (_left, top, _width, wordHeight) => {
-        const y = follower.followWord({ top, height: wordHeight }, height, isForced);
+      wordView.measureLayout(contentRef.current, (_left, top, _width, height) => {
+        const y = follower.followWord({ top, height }, viewportHeight, isForced);
         if (y !== null) scrollViewRef.current?.scrollTo({ y, animated: !isMotionReduced });
       });
     },
-    [follower, height, isMotionReduced],
+    [follower, isMotionReduced, viewportHeight],
   );
 
   // A change renders every word again, so it must not delay a swipe.
@@ -83,12 +89,12 @@ export function CardPane({ style, testID, children }: Props): ReactNode {
   const handleScroll: ScrollViewProps['onScroll'] = ({ nativeEvent }) => {
     const offset = nativeEvent.contentOffset.y;
     follower.recordScroll(offset);
-    setIsAtEnd(offset + height + OVERFLOW_TOLERANCE >= contentHeight);
+    setIsAtEnd(offset + viewportHeight + OVERFLOW_TOLERANCE >= contentHeight);
     if (isDraggingRef.current) onDragChange?.(true);
   };
 
   return (
-    <View style={style}>
+    <View onLayout={({ nativeEvent }) => setPaneHeight(nativeEvent.layout.height)} style={style}>
       <ScrollView
         ref={scrollViewRef}
         tabIndex={isOnScreen ? 0 : -1}
@@ -104,16 +110,16 @@ export function CardPane({ style, testID, children }: Props): ReactNode {
         onTouchStart={() => (isDraggingRef.current = false)}
         onScrollBeginDrag={() => setDragging(true)}
         onScrollEndDrag={() => setDragging(false)}
-        onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
         onContentSizeChange={(_width, nextHeight) => setContentHeight(nextHeight)}
         testID={testID}
+        style={{ marginBottom }}
       >
         <View ref={contentRef} collapsable={false} style={styles.content}>
           <RevealWordContext value={deferredRevealWord}>{children}</RevealWordContext>
         </View>
       </ScrollView>
       {isOverflowing && !isAtEnd && (
-        <View style={styles.overflowMark}>
+        <View style={[styles.overflowMark, { marginBottom }]}>
           <Icon name="chevron-down" size={SPACING.lg} color="accent" />
         </View>
       )}
@@ -124,5 +130,5 @@ export function CardPane({ style, testID, children }: Props): ReactNode {
 const styles = StyleSheet.create({
   content: { paddingHorizontal: SPACING.lg },
   // In the margin, clear of the text.
-  overflowMark: { position: 'absolute', end: 2, bottom: 0, pointerEvents: 'none' },
+  overflowMark: { position: 'absolute', end: 1, bottom: 0, pointerEvents: 'none' },
 });

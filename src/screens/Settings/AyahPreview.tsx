@@ -11,7 +11,6 @@ import { useFeedTypography } from '../../components/reader/useFeedTypography';
 import { useTranslator } from '../../i18n/TranslatorContext';
 import { getAyahIndex } from '../../quran/ayah';
 import type { Ayah } from '../../quran/ayahText';
-import { useAppSelector } from '../../store/hooks';
 import { useColors } from '../../theme/ColorsContext';
 import { RADII, SPACING } from '../../theme/metrics';
 
@@ -19,8 +18,7 @@ const PREVIEW_AYAH_INDEX = getAyahIndex({ surah: 94, ayah: 6 });
 
 function PreviewContent({ ayah }: { ayah: Ayah }): ReactNode {
   const colors = useColors();
-  const textSize = useAppSelector((state) => state.preferences.textSize);
-  const { fontSize, transliterationLayout, transliterationStyle } = useFeedTypography(
+  const { textSize, fontSize, transliterationLayout, transliterationStyle } = useFeedTypography(
     ayah.words.length,
   );
 
