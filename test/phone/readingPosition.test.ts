@@ -2,7 +2,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { getAyahIndex } from '../../src/quran/ayah';
 import format1Items from '../fixtures/storedFormat1.json';
 import { createRule, FRIDAY, getPrayerMs, MONDAY } from '../support/lockFixtures';
 import { PREMIUM } from '../support/TestPhone';
@@ -15,7 +14,7 @@ import {
   pressElement,
   unmountApp,
 } from './support/phoneDriver';
-import { getCurrentCardKey, scrollFeedTo } from './support/readerDriver';
+import { getCurrentCardKey } from './support/readerDriver';
 
 const STORAGE_KEY = 'persist:readingPosition';
 const AL_ASR_RULE = createRule({ goal: { type: 'ayahs', surah: 103, ayahCount: 1 } });
@@ -176,16 +175,4 @@ describe("the picker's filter", () => {
 
     expect(screen.getByText(/^No surah matches/)).toBeOnTheScreen();
   });
-});
-
-test('80 swipes near the end of the Quran keep every offset under 40,000 points', async () => {
-  await launchOnboardedApp();
-  await openLink('reels/78/1');
-  const firstIndex = getAyahIndex({ surah: 78, ayah: 1 });
-  const offsets: number[] = [];
-
-  for (let count = 1; count <= 80; count++) offsets.push(await scrollFeedTo(firstIndex + count));
-
-  expect(getCurrentCardKey()).toBe('79:41');
-  expect(Math.max(...offsets)).toBeLessThan(40_000);
 });

@@ -21,6 +21,11 @@ import { createPagerController, type PagerController } from './pagerController';
 
 /** Android sends no `onScrollEndDrag` for a drag that the system cancels. */
 const DRAG_TIMEOUT_MS = Platform.select({ android: 5000 });
+/**
+ * The list mounts no second card before its first scroll event, and iOS sends none for
+ * `contentOffset`. Scrolling to correct this one pixel sends one.
+ */
+const INITIAL_OFFSET_ERROR = StyleSheet.hairlineWidth;
 
 interface CardListProps {
   cardHeight: number;
@@ -58,7 +63,7 @@ function CardList({ cardHeight, onRemount }: CardListProps): ReactNode {
     const followPlayer = () => controller.requestIndex(getAyahIndex(player.getState()));
     const removeListener = player.addStateListener(followPlayer);
     controllerRef.current = controller;
-    // A browser ignores `contentOffset`.
+    // Corrects `INITIAL_OFFSET_ERROR`.
     scrollToCard(initialIndex, false);
     followPlayer();
     return () => {
@@ -86,7 +91,7 @@ function CardList({ cardHeight, onRemount }: CardListProps): ReactNode {
       data: Array.from({ length: lastIndex - firstIndex + 1 }, (_item, row) => firstIndex + row),
       index: initialIndex - firstIndex,
       // With `index` alone, the list would draw one frame at offset 0.
-      contentOffset: { x: 0, y: (initialIndex - firstIndex) * cardHeight },
+      contentOffset: { x: 0, y: (initialIndex - firstIndex) * cardHeight + INITIAL_OFFSET_ERROR },
       getItemLayout: (_data: unknown, row: number) => ({
         index: row,
         length: cardHeight,

@@ -37,6 +37,9 @@ export async function scrollFeedTo(ayahIndex: number): Promise<number> {
     contentSize: { width: 390, height: data.length * length },
     layoutMeasurement: { width: 390, height: length },
   };
-  await performAction(() => fireEvent.scroll(list, { nativeEvent }));
+  await performAction(() => {
+    fireEvent(list, 'contentSizeChange', 390, nativeEvent.contentSize.height);
+    fireEvent.scroll(list, { nativeEvent });
+  });
   return offset;
 }
