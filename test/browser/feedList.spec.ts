@@ -94,6 +94,16 @@ test('the feed reopens at 36:1, then jumps to 2:282', async ({ phone, page }) =>
   await expect(feed.getWord('2:282:1')).toBeInViewport();
 });
 
+test('a link into the open feed offers the way back', async ({ phone, page }) => {
+  const feed = await openFeed(phone, '2:38');
+  await phone.advanceTime(10_000);
+  await phone.openMawqut('/reels/67/1');
+
+  await page.getByRole('button', { name: 'Back to Al-Baqarah 38' }).click();
+
+  await feed.expectCurrentCard('2:38');
+});
+
 test('a resize keeps the card', async ({ phone, page }) => {
   const feed = await openFeed(phone, '100:5');
   await page.setViewportSize({ width: 360, height: 640 });

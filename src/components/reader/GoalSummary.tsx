@@ -2,7 +2,7 @@
 import { NotificationFeedbackType, notificationAsync } from 'expo-haptics';
 import { type ReactNode, useEffect, useState } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
-import { shallowEqual, useStore } from 'react-redux';
+import { useStore } from 'react-redux';
 
 import { useTranslator } from '../../i18n/TranslatorContext';
 import type { RootState } from '../../store/createAppStore';
@@ -49,13 +49,13 @@ function findMetGoalTitle(previousState: RootState, state: RootState): string | 
 function SummaryStrip({ goalTitle, onDismiss }: StripProps): ReactNode {
   const colors = useColors();
   const { t } = useTranslator();
-  const lockLine = useAppSelector(selectLockLine, shallowEqual);
+  const lockText = useAppSelector((state) => selectLockLine(state)?.text);
   const isPrayerUnmet = useAppSelector((state) => selectCurrentGoal(state)?.isMet === false);
   const { doneCount, goalCount } = useAppSelector(selectTodayProgress);
   const streakDayCount = useAppSelector((state) => selectStreak(state).current);
   const nextLockText = useNextLockText();
   const goalText = t('reader.summary.goal', { goal: goalTitle });
-  const headline = goalText + SEPARATOR + lockLine.text;
+  const headline = lockText ? goalText + SEPARATOR + lockText : goalText;
   const dayTexts = [
     ...(goalCount > 0 ? [t('reader.summary.today', { done: doneCount, total: goalCount })] : []),
     t('reader.summary.streak', { days: t('progress.dayCount', { count: streakDayCount }) }),

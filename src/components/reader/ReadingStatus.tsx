@@ -12,14 +12,15 @@ import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { MAX_CONTROL_FONT_SCALE, PillButton, type PillButtonProps } from './PillButton';
 import {
-  selectLockLine,
   selectProgressFraction,
+  selectStatusLine,
   selectTimeLeftText,
   selectTouchPrompt,
 } from './statusLine';
 import { usePositionShortcuts } from './usePositionShortcuts';
 
-const MAX_SHORTCUT_COUNT = 2;
+/** At a system font scale of 1. A narrower row shows only its first shortcut. */
+const MIN_WIDTH_FOR_TWO_SHORTCUTS = 390;
 /** Room for two lines of caption, so that no change of status resizes the page below. */
 const ROW_HEIGHT = { leftToRight: MIN_TOUCH_SIZE, rightToLeft: 54 };
 const BAR_HEIGHT = 3;
@@ -30,10 +31,7 @@ interface Props {
 }
 
 function StatusText(): ReactNode {
-  const line = useAppSelector(
-    (state) => selectTouchPrompt(state) ?? selectLockLine(state),
-    shallowEqual,
-  );
+  const line = useAppSelector(selectStatusLine, shallowEqual);
   const timeLeftText = useAppSelector(selectTimeLeftText);
   const textProps = {
     variant: 'caption',
@@ -76,15 +74,15 @@ function GoalBar(): ReactNode {
 
 export function ReadingStatus({ extraShortcut }: Props): ReactNode {
   const { isRightToLeft } = useTranslator();
-  const { fontScale } = useWindowDimensions();
+  const { fontScale, width } = useWindowDimensions();
   const hasGoal = useAppSelector((state) => selectProgressFraction(state) !== null);
   const hasPrompt = useAppSelector((state) => selectTouchPrompt(state) !== null);
+  const rowScale = Math.min(Math.max(fontScale, 1), MAX_CONTROL_FONT_SCALE);
+  const minHeight = (isRightToLeft ? ROW_HEIGHT.rightToLeft : ROW_HEIGHT.leftToRight) * rowScale;
+  const maxShortcutCount = width >= MIN_WIDTH_FOR_TWO_SHORTCUTS * rowScale ? 2 : 1;
   const shortcuts = usePositionShortcuts()
     .concat(extraShortcut ?? [])
-    .slice(0, hasPrompt ? 0 : MAX_SHORTCUT_COUNT);
-  const minHeight =
-    (isRightToLeft ? ROW_HEIGHT.rightToLeft : ROW_HEIGHT.leftToRight) *
-    Math.min(Math.max(fontScale, 1), MAX_CONTROL_FONT_SCALE);
+    .slice(0, hasPrompt ? 0 : maxShortcutCount);
 
   if (!hasGoal && shortcuts.length === 0) return null;
   return (

@@ -27,8 +27,11 @@ export function selectTimeLeftText(state: RootState): string | null {
   return t('reader.status.timeLeft', { time });
 }
 
-/** What is left to read, or the state of the apps once nothing is. */
-export function selectLockLine(state: RootState): StatusLine {
+/**
+ * What is left to read, or the state of the apps once nothing is. Null when no app was blocked,
+ * and until the shield has answered.
+ */
+export function selectLockLine(state: RootState): StatusLine | null {
   const { t } = selectTranslator(state);
   const timeLeftText = selectTimeLeftText(state);
   const ruleTitle = selectShownRuleBlock(state)?.title;
@@ -47,7 +50,7 @@ export function selectLockLine(state: RootState): StatusLine {
   if (canBlock && state.errors.bySource.shield) {
     return { icon: 'alert-circle-outline', color: 'accent', text: t('reader.status.shieldFailed') };
   }
-  return { icon: 'checkmark-circle-outline', color: 'accent', text: t('reader.status.done') };
+  return null;
 }
 
 /** The request for a touch. Null while the count is safe, and when no goal needs the time. */
@@ -62,6 +65,13 @@ export function selectTouchPrompt(state: RootState): StatusLine | null {
     return { icon: 'hand-left-outline', color: 'accent', text: t('reader.status.expiring') };
   }
   return null;
+}
+
+export function selectStatusLine(state: RootState): StatusLine {
+  const line = selectTouchPrompt(state) ?? selectLockLine(state);
+  if (line) return line;
+  const text = selectTranslator(state).t('reader.status.done');
+  return { icon: 'checkmark-circle-outline', color: 'accent', text };
 }
 
 /** From 0 to 1. Null when no lock is running and none was just met. */

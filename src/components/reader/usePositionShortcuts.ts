@@ -2,7 +2,7 @@
 import { useTranslator } from '../../i18n/TranslatorContext';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectCurrentGoal } from '../../store/lock/prayerSelectors';
-import { selectReturnAyah } from '../../store/reading/readingPositionSlice';
+import { isSameAyah, selectReturnAyah } from '../../store/reading/readingPositionSlice';
 import { jumpToAyah } from '../../store/reading/readingPositionThunks';
 import { selectShownRuleBlock } from '../../store/reading/readingSelectors';
 import { selectSurahName } from '../../store/surahs/surahsSlice';
@@ -20,6 +20,7 @@ export function usePositionShortcuts(): PillButtonProps[] {
   const unreadAyah = ruleBlock?.firstUnreadAyah;
   // After the prayer's minutes the status names the rule, which leaves room for one shortcut.
   const hasRoomForReturn = !unreadAyah || isPrayerUnmet;
+  const isReturnToRule = returnAyah && unreadAyah && isSameAyah(returnAyah, unreadAyah);
   const shortcuts: PillButtonProps[] = [];
 
   if (unreadAyah) {
@@ -29,7 +30,7 @@ export function usePositionShortcuts(): PillButtonProps[] {
       testID: 'unread-ayahs',
     });
   }
-  if (returnAyah && surahName && hasRoomForReturn) {
+  if (returnAyah && surahName && hasRoomForReturn && !isReturnToRule) {
     shortcuts.push({
       label: t('reader.returnTo', { surah: surahName, ayah: returnAyah.ayah }),
       onPress: () => dispatch(jumpToAyah(returnAyah)),

@@ -1,5 +1,5 @@
 // Keeps the player and the stored reading position equal, and ends the visit on leaving.
-import { useEffect, useLayoutEffect } from 'react';
+import { useLayoutEffect } from 'react';
 import { useStore } from 'react-redux';
 
 import type { ReadingMode } from '../../lock/types';
@@ -33,7 +33,8 @@ function useEndVisitOnLeaving(mode: ReadingMode): void {
     if (isFirstSinceLaunch) dispatch(endVisit());
   }, [dispatch, store]);
 
-  useEffect(
+  // A link can replace this screen. A passive cleanup would run after the new screen's jump.
+  useLayoutEffect(
     () => () => {
       const { routes, index } = navigation.getState();
       if (routes[index]?.name === OTHER_READER_ROUTE[mode]) return;

@@ -5,6 +5,8 @@ import { StyleSheet, View } from 'react-native';
 import { useTranslator } from '../../i18n/TranslatorContext';
 import { getAyahCount, SURAH_COUNT } from '../../quran/ayah';
 import { getSurahName } from '../../quran/surahs';
+import { useAppSelector } from '../../store/hooks';
+import { selectSurahName } from '../../store/surahs/surahsSlice';
 import { SPACING } from '../../theme/metrics';
 import { ContentFallback } from '../quran/ContentFallback';
 import { useSurahsQuery } from '../quran/quranQueries';
@@ -12,6 +14,9 @@ import { NumberedList, type NumberedRow } from '../ui/NumberedList';
 import { Text } from '../ui/Text';
 import { TextField } from '../ui/TextField';
 import { filterSurahs } from './surahFilter';
+
+/** The filter's placeholder shows this surah's name and number. */
+const EXAMPLE_SURAH = 36;
 
 interface Props {
   currentSurah: number | null;
@@ -22,8 +27,9 @@ interface Props {
 }
 
 export function SurahList({ currentSurah, header, renderAccessory, onSelect }: Props): ReactNode {
-  const { t, language } = useTranslator();
+  const { t, language, formatNumber } = useTranslator();
   const surahsQuery = useSurahsQuery();
+  const exampleName = useAppSelector((state) => selectSurahName(state, EXAMPLE_SURAH));
   // The text in the filter.
   const [filterText, setFilterText] = useState('');
   if (!surahsQuery.data) return <ContentFallback query={surahsQuery} />;
@@ -48,6 +54,7 @@ export function SurahList({ currentSurah, header, renderAccessory, onSelect }: P
       <View style={styles.header}>
         <TextField
           label={t('reader.surahFilter')}
+          placeholder={`${exampleName} · ${formatNumber(EXAMPLE_SURAH)}`}
           value={filterText}
           onChangeText={setFilterText}
           onSubmitEditing={selectBestMatch}

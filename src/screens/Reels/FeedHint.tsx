@@ -52,9 +52,10 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: SPACING.sm,
     marginHorizontal: SPACING.lg,
-    marginBottom: SPACING.xs,
+    marginBottom: SPACING.sm,
     borderRadius: RADII.pill,
     paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.xs,
   },
   text: { flex: 1 },
 });
