@@ -23,6 +23,11 @@ function tapWord(wordKey: string): Promise<void> {
   return pressElement(screen.getByTestId(`word-${wordKey}`, WITH_HIDDEN));
 }
 
+async function playToWord(wordKey: string): Promise<void> {
+  await pressElement('play-pause');
+  while (!screen.queryByTestId(`lit-word-${wordKey}`, WITH_HIDDEN)) await advanceTime(50);
+}
+
 async function toggleSetting(name: string): Promise<void> {
   await pressElement('tab-Settings');
   await pressElement(screen.getByText(name));
@@ -33,10 +38,9 @@ describe('the transliteration', () => {
   test('is highlighted in step with the Arabic', async () => {
     await openSilentReader('reels/112/4');
 
-    await tapWord('112:4:3');
+    await playToWord('112:4:3');
 
-    const testId = getHighlightedWord().props.testID.replace('lit-word', 'transliteration');
-    expect(screen.getByTestId(testId)).toHaveStyle({ color: ACCENT_COLOR });
+    expect(screen.getByTestId('transliteration-112:4:3')).toHaveStyle({ color: ACCENT_COLOR });
   });
 
   test.each(['ar', 'ur', 'fa'])('starts off in %s', async (language) => {
@@ -60,7 +64,7 @@ describe("the highlighted word's meaning", () => {
   test('is shown by default in English', async () => {
     await openSilentReader('reels/112/1');
 
-    await tapWord('112:1:2');
+    await playToWord('112:1:2');
 
     expect(screen.getByTestId('meaning')).toHaveTextContent('He');
   });
@@ -68,7 +72,7 @@ describe("the highlighted word's meaning", () => {
   test('is not shown by default in French', async () => {
     await openSilentReader('reels/112/1', { language: 'fr' });
 
-    await tapWord('112:1:2');
+    await playToWord('112:1:2');
 
     expect(screen.queryByTestId('meaning')).toBeNull();
   });
@@ -77,14 +81,26 @@ describe("the highlighted word's meaning", () => {
     await openSilentReader('reels/112/1', { language: 'fr' });
     await toggleSetting('En anglais, pour le mot surligné');
 
-    await tapWord('112:1:2');
+    await playToWord('112:1:2');
 
     expect(screen.getByTestId('meaning')).toHaveTextContent('He');
   });
 });
 
+test('no word stays highlighted after a silent jump', async () => {
+  await openSilentReader('reels/112/4');
+  await tapWord('112:4:2');
+  await pressElement('play-pause');
+  expect(getHighlightedWord()).toBeOnTheScreen();
+
+  await pressElement('previous-ayah');
+
+  expect(screen.queryByTestId(/^lit-/, WITH_HIDDEN)).toBeNull();
+});
+
 test.each(['reels/73/20', 'mushaf/575'])('a highlight at /%s mounts no view', async (path) => {
-  const listViews = () => screen.UNSAFE_root.findAll((view) => typeof view.type === 'string');
+  const listViews = () =>
+    screen.getByTestId(/^screen-/).findAll((view) => typeof view.type === 'string');
   await openSilentReader(path);
   await tapWord('73:20:1');
   const viewsBefore = new Set(listViews());
@@ -93,7 +109,8 @@ test.each(['reels/73/20', 'mushaf/575'])('a highlight at /%s mounts no view', as
   await advanceTime(5000);
 
   expect(getHighlightedWord().props.testID).not.toBe(testIdBefore);
-  expect(listViews().filter((view) => !viewsBefore.has(view)).length).toBe(0);
+  const newViews = listViews().filter((view) => !viewsBefore.has(view));
+  expect(newViews.map(({ type }) => type)).toEqual([]);
 });
 
 describe('with a raised text size', () => {

@@ -61,12 +61,22 @@ describe.each(['reels', 'mushaf'])('in the reader at /%s', (path) => {
     },
   );
 
+  test('Acceptance 5 with the sound off: three untouched minutes of Play count as one', async () => {
+    await pressElement('sound-switch');
+    await pressElement('play-pause');
+
+    await advanceTime(3 * MINUTE_MS);
+
+    expect(screen.getByTestId('time-left')).toHaveTextContent('3:59 left');
+    expect(screen.getByTestId('play-pause')).toHaveAccessibleName('Play');
+  });
+
   test('the tap after a waking tap plays', async () => {
     await advanceTime(62_000);
     await startTouch(getWord('1:1:2'));
 
     await startTouch(getWord('1:1:2'));
-    fireEvent.press(getWord('1:1:2'));
+    await pressElement(getWord('1:1:2'));
 
     expect(screen.getByTestId('play-pause')).toHaveAccessibleName('Pause');
   });
