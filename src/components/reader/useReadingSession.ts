@@ -1,6 +1,5 @@
 // Counts reading time for a reader, and keeps the screen awake meanwhile.
-import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
-import { useEffect, useId, useMemo, useRef } from 'react';
+import { useEffect, useMemo, useRef } from 'react';
 import { useStore } from 'react-redux';
 
 import type { VisibleAyah } from '../../lock/reading/ayahDwell';
@@ -12,6 +11,7 @@ import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectReadingStatus } from '../../store/lock/lockSlice';
 import { type ReadingHandle, startReading } from '../../store/reading/readingThunks';
 import { usePlayer, usePlayerState } from '../player/PlayerContext';
+import { useKeepAwakeWhile } from '../ui/useKeepAwakeWhile';
 import type { ReaderActions } from './ReaderContext';
 
 interface ReadingSession {
@@ -28,21 +28,11 @@ function selectIsAwaitingTouch(state: RootState): boolean {
   return ['expiring', 'idle'].includes(selectReadingStatus(state));
 }
 
-/** A device that refuses a wake lock can still be read on. */
-function ignoreRejection(): void {}
-
 /** A wait for audio earns no time, but the screen must not lock during it. */
 function useKeepAwakeWhileReading(): void {
-  const tag = useId();
   const isCounting = useAppSelector(selectIsCounting);
   const isPlayerActive = usePlayerState(isPlaybackActive);
-  const isReading = isCounting || isPlayerActive;
-
-  useEffect(() => {
-    if (!isReading) return;
-    activateKeepAwakeAsync(tag).catch(ignoreRejection);
-    return () => void deactivateKeepAwake(tag).catch(ignoreRejection);
-  }, [isReading, tag]);
+  useKeepAwakeWhile(isCounting || isPlayerActive);
 }
 
 function usePauseSilentPlaybackWhenIdle(): void {
