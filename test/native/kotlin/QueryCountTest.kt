@@ -9,6 +9,8 @@ import kotlin.random.Random
 private const val MINDFUL_QUERIES_PER_HOUR = 4_800
 
 private const val SEED_COUNT = 20
+
+/** The mean is 72 s, as for app sessions in Böhmer et al., MobileHCI 2011. */
 private val ORDINARY_APP_VISIT_MS = 15 * SECOND_MS..130 * SECOND_MS
 private val SHORT_APP_VISIT_MS = 5 * SECOND_MS..55 * SECOND_MS
 private val LAUNCHER_VISIT_MS = 2 * SECOND_MS..6 * SECOND_MS
