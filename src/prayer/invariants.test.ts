@@ -82,6 +82,14 @@ test.each<Site>([
   expect(findViolations(place, '2027-01-01', 365)).toEqual([]);
 });
 
+test.each(METHOD_IDS)(
+  '%s is valid and ordered all year at the edge of the midnight sun',
+  (method) => {
+    const site = { lat: 66.5, lng: 25.7, timeZone: 'Europe/Helsinki' };
+    expect(findViolations({ ...site, method, asrSchool: 'hanafi' }, '2027-01-01', 365)).toEqual([]);
+  },
+);
+
 describeWithSharedData('places where the defaults of adhan fail', () => {
   const readSites = () =>
     readSharedJson<(Site & { dates: string[] })[]>('prayer/awkward-places.json');

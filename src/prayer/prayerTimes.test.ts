@@ -21,6 +21,7 @@ const ZURICH = createPlace(47.3769, 8.5417, 'Europe/Zurich');
 const REYKJAVIK = createPlace(64.1466, -21.9426, 'Atlantic/Reykjavik');
 const ATYRAU = createPlace(47.1167, 51.8833, 'Asia/Atyrau');
 const PARIS = createPlace(48.8534, 2.3488, 'Europe/Paris');
+const PUERTO_DESEADO = createPlace(-47.7503, -65.8938, 'America/Argentina/Rio_Gallegos');
 const USHUAIA = createPlace(-54.8019, -68.303, 'America/Argentina/Ushuaia');
 
 function listEstimatedPrayers(date: string, place: Place): Prayer[] {
@@ -70,7 +71,10 @@ test.each([
   parameters.highLatitudeRule = HighLatitudeRule.TwilightAngle;
   const coordinates = new Coordinates(place.lat, place.lng);
   const { fajr, isha } = new AdhanTimes(coordinates, toLocalNoon(date), parameters);
-  expect(prayerTimesOn(date, place)).toMatchObject({ fajr: startOfMinute(fajr).getTime(), isha: startOfMinute(isha).getTime() });
+  expect(prayerTimesOn(date, place)).toMatchObject({
+    fajr: startOfMinute(fajr).getTime(),
+    isha: startOfMinute(isha).getTime(),
+  });
 });
 
 test('the Hanafi school delays Asr only', () => {
@@ -124,6 +128,12 @@ describe('estimated times', () => {
       ['fajr', 'maghrib', 'isha'],
     ],
     ['Zurich with a 20° Fajr', '2027-06-21', { ...ZURICH, method: 'Singapore' }, ['fajr']],
+    [
+      'Puerto Deseado with a 20° Fajr',
+      '2027-12-21',
+      { ...PUERTO_DESEADO, method: 'Singapore' },
+      ['fajr'],
+    ],
     ['Atyrau in June', '2027-06-21', ATYRAU, []],
     [
       "Atyrau with Kazakhstan's rule",
