@@ -1,6 +1,7 @@
 // Changes the location, and how its prayer times are calculated.
 import { getDistanceKm } from '../../places/distance';
 import { isKnownTimeZone } from '../../prayer/calendar';
+import { listCountryMethods } from '../../prayer/methods';
 import type { Location, MethodChoice, Prayer } from '../../prayer/types';
 import type { AppThunk } from '../createAppStore';
 import { updatePreferences } from '../preferences/preferencesSlice';
@@ -27,12 +28,15 @@ export function chooseLocation({
       previousLocation !== null &&
       getDistanceKm(previousLocation, location) > MAX_SAME_MOSQUE_DISTANCE_KM &&
       Object.values(adjustmentMinutes).some((minutes) => minutes !== 0);
+    // A country with no method suggests the default on arrival, in place of the last country's.
+    const isSuggestionPending =
+      listCountryMethods(countryCode).length > 0 || countryCode !== previousLocation?.countryCode;
 
     dispatch(
       updatePreferences({
         location,
         calculation: areAdjustmentsCleared ? methodChoice : calculation,
-        isSuggestionPending: true,
+        isSuggestionPending,
       }),
     );
     return { areAdjustmentsCleared };
