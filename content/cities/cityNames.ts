@@ -25,7 +25,12 @@ const GENERATED_NAME = /^([A-Z]+|[a-z][^A-Z]*)$/;
 /** Names from Wikipedia's titles end in their state, after an Arabic comma. */
 const DISAMBIGUATION_SUFFIX = /\s*،.*/;
 const APP_SCRIPTS = /[\p{sc=Latin}\p{sc=Arabic}\p{sc=Cyrillic}\p{sc=Devanagari}\p{sc=Bengali}]/u;
-const SAINT_PREFIX = /^(?:St\.? |Saint[ -])/;
+/** First words that people type in either form. */
+const ABBREVIATED_PREFIXES = [
+  { pattern: /^(?:St\.? |Saint[ -])/, forms: ['St ', 'Saint '] },
+  { pattern: /^Fort /, forms: ['Ft '] },
+  { pattern: /^Mount /, forms: ['Mt '] },
+];
 
 /**
  * The letters that a country's people type, by CLDR's script code, where they are not just that
@@ -69,8 +74,10 @@ function listAlternateNames(city: SourceCity): string[] {
 }
 
 export function createCityNames(city: SourceCity): CityName[] {
-  const saintForms = ['St ', 'Saint '].map((prefix) => city.name.replace(SAINT_PREFIX, prefix));
-  const primaryNames = [city.name, ...city.primaryNames, ...saintForms];
+  const prefixVariants = ABBREVIATED_PREFIXES.flatMap(({ pattern, forms }) =>
+    forms.map((form) => city.name.replace(pattern, form)),
+  );
+  const primaryNames = [city.name, ...city.primaryNames, ...prefixVariants];
   const spellingsByKey = new Map<string, string[]>();
   for (const name of new Set([...primaryNames, ...listAlternateNames(city)])) {
     const searchKey = createSearchKey(name);

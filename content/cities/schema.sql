@@ -16,7 +16,7 @@ CREATE TABLE regions (
   icu_time_zone TEXT NOT NULL
 );
 
--- What may follow a city's name in a query. area_code is a country_code or a region_code.
+-- What may stand beside a city's name in a query. area_code is a country_code or a region_code.
 CREATE TABLE area_names (
   search_key TEXT NOT NULL,
   area_code TEXT NOT NULL,

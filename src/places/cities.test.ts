@@ -26,6 +26,7 @@ test.each([
   ['lon', 'London', 'Europe/London'],
   ['ka', 'Karachi', 'Asia/Karachi'],
   ['San Fr', 'San Francisco', 'America/Los_Angeles'],
+  ['Ft. Worth', 'Ft Worth', 'America/Chicago'],
   ['Saint Albans', 'Saint Albans', 'Europe/London'],
 ])('"%s" finds %s first', async (query, city, timeZone) => {
   expect(await findFirstCity(query)).toMatchObject({ city, timeZone });
@@ -76,6 +77,9 @@ describe('a qualifier', () => {
     ['Salem MA', 'Salem', 'Massachusetts'],
     ['Charleston West Virginia', 'Charleston', 'West Virginia'],
     ['Paris (Texas)', 'Paris', 'Texas'],
+    ['Pakistan Lahore', 'Lahore', 'Punjab'],
+    ['New York, Albany', 'Albany', 'New York'],
+    ['السعودية الرياض', 'الرياض', 'Riyadh Region'],
     ['Hyderabad, Pak', 'Hyderabad', 'Sindh'],
     ['Tripoli Liban', 'Tripoli', expect.stringContaining('No')],
     ['طرابلس، لبنان', 'طرابلس', expect.stringContaining('No')],

@@ -4,8 +4,17 @@ import type { Coordinates, Location } from '../prayer/types';
 import type { Database } from '../sqlite/database';
 import { decodeSpellings } from './cityEncoding';
 import { type City, type NameMatch, queryCitiesByName, queryNearestTown } from './cityQueries';
-import { countCoveredWords, findQualifiers } from './qualifiers';
+import { countCoveredWords, findQualifiers, type Qualifier } from './qualifiers';
 import { createSearchKey } from './searchKey';
+
+interface Search {
+  database: Database;
+  /** The search key of each word of the query. */
+  words: string[];
+  allQualifiers: Qualifier[];
+  language: Language;
+  signal?: AbortSignal;
+}
 
 interface Candidate {
   match: NameMatch;
@@ -26,14 +35,13 @@ const DEVICE_ZONE_RADIUS_KM = 100;
 /** A small radius reads few rows, so it is tried first. The last one covers the Earth. */
 const SEARCH_RADII_KM = [50, 500, 30_000];
 
-/** Reads `words` as a name followed by qualifiers, from the longest name to the shortest. */
-async function findCandidates(
-  database: Database,
-  words: string[],
-  language: Language,
-  signal?: AbortSignal,
-): Promise<Candidate[]> {
-  const allQualifiers = await findQualifiers(database, words);
+function isInArea({ regionCode, countryCode }: NameMatch, { areaCode }: Qualifier): boolean {
+  return areaCode === regionCode || areaCode === countryCode;
+}
+
+/** Reads the words as a name followed by qualifiers, from the longest name to the shortest. */
+async function matchLeadingName(search: Search): Promise<Candidate[]> {
+  const { database, words, allQualifiers, language, signal } = search;
   const candidates: Candidate[] = [];
 
   for (let nameWordCount = words.length; nameWordCount > 0 && !signal?.aborted; nameWordCount--) {
@@ -54,9 +62,7 @@ async function findCandidates(
     });
     for (const match of matches) {
       const areaWordCount = countCoveredWords(
-        qualifiers.filter(({ areaCode }) =>
-          [match.regionCode, match.countryCode].includes(areaCode),
-        ),
+        qualifiers.filter((qualifier) => isInArea(match, qualifier)),
       );
       if (isFirstMatch || areaWordCount > 0) {
         candidates.push({ match, matchedWordCount: nameWordCount + areaWordCount });
@@ -64,6 +70,26 @@ async function findCandidates(
     }
   }
   return candidates;
+}
+
+/** Reads the words as an area followed by the whole name of its city, as in "Pakistan Lahore". */
+async function matchTrailingName(search: Search): Promise<Candidate[]> {
+  const { database, words, allQualifiers, language, signal } = search;
+  const areas = allQualifiers.filter(
+    ({ startIndex, endIndex }) => startIndex === 0 && endIndex < words.length,
+  );
+  if (areas.length === 0 || signal?.aborted) return [];
+
+  const nameStartIndex = Math.max(...areas.map(({ endIndex }) => endIndex));
+  const matches = await queryCitiesByName(database, {
+    searchKey: words.slice(nameStartIndex).join(''),
+    isPrefix: false,
+    language,
+    maxCityCount: MAX_CANDIDATE_COUNT,
+  });
+  return matches
+    .filter((match) => areas.some((area) => isInArea(match, area)))
+    .map((match) => ({ match, matchedWordCount: words.length }));
 }
 
 function countCommonLetters(first: string, second: string): number {
@@ -83,8 +109,8 @@ function selectSpelling({ city, spellings, searchKey }: NameMatch, query: string
 }
 
 /**
- * Finds cities by a prefix of any of their names, and names each as it was typed. Words after the
- * name rank the results by region and country, and never remove one. Returns no cities for a
+ * Finds cities by a prefix of any of their names, and names each as it was typed. The other
+ * words rank the results by region and country, and never remove one. Returns no cities for a
  * `query` over `MAX_QUERY_LENGTH`. Once `signal` is aborted, it starts no further SQL query.
  */
 export async function searchCities(
@@ -94,13 +120,11 @@ export async function searchCities(
   signal?: AbortSignal,
 ): Promise<City[]> {
   if (query.length > MAX_QUERY_LENGTH || signal?.aborted) return [];
-  const words = query.split(WORD_SEPARATORS).map(createSearchKey).filter(Boolean);
-  const candidates = await findCandidates(
-    database,
-    words.slice(0, MAX_WORD_COUNT),
-    language,
-    signal,
-  );
+  const allWords = query.split(WORD_SEPARATORS).map(createSearchKey).filter(Boolean);
+  const words = allWords.slice(0, MAX_WORD_COUNT);
+  const allQualifiers = await findQualifiers(database, words);
+  const search = { database, words, allQualifiers, language, signal };
+  const candidates = [...(await matchLeadingName(search)), ...(await matchTrailingName(search))];
   candidates.sort(
     (first, second) =>
       second.matchedWordCount - first.matchedWordCount || second.match.score - first.match.score,

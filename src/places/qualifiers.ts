@@ -1,4 +1,4 @@
-// Recognises the regions and countries that follow a city's name, as in "Portland, Maine, USA".
+// Recognises the regions and countries beside a city's name, as in "Portland, Maine, USA".
 import type { Database } from '../sqlite/database';
 import { getPrefixRange } from './searchKey';
 
@@ -32,12 +32,12 @@ function matchAreaName(words: string[], startIndex: number, area: AreaName): Qua
   return [{ areaCode, startIndex, endIndex: words.length, isComplete: false }];
 }
 
-/** `words` are search keys. The first is never a qualifier, because it belongs to the city. */
+/** `words` are search keys. A single word is never a qualifier, because it names the city. */
 export async function findQualifiers(database: Database, words: string[]): Promise<Qualifier[]> {
   const starts = words
     .map((word, index) => ({ word, index }))
-    .filter(({ word, index }) => index > 0 && word.length >= MIN_WORD_LENGTH);
-  if (starts.length === 0) return [];
+    .filter(({ word }) => word.length >= MIN_WORD_LENGTH);
+  if (words.length === 1 || starts.length === 0) return [];
 
   const conditions = starts.map(() => 'search_key BETWEEN ? AND ?').join(' OR ');
   const areaNames = await database.getAllAsync<AreaName>(
