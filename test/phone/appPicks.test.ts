@@ -2,14 +2,7 @@
 import { screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
-import {
-  APPLE_PRODUCT,
-  APPLE_PURCHASE,
-  ACTIVE_SUBSCRIPTION,
-  GOOGLE_PRODUCT,
-  GOOGLE_PURCHASE,
-} from '../support/iapFixtures';
-import { emitPurchase, iapNativeModule } from '../support/iapNativeModule';
+import { createIapStore } from '../support/iapStore';
 import { createApps } from '../support/lockFixtures';
 import {
   countListedApps,
@@ -23,14 +16,11 @@ import { launchOnboardedApp, openLink, performAction, pressElement } from './sup
 const isIos = Platform.OS === 'ios';
 const SOCIAL_CATEGORY = { token: 'category:Social', label: '' };
 
-function confirmPurchase(): Promise<void> {
-  iapNativeModule.getActiveSubscriptions.mockResolvedValue([ACTIVE_SUBSCRIPTION]);
-  return performAction(() => emitPurchase(isIos ? APPLE_PURCHASE : GOOGLE_PURCHASE));
-}
+let store: ReturnType<typeof createIapStore>;
 
 async function subscribeToPremium(): Promise<void> {
   await pressButton('Subscribe');
-  await confirmPurchase();
+  await performAction(store.completePurchase);
 }
 
 async function checkApps(...names: string[]): Promise<void> {
@@ -38,7 +28,7 @@ async function checkApps(...names: string[]): Promise<void> {
 }
 
 beforeEach(() => {
-  iapNativeModule.fetchProducts.mockResolvedValue([isIos ? APPLE_PRODUCT : GOOGLE_PRODUCT]);
+  store = createIapStore();
 });
 
 describe('with one app blocked,', () => {
@@ -66,8 +56,8 @@ describe('with one app blocked,', () => {
     test('is completed by a purchase that succeeds after the user has left', async () => {
       await pressButton('Subscribe');
       await pressButton('Back');
-      await pressElement('tab-Home');
-      await confirmPurchase();
+      await openLink('rules');
+      await performAction(store.completePurchase);
 
       expect(getPlanTokens()).toHaveLength(4);
     });

@@ -2,6 +2,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createApps, createRule } from '../support/lockFixtures';
+import { PREMIUM } from '../support/TestPhone';
 import { countListedApps, getPlanTokens, pickApps, pressButton } from './support/blockedApps';
 import {
   advanceTime,
@@ -13,7 +14,6 @@ import {
   unmountApp,
 } from './support/phoneDriver';
 
-const PREMIUM = { premium: true, expiresAt: null, status: 'active' };
 const LAPSED = { premium: false, expiresAt: null, status: 'lapsed' };
 
 async function openBlockedApps(seed): Promise<void> {

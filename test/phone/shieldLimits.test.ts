@@ -3,6 +3,7 @@ import { screen, within } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
 import { createApps, createIosToken, createRule } from '../support/lockFixtures';
+import { PREMIUM } from '../support/TestPhone';
 import { getPlanTokens, pickApps, pressButton, skipOnboardingUntil } from './support/blockedApps';
 import {
   getBlockScreen,
@@ -13,7 +14,6 @@ import {
 } from './support/phoneDriver';
 import { reissuedTokens, shield, shieldModule } from './support/shieldModule';
 
-const PREMIUM = { premium: true, expiresAt: null, status: 'active' };
 const SOCIAL_CATEGORY = { token: 'category:Social', label: '' };
 const [describeIos, describeAndroid] =
   Platform.OS === 'ios' ? [describe, describe.skip] : [describe.skip, describe];
