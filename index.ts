@@ -9,7 +9,7 @@ import { excludeFromBackup } from './modules/backup';
 import { AppLabel, nativeShield } from './modules/shield';
 import { App } from './src/App';
 import { SystemTimeInput } from './src/components/time/SystemTimeInput';
-import { createContentOpener } from './src/quran/contentOpener';
+import { createContentOpener, createNotesOpener } from './src/quran/contentOpener';
 import { createSystemClock } from './src/services/clock';
 import { createDeviceLocator } from './src/services/deviceLocator';
 import { createExpoAudioPlayer } from './src/services/expoAudioPlayer';
@@ -37,6 +37,7 @@ const services: Services = {
   preferenceStorage: AsyncStorage,
   ...createUserDatabaseFile(),
   getContentDatabase: createContentOpener(CONTENT_ASSET, excludeFromBackup),
+  getNotesDatabase: createNotesOpener(CONTENT_ASSET, excludeFromBackup),
   AppLabel,
   TimeInput: SystemTimeInput,
 };

@@ -3,5 +3,6 @@ import type { ContentAsset } from '../src/quran/contentOpener';
 
 export const CONTENT_ASSET: ContentAsset = {
   assetId: require('./generated/content.db'),
+  notesAssetId: require('./generated/notes.db'),
   version: require('./generated/version.json'),
 };

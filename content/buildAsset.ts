@@ -6,7 +6,7 @@ import path from 'node:path';
 import { computeInputHash } from './inputHash';
 import { MediaError } from './mediaFiles';
 import { type Content, readContent } from './readContent';
-import { serializeContent } from './serializeContent';
+import { serializeContent, serializeNotes } from './serializeContent';
 
 const VERSION_LENGTH = 12;
 
@@ -29,15 +29,21 @@ function getMediaDirectory(): string | null {
   return mediaDirectory;
 }
 
+function writeDatabase(filePath: string, bytes: Uint8Array): void {
+  writeFileSync(filePath, bytes);
+  console.log(`Built ${path.relative('.', filePath)} (${(bytes.length / 1e6).toFixed(1)} MB).`);
+}
+
 async function writeAsset({ scriptDirectory, transformContent }: BuildOptions): Promise<void> {
   const outputDirectory = path.join(scriptDirectory, 'generated');
   const databasePath = path.join(outputDirectory, 'content.db');
+  const notesPath = path.join(outputDirectory, 'notes.db');
   const versionPath = path.join(outputDirectory, 'version.json');
   const inputHashPath = path.join(outputDirectory, 'inputs.sha256');
 
   const mediaDirectory = getMediaDirectory();
   const inputHash = computeInputHash(scriptDirectory, mediaDirectory);
-  const hasOutput = [databasePath, versionPath, inputHashPath].every(existsSync);
+  const hasOutput = [databasePath, notesPath, versionPath, inputHashPath].every(existsSync);
   if (hasOutput && readFileSync(inputHashPath, 'utf8') === inputHash) {
     console.log(`${path.relative('.', databasePath)} is up to date.`);
     return;
@@ -45,15 +51,16 @@ async function writeAsset({ scriptDirectory, transformContent }: BuildOptions): 
 
   const content = await readContent(mediaDirectory);
   const bytes = await serializeContent(transformContent?.(content) ?? content);
-  const version = createHash('sha256').update(bytes).digest('hex').slice(0, VERSION_LENGTH);
+  const notesBytes = await serializeNotes(content);
+  const hash = createHash('sha256').update(bytes).update(notesBytes).digest('hex');
 
   // The hash is removed first and written last, so an interrupted build is never skipped.
   rmSync(inputHashPath, { force: true });
   mkdirSync(outputDirectory, { recursive: true });
-  writeFileSync(databasePath, bytes);
-  writeFileSync(versionPath, JSON.stringify(version));
+  writeDatabase(databasePath, bytes);
+  writeDatabase(notesPath, notesBytes);
+  writeFileSync(versionPath, JSON.stringify(hash.slice(0, VERSION_LENGTH)));
   writeFileSync(inputHashPath, inputHash);
-  console.log(`Built ${path.relative('.', databasePath)} (${(bytes.length / 1e6).toFixed(1)} MB).`);
 }
 
 /** Prints an error in the publisher's media and sets the exit code to 1. */

@@ -1,4 +1,4 @@
-// Writes the content into a read-only SQLite file.
+// Writes the content into read-only SQLite files.
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import initSqlJs, { type Database, type SqlValue } from 'sql.js';
@@ -7,7 +7,7 @@ import { createCityTables } from './cities/cityTables';
 import { createQuranTables } from './quran/quranTables';
 import type { Content } from './readContent';
 import { createRecitationTables } from './recitations/recitationTables';
-import { createTranslationTables } from './translations/translationTables';
+import { createNotesTables, createTranslationTables } from './translations/translationTables';
 
 /** An import copies the file page by page, so large pages make it faster. */
 const PAGE_BYTE_COUNT = 32768;
@@ -24,21 +24,29 @@ function insertRows(database: Database, table: string, rows: SqlValue[][]): void
   statement.free();
 }
 
-export async function serializeContent(content: Content): Promise<Uint8Array> {
-  const tables = {
-    ...createQuranTables(content),
-    ...createTranslationTables(content),
-    ...createRecitationTables(content),
-    ...createCityTables(content),
-  };
-
+async function serializeTables(schemaPaths: string[], tables: Tables): Promise<Uint8Array> {
   const database = new (await initSqlJs()).Database();
   database.exec(`PRAGMA page_size = ${PAGE_BYTE_COUNT}`);
-  for (const directory of SCHEMA_DIRECTORIES) {
-    database.exec(readFileSync(path.join(__dirname, directory, 'schema.sql'), 'utf8'));
+  for (const schemaPath of schemaPaths) {
+    database.exec(readFileSync(path.join(__dirname, schemaPath), 'utf8'));
   }
   database.exec('BEGIN');
   Object.entries(tables).forEach(([table, rows]) => insertRows(database, table, rows));
   database.exec('COMMIT; VACUUM');
   return database.export();
+}
+
+export function serializeContent(content: Content): Promise<Uint8Array> {
+  const schemaPaths = SCHEMA_DIRECTORIES.map((directory) => `${directory}/schema.sql`);
+  return serializeTables(schemaPaths, {
+    ...createQuranTables(content),
+    ...createTranslationTables(content),
+    ...createRecitationTables(content),
+    ...createCityTables(content),
+  });
+}
+
+/** The translations' notes have a file of their own, so that the first launch does not import them. */
+export function serializeNotes(content: Content): Promise<Uint8Array> {
+  return serializeTables(['translations/notesSchema.sql'], createNotesTables(content));
 }

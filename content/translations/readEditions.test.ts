@@ -4,34 +4,38 @@ import { getAyahAtIndex, getAyahIndex, parseAyahKey } from '../../src/quran/ayah
 import { getAyahs, getNotes } from '../../src/quran/ayahText';
 import { formatEditionCredit } from '../../src/quran/credits';
 import { parseTranslation } from '../../src/quran/translationText';
-import { openContentDatabase } from '../../test/support/contentDatabase';
+import type { Database } from '../../src/sqlite/database';
+import { openContentDatabase, openNotesDatabase } from '../../test/support/contentDatabase';
 import { describeWithSharedData, getSharedPath } from '../../test/support/sharedData';
+import type { Tables } from '../serializeContent';
 import type { Edition } from './edition';
 import { readEditions } from './readEditions';
-import { createTranslationTables } from './translationTables';
+import { createNotesTables, createTranslationTables } from './translationTables';
 
 let editions: Edition[];
 let reportLines: string[];
 
-/** Replaces the translations in the test's copy of the content database. */
+async function replaceRows(database: Database, tables: Tables): Promise<void> {
+  for (const [table, rows] of Object.entries(tables)) {
+    await database.execAsync(`DELETE FROM ${table}`);
+    if (rows.length === 0) continue;
+    const columns = rows[0].map((_value, index) => `value ->> ${index}`);
+    await database.runAsync(`INSERT INTO ${table} SELECT ${columns} FROM json_each(?)`, [
+      JSON.stringify(rows),
+    ]);
+  }
+}
+
+/** Replaces the translations and their notes in the test's copies of the databases. */
 async function loadEditions(mediaDirectory: string | null): Promise<void> {
   const log = jest.spyOn(console, 'log').mockImplementation(() => {});
   editions = readEditions(mediaDirectory);
   reportLines = log.mock.calls.flat();
   log.mockRestore();
 
-  const database = await openContentDatabase();
-  const testedEditions = editions.filter(({ language }) => /bn|de|en|fr|id|pt/.test(language));
-  for (const [table, rows] of Object.entries(
-    createTranslationTables({ editions: testedEditions }),
-  )) {
-    const columns = rows[0]?.map((_value, index) => `value ->> ${index}`);
-    await database.execAsync(`DELETE FROM ${table}`);
-    if (!columns) continue;
-    await database.runAsync(`INSERT INTO ${table} SELECT ${columns} FROM json_each(?)`, [
-      JSON.stringify(rows),
-    ]);
-  }
+  const content = { editions: editions.filter(({ language }) => /bn|de|en|id|pt/.test(language)) };
+  await replaceRows(await openContentDatabase(), createTranslationTables(content));
+  await replaceRows(await openNotesDatabase(), createNotesTables(content));
 }
 
 async function getTranslation(language: Language, key: string) {
@@ -102,7 +106,7 @@ describeWithSharedData("QuranEnc's editions", () => {
   test("an ayah's notes have the numbers of its marks", async () => {
     const { id, parts } = await getTranslation('en', '1:1');
 
-    const notes = await getNotes(await openContentDatabase(), id);
+    const notes = await getNotes(await openNotesDatabase(), id);
 
     expect(parts.map((part) => part.noteNumber)).toEqual([2, 3, null]);
     expect(notes.map((note) => note.noteNumber)).toEqual([2, 3]);

@@ -10,11 +10,6 @@ CREATE TABLE editions (
 
 CREATE TABLE translations (
   id INTEGER PRIMARY KEY, -- editions.first_translation_id + ayah_index
-  text TEXT NOT NULL
-);
-
--- A table of its own, so that reading an ayah loads none of its notes.
-CREATE TABLE notes (
-  translation_id INTEGER PRIMARY KEY,
-  text TEXT NOT NULL
+  text TEXT NOT NULL,
+  has_notes INTEGER NOT NULL
 );

@@ -2,6 +2,11 @@
 import { TOTAL_AYAH_COUNT } from '../../src/quran/ayah';
 import type { Content } from '../readContent';
 import type { Tables } from '../serializeContent';
+import type { TranslatedAyah } from './edition';
+
+function hasNotes({ notes }: TranslatedAyah): boolean {
+  return notes.trim() !== '';
+}
 
 export function createTranslationTables({ editions }: Pick<Content, 'editions'>): Tables {
   for (const { language, ayahs } of editions) {
@@ -22,7 +27,11 @@ export function createTranslationTables({ editions }: Pick<Content, 'editions'>)
       Number(edition.isPackaged),
       index * TOTAL_AYAH_COUNT,
     ]),
-    translations: ayahs.map(({ text }, id) => [id, text]),
-    notes: ayahs.flatMap(({ notes }, id) => (notes.trim() ? [[id, notes]] : [])),
+    translations: ayahs.map((ayah, id) => [id, ayah.text, Number(hasNotes(ayah))]),
   };
+}
+
+export function createNotesTables({ editions }: Pick<Content, 'editions'>): Tables {
+  const ayahs = editions.flatMap((edition) => edition.ayahs);
+  return { notes: ayahs.flatMap((ayah, id) => (hasNotes(ayah) ? [[id, ayah.notes]] : [])) };
 }

@@ -3,7 +3,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Platform } from 'react-native';
 
 import { SystemTimeInput } from '../../src/components/time/SystemTimeInput';
-import { createContentOpener } from '../../src/quran/contentOpener';
+import { createContentOpener, createNotesOpener } from '../../src/quran/contentOpener';
 import type { Notifier } from '../../src/services/notifier';
 import type { Services } from '../../src/services/services';
 import { DEV_CONTENT_ASSET } from '../content/asset';
@@ -36,6 +36,7 @@ export function createDevServices(
     },
     // SQLite's web worker initialises twice if its first two opens are concurrent.
     getContentDatabase: () => databaseFile.getConnection().then(openContentDatabase),
+    getNotesDatabase: createNotesOpener(DEV_CONTENT_ASSET),
     AppLabel,
     TimeInput: Platform.OS === 'web' ? BrowserTimeInput : SystemTimeInput,
   };

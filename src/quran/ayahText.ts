@@ -54,8 +54,7 @@ interface AyahRow extends EditionCredit {
 
 const AYAHS_SQL = `
   SELECT ayah_index AS ayahIndex, words, transliterations, meanings,
-    id AS translationId, text, language, translator, source, version,
-    EXISTS (SELECT 1 FROM notes WHERE translation_id = id) AS hasNotes
+    id AS translationId, text, has_notes AS hasNotes, language, translator, source, version
   FROM editions
   JOIN ayahs ON ayah_index BETWEEN ? AND ?
   JOIN translations ON translations.id = editions.first_translation_id + ayah_index
@@ -110,8 +109,11 @@ export async function getAyahs(
 }
 
 /** Returns the paragraphs of a translation's notes. */
-export async function getNotes(database: Database, translationId: number): Promise<NumberedText[]> {
-  const row = await database.getFirstAsync<{ text: string }>(
+export async function getNotes(
+  notesDatabase: Database,
+  translationId: number,
+): Promise<NumberedText[]> {
+  const row = await notesDatabase.getFirstAsync<{ text: string }>(
     'SELECT text FROM notes WHERE translation_id = ?',
     [translationId],
   );

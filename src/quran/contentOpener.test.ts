@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
-import { readContentBytes } from '../../test/support/contentDatabase';
+import { readContentBytes, readNotesBytes } from '../../test/support/contentDatabase';
 import {
   assetFiles,
   databaseFiles,
@@ -8,7 +8,7 @@ import {
   disk,
   importDatabaseFromAssetAsync,
 } from '../../test/support/sqliteFiles';
-import { createContentOpener } from './contentOpener';
+import { createContentOpener, createNotesOpener } from './contentOpener';
 import { getSurahs } from './surahs';
 
 jest.mock('expo-sqlite', () => jest.requireActual('../../test/support/sqliteFiles'));
@@ -16,8 +16,8 @@ jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
 
-const ASSET = { assetId: 1, version: 'first' };
-const UPDATED_ASSET = { assetId: 1, version: 'second' };
+const ASSET = { assetId: 1, notesAssetId: 2, version: 'first' };
+const UPDATED_ASSET = { assetId: 1, notesAssetId: 2, version: 'second' };
 
 /** Resolves once the import has begun. It never finishes, as if the process were killed. */
 function startUnfinishedImport(asset): Promise<void> {
@@ -29,6 +29,7 @@ function startUnfinishedImport(asset): Promise<void> {
 
 beforeAll(() => {
   assetFiles.set(ASSET.assetId, readContentBytes());
+  assetFiles.set(ASSET.notesAssetId, readNotesBytes());
 });
 
 beforeEach(async () => {
@@ -129,4 +130,35 @@ test('a failed import is retried by the next call', async () => {
 
   await expect(getDatabase()).rejects.toThrow('disk full');
   expect(await getSurahs(await getDatabase())).toHaveLength(114);
+});
+
+describe('the notes', () => {
+  async function openBothFiles(asset) {
+    await createContentOpener(asset)();
+    await createNotesOpener(asset)();
+  }
+
+  test('are not imported with the content', async () => {
+    createNotesOpener(ASSET);
+    await createContentOpener(ASSET)();
+
+    expect([...databaseFiles.keys()]).toEqual(['content-first.db']);
+  });
+
+  test('are imported once, beside the content', async () => {
+    await openBothFiles(ASSET);
+    await openBothFiles(ASSET);
+
+    expect(importDatabaseFromAssetAsync.mock.calls).toEqual([
+      ['content-first.db', { assetId: ASSET.assetId }],
+      ['notes-first.db', { assetId: ASSET.notesAssetId }],
+    ]);
+  });
+
+  test('of a new version replace the old copy', async () => {
+    await openBothFiles(ASSET);
+    await openBothFiles(UPDATED_ASSET);
+
+    expect([...databaseFiles.keys()]).toEqual(['content-second.db', 'notes-second.db']);
+  });
 });

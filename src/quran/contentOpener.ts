@@ -1,4 +1,4 @@
-// Imports the bundled content asset into SQLite's directory and opens it.
+// Imports the bundled SQLite files into SQLite's directory and opens them.
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import {
   defaultDatabaseDirectory,
@@ -10,13 +10,25 @@ import {
 import type { Database } from '../sqlite/database';
 import { shareConnection } from '../sqlite/sharedConnection';
 
-const IMPORT_RECORD_KEY = 'contentImport';
-
 export interface ContentAsset {
-  /** The bundler's module id of the SQLite file. */
+  /** The bundler's module id of the content database. */
   assetId: number;
+  /** The bundler's module id of the notes database. */
+  notesAssetId: number;
   version: string;
 }
+
+interface BundledFile {
+  assetId: number;
+  /** The name of its copy in SQLite's directory. */
+  name: string;
+  /** The AsyncStorage key of its ImportRecord. */
+  recordKey: string;
+  /** A table that a readable copy has. */
+  tableName: string;
+}
+
+type BackupExcluder = (path: string) => Promise<void>;
 
 /** The most recent import. SQLite cannot list its files, or detect a truncated last page. */
 interface ImportRecord {
@@ -26,19 +38,19 @@ interface ImportRecord {
   obsoleteNames?: string[];
 }
 
-async function readImportRecord(): Promise<ImportRecord | null> {
-  return JSON.parse((await AsyncStorage.getItem(IMPORT_RECORD_KEY)) ?? 'null');
+async function readImportRecord(recordKey: string): Promise<ImportRecord | null> {
+  return JSON.parse((await AsyncStorage.getItem(recordKey)) ?? 'null');
 }
 
-function writeImportRecord(record: ImportRecord): Promise<void> {
-  return AsyncStorage.setItem(IMPORT_RECORD_KEY, JSON.stringify(record));
+function writeImportRecord(recordKey: string, record: ImportRecord): Promise<void> {
+  return AsyncStorage.setItem(recordKey, JSON.stringify(record));
 }
 
 /** Returns null when the file is missing or unreadable. */
-async function openImportedCopy(name: string): Promise<Database | null> {
+async function openImportedCopy({ name, tableName }: BundledFile): Promise<Database | null> {
   const database = await openDatabaseAsync(name);
   try {
-    await database.getFirstAsync('SELECT 1 FROM surahs LIMIT 1', []);
+    await database.getFirstAsync(`SELECT 1 FROM ${tableName} LIMIT 1`, []);
     return database;
   } catch {
     await database.closeAsync();
@@ -60,12 +72,11 @@ async function importCopy(name: string, assetId: number): Promise<void> {
 /** Imports the copy `name`, then deletes those of other versions. */
 async function replaceCopies(
   record: ImportRecord | null,
-  name: string,
-  assetId: number,
+  { assetId, name, recordKey }: BundledFile,
 ): Promise<Database> {
   const recordedNames = record ? [record.name, ...(record.obsoleteNames ?? [])] : [];
   const obsoleteNames = recordedNames.filter((recordedName) => recordedName !== name);
-  await writeImportRecord({ name, isComplete: false, obsoleteNames });
+  await writeImportRecord(recordKey, { name, isComplete: false, obsoleteNames });
 
   try {
     await importCopy(name, assetId);
@@ -76,26 +87,50 @@ async function replaceCopies(
     await importCopy(name, assetId);
   }
   await Promise.all(obsoleteNames.map(deleteCopy));
-  await writeImportRecord({ name, isComplete: true });
+  await writeImportRecord(recordKey, { name, isComplete: true });
   return openDatabaseAsync(name);
 }
 
-async function openContentDatabase(name: string, assetId: number): Promise<Database> {
-  const record = await readImportRecord();
-  const database = record?.name === name && record.isComplete && (await openImportedCopy(name));
-  return database || replaceCopies(record, name, assetId);
+async function openBundledFile(file: BundledFile): Promise<Database> {
+  const record = await readImportRecord(file.recordKey);
+  const isImported = record?.name === file.name && record.isComplete;
+  const database = isImported && (await openImportedCopy(file));
+  return database || replaceCopies(record, file);
 }
 
-/** Creates `Services.getContentDatabase`. iOS backs up SQLite's directory to iCloud by default. */
-export function createContentOpener(
-  { assetId, version }: ContentAsset,
-  excludeFromBackup?: (path: string) => Promise<void>,
+/** iOS backs up SQLite's directory to iCloud by default. */
+function createOpener(
+  file: BundledFile,
+  excludeFromBackup?: BackupExcluder,
 ): () => Promise<Database> {
-  const name = `content-${version}.db`;
   return shareConnection(async () => {
-    const database = await openContentDatabase(name, assetId);
+    const database = await openBundledFile(file);
     // A failure must not prevent reading. The next launch repeats the exclusion.
-    excludeFromBackup?.(`${defaultDatabaseDirectory}/${name}`).catch(() => undefined);
+    excludeFromBackup?.(`${defaultDatabaseDirectory}/${file.name}`).catch(() => undefined);
     return database;
   });
+}
+
+/** Creates `Services.getContentDatabase`. */
+export function createContentOpener(
+  { assetId, version }: ContentAsset,
+  excludeFromBackup?: BackupExcluder,
+): () => Promise<Database> {
+  const name = `content-${version}.db`;
+  return createOpener(
+    { assetId, name, recordKey: 'contentImport', tableName: 'surahs' },
+    excludeFromBackup,
+  );
+}
+
+/** Creates `Services.getNotesDatabase`. */
+export function createNotesOpener(
+  { notesAssetId: assetId, version }: ContentAsset,
+  excludeFromBackup?: BackupExcluder,
+): () => Promise<Database> {
+  const name = `notes-${version}.db`;
+  return createOpener(
+    { assetId, name, recordKey: 'notesImport', tableName: 'notes' },
+    excludeFromBackup,
+  );
 }

@@ -1,13 +1,12 @@
 import { openContentDatabase } from '../../test/support/contentDatabase';
 import { findNearestCity, searchCities } from '../places/cities';
 import type { Database } from '../sqlite/database';
-import { getAyahs, getNotes } from './ayahText';
+import { getAyahs } from './ayahText';
 import { getPage } from './pages';
 import { getSurahTimeline } from './timeline';
 
 const QUERIES: Record<string, (database: Database) => Promise<unknown>> = {
   getAyahs: (database) => getAyahs(database, 100, 110, 'ur'),
-  getNotes: (database) => getNotes(database, 100),
   getPage: (database) => getPage(database, 300),
   getSurahTimeline: (database) => getSurahTimeline(database, 'test-slow', 2),
   searchCities: (database) => searchCities(database, 'ca', 'en'),

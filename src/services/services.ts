@@ -43,6 +43,8 @@ export interface Services extends UserDatabaseFile {
   preferenceStorage: Storage;
   /** Opens the bundled read-only content on the first call, then returns the same connection. */
   getContentDatabase: () => Promise<Database>;
+  /** The same for the translations' notes. */
+  getNotesDatabase: () => Promise<Database>;
   /** Draws a blocked app's icon and name. */
   AppLabel: ComponentType<AppLabelProps>;
   TimeInput: ComponentType<TimeInputProps>;

@@ -64,8 +64,9 @@ async function checkAssets(): Promise<void> {
     .map((file) => path.basename(file));
   assert.deepEqual(iconFontNames, ['Ionicons.ttf']);
 
-  const databasePaths = assetPaths.filter((file) => file.endsWith('.db'));
-  assert.equal(databasePaths.length, 1, `Expected one content asset, found: ${databasePaths}`);
+  const databasePaths = assetPaths.filter((file) => file.endsWith('.db')).sort();
+  const databaseNames = databasePaths.map((file) => path.basename(file));
+  assert.deepEqual(databaseNames, ['content.db', 'notes.db']);
   const reciters = await getReciters(await openSqlJsDatabase(readFileSync(databasePaths[0])));
   const testReciterIds = reciters.map(({ id }) => id).filter((id) => id.startsWith('test-'));
   assert.deepEqual(testReciterIds, [], `Test reciters ship: ${testReciterIds.join(', ')}`);
@@ -73,4 +74,4 @@ async function checkAssets(): Promise<void> {
 
 exportBundles();
 PLATFORMS.forEach(checkBundle);
-void checkAssets().then(() => console.log('The bundles block no development code or content.'));
+void checkAssets().then(() => console.log('The bundles contain no development code or content.'));

@@ -3,7 +3,7 @@ import { screen, within } from '@testing-library/react-native';
 
 import { getAyahIndex } from '../../src/quran/ayah';
 import { formatAyahMedallion, getAyahs } from '../../src/quran/ayahText';
-import { openContentDatabase } from '../support/contentDatabase';
+import { openContentDatabase, openNotesDatabase } from '../support/contentDatabase';
 import { launchOnboardedApp, openLink, pressElement } from './support/phoneDriver';
 
 function getCard(key: string) {
@@ -14,8 +14,12 @@ async function replaceIkhlasTranslation(language: string, text: string, notes: s
   const database = await openContentDatabase();
   const ayahIndex = getAyahIndex({ surah: 112, ayah: 1 });
   const [{ translation }] = await getAyahs(database, ayahIndex, ayahIndex, language);
-  await database.runAsync('UPDATE translations SET text = ? WHERE id = ?', [text, translation.id]);
-  await database.runAsync('INSERT INTO notes VALUES (?, ?)', [translation.id, notes]);
+  await database.runAsync('UPDATE translations SET text = ?, has_notes = 1 WHERE id = ?', [
+    text,
+    translation.id,
+  ]);
+  const notesDatabase = await openNotesDatabase();
+  await notesDatabase.runAsync('REPLACE INTO notes VALUES (?, ?)', [translation.id, notes]);
 }
 
 async function openIkhlas(language: string) {
@@ -27,7 +31,7 @@ beforeAll(async () => {
   const database = await openContentDatabase();
   await database.execAsync(`
     UPDATE editions SET translator = 'Publisher', source = 'QuranEnc.com', version = 'v1.2';
-    DELETE FROM notes;`);
+    UPDATE translations SET has_notes = 0 WHERE has_notes;`);
   await replaceIkhlasTranslation(
     'en',
     '(1) Marked,[12] twice.[13]',
@@ -72,10 +76,10 @@ describe('in English', () => {
   });
 
   test('an ayah without notes has no button for them', async () => {
-    await openLink('reels/112/2');
+    await openLink('reels/114/2');
 
-    expect(getCard('112:2').getByTestId('translation')).toBeOnTheScreen();
-    expect(getCard('112:2').queryByTestId('open-notes')).toBeNull();
+    expect(getCard('114:2').getByTestId('translation')).toBeOnTheScreen();
+    expect(getCard('114:2').queryByTestId('open-notes')).toBeNull();
   });
 
   test("a screen reader gets a medallion's number", () => {

@@ -21,10 +21,10 @@ interface Props {
 
 export function TranslationNotes({ translation, onClose }: Props): ReactNode {
   const { t, formatNumber } = useTranslator();
-  const { getContentDatabase } = useServices();
+  const { getNotesDatabase } = useServices();
   const notesQuery = useQuery({
     queryKey: ['notes', translation.id],
-    queryFn: async () => getNotes(await getContentDatabase(), translation.id),
+    queryFn: async () => getNotes(await getNotesDatabase(), translation.id),
   });
 
   return (

@@ -1,5 +1,5 @@
 // expo-sqlite on real SQLite (sql.js). A handle stays valid when a test erases the user's files.
-import { openContentDatabase } from '../../support/contentDatabase';
+import { openContentDatabase, openNotesDatabase } from '../../support/contentDatabase';
 import { openSqlJsDatabase } from '../../support/sqlJsDatabase';
 
 const QUERY_METHOD_NAMES = ['execAsync', 'runAsync', 'getAllAsync', 'getFirstAsync'];
@@ -9,6 +9,7 @@ export const userDatabases = new Map();
 
 export function getDatabase(name: string) {
   if (name.startsWith('content-')) return openContentDatabase();
+  if (name.startsWith('notes-')) return openNotesDatabase();
   if (!userDatabases.has(name)) userDatabases.set(name, openSqlJsDatabase());
   return userDatabases.get(name);
 }
