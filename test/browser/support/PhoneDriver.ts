@@ -86,6 +86,8 @@ export class PhoneDriver {
 
   /** Checks apps in the open system picker and confirms. */
   async pickApps(appIndexes: number[]) {
+    // A row can appear under the tap that opened the picker.
+    await this.page.waitForTimeout(DOUBLE_TAP_INTERVAL_MS);
     for (const index of appIndexes) await this.page.getByTestId(`picker-app-${index}`).click();
     await this.page.getByTestId('picker-done').click();
   }
