@@ -87,6 +87,15 @@ test.describe('a new rule', () => {
     await expect(rule).toContainText('Armed');
   });
 
+  test('a double tap on Save stores one rule and stays on Rules', async ({ page }) => {
+    await fillAyahRule(page, '7');
+
+    await page.getByRole('button', { name: 'Save' }).dblclick({ delay: 40 });
+
+    await expect(page.getByTestId('custom-rule')).toHaveCount(1);
+    await expect(page).toHaveURL(/\/rules$/);
+  });
+
   test('cancelling the discard prompt keeps the form', async ({ page }) => {
     await fillAyahRule(page, '7');
     await page.getByRole('button', { name: 'Back', exact: true }).click();

@@ -21,7 +21,7 @@ async function readFirstAyahs(phone: PhoneDriver, ayahCount: number): Promise<vo
   for (let ayah = 1; ayah <= ayahCount; ayah++) {
     await expect(phone.page.getByTestId(`word-2:${ayah}:1`)).toBeInViewport();
     await phone.advanceTime(AYAH_READING_MS);
-    if (ayah < ayahCount) await phone.page.getByRole('button', { name: 'Next ayah' }).click();
+    if (ayah < ayahCount) await phone.page.getByTestId('next-ayah').click();
   }
   await phone.openTab('Rules');
 }

@@ -1,7 +1,7 @@
 // The Azkar screen: its list for the hour, its Latin text, its text size and its corrections.
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, within } from '@testing-library/react-native';
-import { StyleSheet } from 'react-native';
+import { Dimensions, StyleSheet } from 'react-native';
 
 import { writeSlice } from '../../dev/seedStoredState';
 import { createDefaultPreferences, TEXT_SIZE } from '../../src/store/preferences/preferencesSlice';
@@ -28,6 +28,9 @@ async function openAzkar(preferences = {}): Promise<void> {
 function waitMinutes(minuteCount: number): Promise<void> {
   return performAction(() => jest.advanceTimersByTime(minuteCount * MINUTE_MS));
 }
+
+// React Native's Jest preset reports a font scale of 2.
+beforeAll(() => Dimensions.set({ window: { ...Dimensions.get('window'), fontScale: 1 } }));
 
 describe('the open list', () => {
   test('is the morning one after a night in the background', async () => {
@@ -75,7 +78,7 @@ describe('the open list', () => {
 
 describe('transliteration', () => {
   test.each([
-    ['ikhlas', /^bismi .*\nqul huwa/],
+    ['ikhlas', /^bismi .* qul huwa llāhu aḥad/],
     ['morningDominion', /^aṣbaḥnā waʾaṣbaḥa l-mulku lillāh/],
   ])('is shown for %s', async (itemId, expectedText) => {
     await openAzkar();

@@ -116,6 +116,12 @@ describe('a free user on the Paywall', () => {
       expect(screen.queryAllByText(FAILED_MESSAGE)).toEqual([]);
     });
 
+    test('is told of a refusal once', async () => {
+      await performAction(() => store.failPurchase(ErrorCode.NetworkError));
+
+      expect(screen.getAllByText(FAILED_MESSAGE)).toHaveLength(1);
+    });
+
     test('stays free while the purchase is pending', async () => {
       await performAction(store.deferPurchase);
 

@@ -1,4 +1,6 @@
 // The app store behind expo-iap's native module. A test answers its purchase sheet, as late as it likes.
+import { randomUUID } from 'node:crypto';
+
 import { ErrorCode } from 'expo-iap';
 import { Platform } from 'react-native';
 
@@ -38,7 +40,10 @@ export function createIapStore() {
     else settleRequest.resolve([]);
   }
 
-  function deliverPurchase(purchase): void {
+  function deliverPurchase(fields): void {
+    // On iOS, expo-iap drops the event of a transaction id that it has seen in an earlier test.
+    const id = randomUUID();
+    const purchase = { ...fields, id, transactionId: id };
     emitPurchase(purchase);
     settleRequest.resolve(isApple ? purchase : [purchase]);
   }

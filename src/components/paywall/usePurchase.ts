@@ -1,5 +1,6 @@
 // The latest purchase request. It lives in the mutation cache, so it outlasts the Paywall.
 import { type MutationState, useMutation, useMutationState } from '@tanstack/react-query';
+import { useEffect, useRef } from 'react';
 
 import type { MessageKey } from '../../i18n/catalogs';
 import { useTranslator } from '../../i18n/TranslatorContext';
@@ -28,6 +29,14 @@ interface Purchase {
 export function usePurchase(): Purchase {
   const dispatch = useAppDispatch();
   const { t } = useTranslator();
+  const isMountedRef = useRef(false);
+
+  useEffect(() => {
+    isMountedRef.current = true;
+    return () => {
+      isMountedRef.current = false;
+    };
+  }, []);
 
   function createNotice(result: PurchaseResult): Purchase['notice'] {
     const messageKey = RESULT_MESSAGE_KEYS[result];
@@ -38,10 +47,10 @@ export function usePurchase(): Purchase {
   const { mutate } = useMutation({
     mutationKey: MUTATION_KEY,
     mutationFn: (productId: string) => dispatch(purchasePremium(productId)),
-    // Runs after an unmount too.
+    // Runs after an unmount too. Until then, the Paywall shows the notice itself.
     onSuccess(result) {
       const notice = createNotice(result);
-      if (notice) showToast(notice.message);
+      if (notice && !isMountedRef.current) showToast(notice.message);
     },
   });
   const request = useMutationState<MutationState<PurchaseResult, Error, string>>({

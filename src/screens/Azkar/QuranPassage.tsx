@@ -9,6 +9,7 @@ import { QuranText } from '../../components/quran/QuranText';
 import { Text } from '../../components/ui/Text';
 import { useTranslator } from '../../i18n/TranslatorContext';
 import { type Ayah, formatAyahMedallion } from '../../quran/ayahText';
+import { formatEditionCredit } from '../../quran/credits';
 import { useServices } from '../../services/ServicesContext';
 import { useAppSelector } from '../../store/hooks';
 import { selectSurahName } from '../../store/surahs/surahsSlice';
@@ -70,7 +71,7 @@ export function QuranPassage({ item, counter }: Props): ReactNode {
           label={
             edition.isFallback
               ? t('reader.fallbackTranslation')
-              : t('reader.translator', { name: edition.translator })
+              : t('reader.translator', { name: formatEditionCredit(edition) })
           }
           text={[...translationLines].join('\n')}
         />
