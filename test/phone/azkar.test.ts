@@ -79,7 +79,7 @@ describe('the open list', () => {
 describe('transliteration', () => {
   test.each([
     ['ikhlas', /^bismi .* qul huwa llāhu aḥad/],
-    ['morningDominion', /^aṣbaḥnā waʾaṣbaḥa l-mulku lillāh/],
+    ['morningDominion', /^aṣbaḥnā waʾaṣbaḥa l\u2011mulku lillāh/],
   ])('is shown for %s', async (itemId, expectedText) => {
     await openAzkar();
 

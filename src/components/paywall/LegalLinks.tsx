@@ -18,8 +18,8 @@ function LegalLink({ label, url }: Props): ReactNode {
 
   if (!url) return null;
   return (
-    <Touchable role="link" onPress={() => openLink(url)}>
-      <Text variant="caption" style={styles.label}>
+    <Touchable role="link" onPress={() => openLink(url)} style={styles.link}>
+      <Text variant="caption" isCentered style={styles.label}>
         {label}
       </Text>
     </Touchable>
@@ -44,5 +44,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     columnGap: SPACING.xl,
   },
+  link: { maxWidth: '100%' },
   label: { textDecorationLine: 'underline' },
 });

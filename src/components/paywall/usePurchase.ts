@@ -1,6 +1,7 @@
 // The latest purchase request. It lives in the mutation cache, so it outlasts the Paywall.
 import { type MutationState, useMutation, useMutationState } from '@tanstack/react-query';
 import { useEffect, useRef } from 'react';
+import { AccessibilityInfo } from 'react-native';
 
 import type { MessageKey } from '../../i18n/catalogs';
 import { useTranslator } from '../../i18n/TranslatorContext';
@@ -47,10 +48,13 @@ export function usePurchase(): Purchase {
   const { mutate } = useMutation({
     mutationKey: MUTATION_KEY,
     mutationFn: (productId: string) => dispatch(purchasePremium(productId)),
-    // Runs after an unmount too. Until then, the Paywall shows the notice itself.
+    // Runs after an unmount too.
     onSuccess(result) {
       const notice = createNotice(result);
-      if (notice && !isMountedRef.current) showToast(notice.message);
+      if (!notice) return;
+      // The open Paywall shows `notice` in a banner, which VoiceOver does not announce.
+      if (isMountedRef.current) AccessibilityInfo.announceForAccessibility(notice.message);
+      else showToast(notice.message);
     },
   });
   const request = useMutationState<MutationState<PurchaseResult, Error, string>>({

@@ -9,6 +9,8 @@ import { useTextSizes } from './useTextSizes';
 
 const FONT_SIZE = 16;
 const LINE_HEIGHT_EM = 1.6;
+/** Keeps an article, as in "l-mulku", on the line of its noun. */
+const NON_BREAKING_HYPHEN = '\u2011';
 
 interface Props {
   children: string;
@@ -26,7 +28,7 @@ export function Transliteration({ children }: Props): ReactNode {
       testID="transliteration"
       style={[styles.text, { color: colors.text, fontSize, lineHeight }]}
     >
-      {children}
+      {children.replaceAll('-', NON_BREAKING_HYPHEN)}
     </Text>
   );
 }
