@@ -36,7 +36,7 @@ export interface LockDay {
   date: CalendarDate;
   /** The midnight that ends `date`. */
   midnightMs: number;
-  /** The next Fajr. */
+  /** The next Fajr, or a later one after travel east: see `rescheduleDay`. */
   endMs: number;
   windows: Record<Prayer, PrayerWindow>;
 }

@@ -1,6 +1,6 @@
 // Activates locking: after onboarding, after a restored backup and after a recovered database.
 import { updateSummary } from '../records';
-import type { LockData } from '../types';
+import type { LockData, LockDay } from '../types';
 import { updateWindows } from './lockDay';
 import { getPrayerLocks } from './windows';
 
@@ -17,17 +17,19 @@ export function activateLocking(data: LockData, nowMs: number): LockData {
   // An instant after `nowMs` was stored under another setting of the clock.
   const useTimesMs = [scheduledAtMs ?? 0, ...locks.map(({ window }) => window.metAtMs ?? 0)];
   const lastUseMs = Math.max(0, ...useTimesMs.filter((timeMs) => timeMs <= nowMs));
-  const settledLocks = locks.filter(({ endMs }) => endMs <= lastUseMs);
-  const settledWindows = new Set(settledLocks.map(({ window }) => window));
-  const days = data.days.map((day) =>
-    day.endMs <= lastUseMs
-      ? day
-      : updateWindows(day, (window) =>
-          window.metAtMs !== null || window.isPaused || settledWindows.has(window)
-            ? {}
-            : { isEnabled: false, hasLocked: false },
-        ),
-  );
+  const endedLocks = locks.filter(({ endMs }) => endMs <= lastUseMs);
+  const endedWindows = new Set(endedLocks.map(({ window }) => window));
+
+  function skipUnknownWindows(day: LockDay): LockDay {
+    return updateWindows(day, (window) => {
+      // In the present day, an ended lock would resume once the one that replaced it is skipped.
+      const isFinal = endedWindows.has(window) && day.endMs <= nowMs;
+      const isKept = isFinal || window.metAtMs !== null || window.isPaused;
+      return isKept ? {} : { isEnabled: false, hasLocked: false };
+    });
+  }
+
+  const days = data.days.map((day) => (day.endMs <= lastUseMs ? day : skipUnknownWindows(day)));
   return updateSummary(
     { ...data, days },
     { activatedAtMs: firstActivationMs, restoredAtMs: nowMs },

@@ -14,9 +14,14 @@ import { formatWindowId } from './windows';
 export function createWindow(
   fields: Pick<PrayerWindow, 'date' | 'prayer' | 'startMs' | 'endMs' | 'isEnabled'>,
 ): PrayerWindow {
+  const { date, prayer, startMs, endMs, isEnabled } = fields;
   return {
-    ...fields,
-    id: formatWindowId(fields.date, fields.prayer),
+    id: formatWindowId(date, prayer),
+    date,
+    prayer,
+    startMs,
+    endMs,
+    isEnabled,
     isPaused: false,
     hasLocked: false,
     isExcused: false,
@@ -57,6 +62,8 @@ export function updateWindows(
 
 interface Rescheduling {
   nowMs: number;
+  /** The first Fajr after `nowMs`, under the new settings. */
+  nextFajrMs: number;
   /** True if the clock had already reached the day, and has since been moved back. */
   isRewound: boolean;
 }
@@ -91,7 +98,11 @@ export function rescheduleDay(
   generated: LockDay,
   rescheduling: Rescheduling,
 ): LockDay {
-  return updateWindows({ ...generated, windows: stored.windows }, (window) =>
+  // A day that is over under the new settings lasts until the next Fajr, so that its lock goes on.
+  const endMs = stored.windows.isha.isPaused
+    ? generated.endMs
+    : Math.max(generated.endMs, rescheduling.nextFajrMs);
+  return updateWindows({ ...generated, endMs, windows: stored.windows }, (window) =>
     rescheduleWindow(window, generated.windows[window.prayer], rescheduling),
   );
 }

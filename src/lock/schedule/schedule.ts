@@ -77,11 +77,7 @@ export function generateDays(
     // Travel west can reopen the day before a running pause, which then includes it.
     const joinsPause = isPauseRunning && stored.endMs <= nowMs;
     const previous = joinsPause ? updateWindows(stored, () => ({ isPaused: true })) : stored;
-    const day = {
-      ...rescheduleDay(previous, generated, { nowMs, isRewound }),
-      // A day that is over at the new place lasts until the next Fajr, so that its lock goes on.
-      endMs: Math.max(generated.endMs, nextFajrMs),
-    };
+    const day = rescheduleDay(previous, generated, { nowMs, nextFajrMs, isRewound });
     return dequal(day, stored) ? stored : day;
   }
 

@@ -28,11 +28,7 @@ export function findPresentDay(days: LockDay[], nowMs: number): LockDay | undefi
   return days.find(({ windows }) => nowMs < windows.isha.endMs);
 }
 
-/**
- * One lock per enabled window that no pause has lifted, sorted by start. Each ends at the next lock
- * or the next Fajr, whichever is first.
- */
-export function getPrayerLocks(days: LockDay[]): PrayerLock[] {
+function createPrayerLocks(days: LockDay[]): PrayerLock[] {
   const locks: PrayerLock[] = [];
   for (const day of days) {
     for (const window of listWindows(day)) {
@@ -53,6 +49,19 @@ export function getPrayerLocks(days: LockDay[]): PrayerLock[] {
     }
     openLocks = [...openLocks.filter(({ endMs }) => endMs > lock.startMs), lock];
   }
+  return locks;
+}
+
+/** One tick asks for the locks of the same immutable `days` several times. */
+const locksByDays = new WeakMap<LockDay[], PrayerLock[]>();
+
+/**
+ * One lock per enabled window that no pause has lifted, sorted by start. Each ends at the next lock
+ * or the next Fajr, whichever is first.
+ */
+export function getPrayerLocks(days: LockDay[]): PrayerLock[] {
+  const locks = locksByDays.get(days) ?? createPrayerLocks(days);
+  locksByDays.set(days, locks);
   return locks;
 }
 

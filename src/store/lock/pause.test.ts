@@ -109,6 +109,12 @@ describe('a pause', () => {
     expect(phone.getPlan().intervals[0].startMs).toBe(getPrayerMs('2027-03-03', 'fajr', LONDON));
   });
 
+  test('is over after travel east past its last Fajr', async () => {
+    const phone = await createPausedPhone(1, { nowMs: getPrayerMs(MONDAY, 'isha') });
+    await phone.dispatchAction(updatePreferences({ location: AUCKLAND }));
+    expect(phone.selectState(selectPause)).toBeNull();
+  });
+
   test('goes on after travel west into the date before its first', async () => {
     const phone = await createPausedPhone(2, { entitlement: PREMIUM, rules: [createRule()] });
     await phone.dispatchAction(updatePreferences({ location: HONOLULU }));

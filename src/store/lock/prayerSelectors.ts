@@ -139,7 +139,7 @@ export const selectCurrentGoal = createStableSelector(
   },
 );
 
-/** The prayer for which Home offers "Start now". */
+/** The prayer whose five minutes Home's main button starts. */
 export const selectStartablePrayer = createStableSelector(
   [selectLockData, selectLockSettings, selectNowMs],
   (data, { place, enabledPrayers }, nowMs): Prayer | null =>

@@ -36,6 +36,13 @@ test('on a Friday, Al-Kahf does not lock before the next prayer', async () => {
   expect(phone.getPlan().intervals[0].startMs).toBe(getPrayerMs(FRIDAY, 'dhuhr'));
 });
 
+test("the backup's earlier unmet prayer does not lock", async () => {
+  const phone = await TestPhone.createOnboarded();
+  await phone.advanceTo(getPrayerMs(TUESDAY, 'fajr') - 2 * HOUR_MS);
+  await restoreAfter(phone, HOUR_MS);
+  expect(phone.getBlockScreen()).toBeNull();
+});
+
 test('the prayer under way can be started', async () => {
   const phone = await TestPhone.createOnboarded();
   await restoreAfter(phone, 14 * HOUR_MS);

@@ -4,7 +4,7 @@ import type { AppStore } from '../createAppStore';
 import { addAppListener, matchChange } from '../listeners';
 import type { StoreScope } from '../storeScope';
 import { selectHasLockData, selectLockData, selectLockSettings } from './lockSelectors';
-import { selectNowMs } from './lockSlice';
+import { applyTick, selectNowMs } from './lockSlice';
 import { getLockContext, runTick } from './tick';
 
 export function startTickListener(store: AppStore, scope: StoreScope): void {
@@ -21,7 +21,7 @@ export function startTickListener(store: AppStore, scope: StoreScope): void {
     const data = selectLockData(state);
     if (!data) return;
     const boundaryMs = findNextBoundaryMs(data, getLockContext(state, clock));
-    cancelTimer = clock.startTimer(handleTrigger, Math.max(0, boundaryMs - clock.getEpochMs()));
+    cancelTimer = clock.startTimer(handleTrigger, boundaryMs - selectNowMs(state));
   }
 
   store.dispatch(
@@ -30,12 +30,7 @@ export function startTickListener(store: AppStore, scope: StoreScope): void {
       effect: handleTrigger,
     }),
   );
-  store.dispatch(
-    addAppListener({
-      predicate: matchChange(selectLockSettings, selectLockData, selectNowMs),
-      effect: scheduleBoundaryTick,
-    }),
-  );
+  store.dispatch(addAppListener({ actionCreator: applyTick, effect: scheduleBoundaryTick }));
   lifecycle.addChangeListener(handleTrigger);
   handleTrigger();
 }
