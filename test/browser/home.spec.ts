@@ -11,7 +11,7 @@ import type { PhoneDriver } from './support/PhoneDriver';
 async function readUntilUnlocked(phone: PhoneDriver): Promise<void> {
   await phone.page.getByTestId('read-now').click();
   for (let elapsedSeconds = 0; elapsedSeconds <= 300; elapsedSeconds += 50) {
-    await phone.page.getByRole('button', { name: 'Next ayah' }).click();
+    await phone.page.getByTestId('next-ayah').click();
     await phone.advanceTime(50_000);
   }
   await phone.openTab('Home');
@@ -127,4 +127,38 @@ test("prayer times follow a change of the device's time zone", async ({ page, ph
   await phone.setTimeZone('America/New_York');
 
   await expect(page.getByTestId('prayer-dhuhr')).toContainText('07:10');
+});
+
+test('after a flight west, the prayers that are ahead again are upcoming', async ({
+  page,
+  phone,
+}) => {
+  await phone.openScenario('streak');
+  await readUntilUnlocked(phone);
+  await phone.setClock('2027-01-13T18:50:00Z');
+  await phone.setTimeZone('America/New_York');
+  await phone.setSwitches({ locator: { coordinates: { lat: 40.71, lng: -74.01 } } });
+  await page.getByRole('button', { name: 'Update location' }).click();
+  await page.getByTestId('locate').click();
+  await expect(page.getByTestId('chosen-place')).toContainText('New York');
+  await phone.openMawqut('/');
+
+  const expectedStates = ['Done', 'Done', 'Upcoming', 'Upcoming', 'Upcoming'];
+  await expect(page.getByTestId('screen-Home').getByTestId(/^prayer-/)).toContainText(
+    expectedStates,
+  );
+});
+
+test('a pause opens the apps until its last Fajr, with Mawqut killed', async ({ page, phone }) => {
+  await phone.openScenario('locked');
+  await page.getByTestId('open-pause').click();
+  await page.getByTestId('pause-days-3').click();
+  await page.getByTestId('confirm-pause').click();
+  await phone.openApp();
+  await expect(phone.openedApp).toBeVisible();
+
+  await phone.killMawqut();
+  await phone.setClock('2027-01-16T07:00:00Z');
+  await phone.openApp();
+  await expect(phone.blockScreen).toContainText('Fajr');
 });

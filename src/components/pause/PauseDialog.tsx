@@ -12,7 +12,7 @@ import { ModalCard } from '../ui/ModalCard';
 import { Note } from '../ui/Note';
 import { Text } from '../ui/Text';
 import { DayCountPicker } from './DayCountPicker';
-import { describePauseEnd } from './pauseTexts';
+import { describeExtension, describePauseEnd } from './pauseTexts';
 
 const DEFAULT_DAY_COUNT = 7;
 
@@ -30,6 +30,7 @@ export function PauseDialog({ offer, onClose }: Props): ReactNode {
   const [chosenDayCount, setChosenDayCount] = useState(pause ? 1 : DEFAULT_DAY_COUNT);
   // Zero when the pause already has its greatest length.
   const dayCount = Math.min(chosenDayCount, offer.maxDayCount);
+  const describeEnd = pause && dayCount > 0 ? describeExtension : describePauseEnd;
 
   function applyChange(thunk: AppThunk): void {
     dispatch(thunk);
@@ -75,7 +76,7 @@ export function PauseDialog({ offer, onClose }: Props): ReactNode {
         />
       )}
       <Text variant="label" color="accent" aria-live="polite" isCentered testID="pause-end">
-        {describePauseEnd(addCalendarDays(offer.firstDate, dayCount), translator)}
+        {describeEnd(addCalendarDays(offer.firstDate, dayCount), translator)}
       </Text>
       {(pause?.phase === 'firstDay' || pause?.phase === 'laterDay') && (
         <Note>{t(`pause.endNotes.${pause.phase}`)}</Note>

@@ -14,3 +14,7 @@ export function describePauseStart(pause: Pause, { t, formatDate }: Translator):
 export function describePauseEnd(resumeDate: CalendarDate, { t, formatDate }: Translator): string {
   return t('pause.resumes', { date: formatDate(resumeDate, DATE_OPTIONS) });
 }
+
+export function describeExtension(resumeDate: CalendarDate, { t, formatDate }: Translator): string {
+  return t('pause.resumesIfExtended', { date: formatDate(resumeDate, DATE_OPTIONS) });
+}

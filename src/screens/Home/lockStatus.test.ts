@@ -13,7 +13,7 @@ test('is unlocked after five minutes of reading', async () => {
   expect(phone.selectState(selectLockStatus)).toBe('unlocked');
 });
 
-test('is partly locked while only a rule holds one of two apps', async () => {
+test('is partly locked while only a rule blocks one of two apps', async () => {
   const phone = await TestPhone.createOnboarded({
     entitlement: PREMIUM,
     apps: createApps(2),
