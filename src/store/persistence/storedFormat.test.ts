@@ -1,25 +1,36 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
-import storedItems from '../../../test/fixtures/storedFormat1.json';
 import { FRIDAY, getPrayerMs, MINUTE_MS } from '../../../test/support/lockFixtures';
 import { TestPhone } from '../../../test/support/TestPhone';
+import { SLICE_FORMAT_VERSION } from '../../storage/sliceFormat';
 import { selectErrors } from '../errors/errorsSlice';
+import { selectPause } from '../lock/pause';
 import { selectBadges, selectStreak } from '../progress/progress';
 import { selectRuleViews } from '../rules/ruleSelectors';
 
-const SQL_PATH = path.join(__dirname, '../../../test/fixtures/storedFormat1.sql');
+const FIXTURE_DIRECTORY = path.join(__dirname, '../../../test/fixtures');
+const FORMAT_VERSIONS = [1, 2];
 
-describe('data stored in format version 1', () => {
+function readFixture(version: number, extension: 'sql' | 'json'): string {
+  return readFileSync(path.join(FIXTURE_DIRECTORY, `storedFormat${version}.${extension}`), 'utf8');
+}
+
+async function launchOnFixture(version: number): Promise<TestPhone> {
+  const phone = await TestPhone.createEmpty(getPrayerMs(FRIDAY, 'dhuhr') + 10 * MINUTE_MS);
+  await phone.database.execAsync(readFixture(version, 'sql'));
+  phone.storedItems = new Map(Object.entries(JSON.parse(readFixture(version, 'json'))));
+  phone.shield.state.updateFields({ permission: 'granted' });
+  phone.billing.state.updateFields({ mode: 'failing' });
+  await phone.launchApp();
+  return phone;
+}
+
+describe.each(FORMAT_VERSIONS)('data stored in format version %i', (version) => {
   let phone: TestPhone;
 
   beforeAll(async () => {
-    phone = await TestPhone.createEmpty(getPrayerMs(FRIDAY, 'dhuhr') + 10 * MINUTE_MS);
-    await phone.database.execAsync(readFileSync(SQL_PATH, 'utf8'));
-    phone.storedItems = new Map(Object.entries(storedItems));
-    phone.shield.state.updateFields({ permission: 'granted' });
-    phone.billing.state.updateFields({ mode: 'failing' });
-    await phone.launchApp();
+    phone = await launchOnFixture(version);
   });
 
   test('opens without an error', () => {
@@ -59,6 +70,51 @@ describe('data stored in format version 1', () => {
       azkar: { talliesByDate: { [FRIDAY]: { 'morning.ikhlas': 1 } } },
     });
   });
+});
+
+describe('the additions of format version 2', () => {
+  let phone: TestPhone;
+
+  beforeAll(async () => {
+    phone = await launchOnFixture(2);
+  });
+
+  test('keep the pause', () => {
+    expect(phone.selectState(selectPause)).toMatchObject({
+      firstDate: '2027-03-06',
+      resumeDate: '2027-03-08',
+    });
+  });
+
+  test('keep the new slices and fields', () => {
+    expect(phone.store.getState()).toMatchObject({
+      preferences: { isSoundEnabled: false, showWordMeanings: true, hasSeenFeedHint: true },
+      readingPosition: {
+        current: { surah: 18, ayah: 3 },
+        recent: [
+          { surah: 2, ayah: 255 },
+          { surah: 17, ayah: 105 },
+        ],
+        interruption: { ruleId: 'friday' },
+      },
+      onboarding: { step: 'intention', intentionInput: 'نيتي' },
+      reminders: { isEnabled: true },
+    });
+  });
+});
+
+test('the newest fixture has the current version and every persisted slice', async () => {
+  const phone = await TestPhone.createOnboarded();
+  const row = await phone.database.getFirstAsync<{ user_version: number }>(
+    'PRAGMA user_version',
+    [],
+  );
+  const newestVersion = FORMAT_VERSIONS.at(-1);
+
+  expect(Math.max(row.user_version, SLICE_FORMAT_VERSION)).toBe(newestVersion);
+  expect(Object.keys(JSON.parse(readFixture(newestVersion, 'json'))).sort()).toEqual(
+    [...phone.storedItems.keys()].sort(),
+  );
 });
 
 test.each([0, 1, 2, 3])(
