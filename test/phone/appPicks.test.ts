@@ -4,6 +4,7 @@ import { Platform } from 'react-native';
 
 import { createIapStore } from '../support/iapStore';
 import { createApps } from '../support/lockFixtures';
+import { openSqlJsDatabase } from '../support/sqlJsDatabase';
 import {
   countListedApps,
   getPlanTokens,
@@ -12,6 +13,7 @@ import {
   skipOnboardingUntil,
 } from './support/blockedApps';
 import { launchOnboardedApp, openLink, performAction, pressElement } from './support/phoneDriver';
+import { userDatabases } from './support/sqliteModule';
 
 const isIos = Platform.OS === 'ios';
 const SOCIAL_CATEGORY = { token: 'category:Social', label: '' };
@@ -119,6 +121,16 @@ describe('with one app blocked,', () => {
       expect(screen.getByText(/Your categories were added/)).toBeVisible();
     });
   });
+});
+
+test('in onboarding, the picker waits for the stored list, so that no pick is lost', async () => {
+  let finishOpening;
+  userDatabases.set('mawqut.db', new Promise((resolve) => (finishOpening = resolve)));
+  await skipOnboardingUntil('add-apps');
+  expect(screen.getByTestId('add-apps')).toBeDisabled();
+
+  await performAction(() => finishOpening(openSqlJsDatabase()));
+  expect(screen.getByTestId('add-apps')).toBeEnabled();
 });
 
 describe('in onboarding, a pick of four apps', () => {

@@ -6,6 +6,7 @@ import {
   selectIsAtAppLimit,
   selectMustPickAppsAgain,
 } from '../../store/blockedApps/blockedAppThunks';
+import { selectIsLoaded } from '../../store/createAppStore';
 import { useAppSelector } from '../../store/hooks';
 import { selectBlockedApps } from '../../store/lock/lockSlice';
 import { Button } from '../ui/Button';
@@ -22,6 +23,8 @@ export function AddAppsButton({ variant, ...handlers }: Props): ReactNode {
   );
   const { isPicking, pickApps } = useAppPicker(isNewList ? 'replace' : 'add', handlers);
   const needsPremium = useAppSelector(selectIsAtAppLimit) && !isNewList;
+  // Onboarding can reach this button before the stored list has loaded.
+  const isLoaded = useAppSelector(selectIsLoaded);
 
   return (
     <Button
@@ -29,7 +32,7 @@ export function AddAppsButton({ variant, ...handlers }: Props): ReactNode {
       icon="add"
       label={t(isNewList ? 'setup.apps.choose' : 'setup.apps.add')}
       hasPremiumBadge={needsPremium}
-      isBusy={isPicking}
+      isBusy={isPicking || !isLoaded}
       onPress={needsPremium ? () => handlers.onLimitReached('appLimit') : pickApps}
       testID="add-apps"
     />

@@ -22,8 +22,9 @@ export function AppsStep({ flow }: StepProps): ReactNode {
   // Why the Paywall replaces the step. Null while it does not.
   const [paywallReason, setPaywallReason] = useState<PremiumReason | null>(null);
 
-  if (paywallReason)
+  if (paywallReason) {
     return <Paywall reason={paywallReason} onClose={() => setPaywallReason(null)} />;
+  }
 
   const addButton = (
     <AddAppsButton variant={hasApps ? 'secondary' : 'primary'} onLimitReached={setPaywallReason} />
