@@ -7,7 +7,7 @@ import { findNextStartMs } from './timelineLookup';
 /** Keeps the seek bar moving during a long word. */
 const MAX_SAMPLE_DELAY_MS = 250;
 const MIN_SAMPLE_DELAY_MS = 4;
-/** The time from `playAudio` to sound. Each join measures it for the next one. */
+/** The time from `playAudio` to sound. The first start and each join measure it for the next join. */
 const START_LATENCY_MS = { initial: 40, max: 250 };
 /** A player's position is unsteady just after it starts. */
 const LATENCY_MEASUREMENT_DELAY_MS = 500;
@@ -46,8 +46,9 @@ export function createAudioOutput(initialSpeed: number): AudioOutput {
   let activeClip: ActiveClip | null = null;
   let sampleTimerId: ReturnType<typeof setTimeout> | undefined;
   let startLatencyMs = START_LATENCY_MS.initial;
-  /** A track that was started ahead of its clip, until its latency has been measured. */
-  let earlyStart: { track: ClipTrack; monotonicMs: number } | null = null;
+  let isLatencyMeasured = false;
+  /** The start of a track, until its latency has been measured. */
+  let timedStart: { track: ClipTrack; positionMs: number; monotonicMs: number } | null = null;
 
   function reportProgress(clip: ActiveClip, toMs: number): void {
     const fromMs = clip.positionMs;
@@ -65,18 +66,19 @@ export function createAudioOutput(initialSpeed: number): AudioOutput {
     if (reason) clip.onStop(reason);
   }
 
-  function measureStartLatency({ track, cursor, piece }: ActiveClip, positionMs: number): void {
-    if (!piece || earlyStart?.track !== track) return;
-    const elapsedMs = performance.now() - earlyStart.monotonicMs;
+  function measureStartLatency({ track, piece }: ActiveClip, positionMs: number): void {
+    if (!piece || timedStart?.track !== track) return;
+    const elapsedMs = performance.now() - timedStart.monotonicMs;
     if (elapsedMs < LATENCY_MEASUREMENT_DELAY_MS) return;
-    const latencyMs = elapsedMs - (positionMs - cursor.positionMs) / speed;
+    const latencyMs = elapsedMs - (positionMs - timedStart.positionMs) / speed;
     startLatencyMs = Math.min(Math.max(latencyMs, 0), START_LATENCY_MS.max);
-    earlyStart = null;
+    isLatencyMeasured = true;
+    timedStart = null;
   }
 
-  function startTrackEarly(track: ClipTrack | undefined): void {
-    if (!track || track === earlyStart?.track) return;
-    earlyStart = { track, monotonicMs: performance.now() };
+  function startAndTimeTrack(track: ClipTrack | undefined): void {
+    if (!track || track === timedStart?.track) return;
+    timedStart = { track, monotonicMs: performance.now(), positionMs: track.getPositionMs() };
     track.setSpeed(speed);
     void track.playAudio();
   }
@@ -88,7 +90,7 @@ export function createAudioOutput(initialSpeed: number): AudioOutput {
     if (!clip) return;
     const positionMs = readPositionMs(clip);
     const joinMs = clip.endMs - startLatencyMs * speed;
-    if (positionMs >= joinMs) startTrackEarly(clip.getNextTrack());
+    if (positionMs >= joinMs) startAndTimeTrack(clip.getNextTrack());
     else measureStartLatency(clip, positionMs);
     if (positionMs >= clip.endMs) return detachClip('ended');
 
@@ -103,6 +105,7 @@ export function createAudioOutput(initialSpeed: number): AudioOutput {
     playClip(clip, track, listeners) {
       const startedClip = { ...clip, ...listeners, track, positionMs: clip.cursor.positionMs };
       activeClip = startedClip;
+      if (!isLatencyMeasured) startAndTimeTrack(track);
       track.setSpeed(speed);
       void track.playAudio().then((reason) => {
         if (activeClip === startedClip) detachClip(reason);
@@ -114,7 +117,7 @@ export function createAudioOutput(initialSpeed: number): AudioOutput {
     setSpeed(nextSpeed) {
       if (nextSpeed === speed) return;
       speed = nextSpeed;
-      earlyStart = null;
+      timedStart = null;
       activeClip?.track.setSpeed(speed);
       samplePosition();
     },

@@ -57,10 +57,10 @@ test('every word is highlighted once, in order, across joins', async () => {
   expect(highlightedWords).toEqual(expectedWords);
 });
 
-test.each([0, 150])('joins adapt to a player that takes %i ms to start', async (latencyMs) => {
+test.each([0, 150])('joins add no time when a player takes %i ms to start', async (latencyMs) => {
   createLongSurahPlayer();
   audioSystem.startLatencyMs = latencyMs;
-  await advanceTime(MINUTE_MS);
+  await advanceTime(1000);
   const positionMs = getAudiblePositionMs();
 
   await advanceTime(4 * MINUTE_MS);
