@@ -1,32 +1,31 @@
-// Recitation on the phone's code path: the lock, the app's lifecycle and the player's controls.
+// Recitation on the phone's code path: the lock, native calls and the app's lifecycle.
 import { screen } from '@testing-library/react-native';
+import { ScrollView } from 'react-native';
 
+import { getAyahIndex } from '../../src/quran/ayah';
+import { getSurahTimeline } from '../../src/quran/timeline';
+import { openContentDatabase } from '../support/contentDatabase';
 import { audioSystem, FakeAudioPlayer, getAudiblePlayers } from '../support/fakeExpoAudio';
 import { MINUTE_MS } from '../support/lockFixtures';
 import { File } from '../support/nodeFileSystem';
+import { getHighlightedWord, launchFeed, RECITER_ID, startPlayback } from './support/audioDriver';
 import { audioNetwork } from './support/audioModules';
 import { isScreenKeptAwake } from './support/keepAwakeModule';
 import { getCalendars, getLocales } from './support/localizationModule';
 import {
   advanceTime,
   getBlockScreen,
-  launchOnboardedApp,
   mountApp,
   openLink,
   pressElement,
   setAppState,
   unmountApp,
 } from './support/phoneDriver';
+import { getCurrentCardKey, scrollFeedTo } from './support/readerDriver';
 
-async function startPlayback(ayahPath: string, preferences = {}): Promise<void> {
-  await launchOnboardedApp({ preferences });
-  await openLink(`reels/${ayahPath}`);
-  await pressElement('play-pause');
-}
-
-function getHighlightedWord(): string {
-  return screen.getByTestId(/^lit-word-/, { includeHiddenElements: true }).props.testID;
-}
+/** A recording has 64 kbit/s, and the test audio 8. */
+const RECORDING_SIZE_RATIO = 8;
+const SAMPLE_INTERVAL_MS = 400;
 
 function getOpenPlayers(): FakeAudioPlayer[] {
   return audioSystem.players.filter(({ isReleased }) => !isReleased);
@@ -48,14 +47,75 @@ function recordMemberReads(player: FakeAudioPlayer): Set<string> {
   return names;
 }
 
-test('five minutes of audio from 1:1, without a touch, unblock the app', async () => {
+async function listWordKeys(surah: number): Promise<string[]> {
+  const { ayahs } = await getSurahTimeline(await openContentDatabase(), RECITER_ID, surah);
+  return ayahs.flatMap(({ words }, index) =>
+    words.map(({ word }) => `${surah}:${index + 1}:${word}`),
+  );
+}
+
+/** Jest's ScrollView does not move, so the feed would never mount the card that it scrolls to. */
+function emitFeedScroll(this: ScrollView, { y }): void {
+  const { testID, data, getItemLayout, onContentSizeChange, onScroll } = this.props;
+  if (testID !== 'feed') return;
+  const { length } = getItemLayout(data, 0);
+  const nativeEvent = {
+    contentOffset: { y },
+    contentSize: { height: data.length * length },
+    layoutMeasurement: { height: length },
+  };
+  setTimeout(() => {
+    onContentSizeChange(0, nativeEvent.contentSize.height);
+    onScroll({ nativeEvent });
+  });
+}
+
+/** Samples the sound and the highlight more often than the shortest word lasts. */
+async function observePlayback(durationMs: number) {
+  const highlightedWords = new Set([getHighlightedWord()]);
+  let silentSampleCount = 0;
+  for (let elapsedMs = 0; elapsedMs < durationMs; elapsedMs += SAMPLE_INTERVAL_MS) {
+    await advanceTime(SAMPLE_INTERVAL_MS);
+    highlightedWords.add(getHighlightedWord());
+    if (getAudiblePlayers().length === 0) silentSampleCount += 1;
+  }
+  return { highlightedWords: [...highlightedWords].filter(Boolean), silentSampleCount };
+}
+
+beforeAll(() => void jest.mocked(ScrollView.prototype.scrollTo).mockImplementation(emitFeedScroll));
+
+test("a new user's five minutes at 2 Mbit/s are unbroken, unlock, and cost under 5 MB", async () => {
+  audioNetwork.kilobitsPerSecond = 2000 / RECORDING_SIZE_RATIO;
   await startPlayback('1/1');
+  expect(getBlockScreen()).not.toBeNull();
 
-  await advanceTime(4 * MINUTE_MS);
-  expect(getBlockScreen()).toBe('Dhuhr: 1 minute left to read');
+  const { highlightedWords, silentSampleCount } = await observePlayback(5 * MINUTE_MS);
+  const allWords = [...(await listWordKeys(1)), ...(await listWordKeys(2))];
+  expect(silentSampleCount).toBe(0);
+  expect(getCurrentCardKey()).toBe('2:26');
+  expect(highlightedWords).toEqual(allWords.slice(0, highlightedWords.length));
 
-  await advanceTime(MINUTE_MS);
+  for (const ayah of [27, 26, 25]) {
+    await scrollFeedTo(getAyahIndex({ surah: 2, ayah }));
+    expect(getHighlightedWord()).toMatch(`2:${ayah}:`);
+    expect(getAudiblePlayers()).toHaveLength(1);
+  }
+
   expect(getBlockScreen()).toBeNull();
+  expect(audioNetwork.byteCount * RECORDING_SIZE_RATIO).toBeLessThan(5_000_000);
+});
+
+test('a surah whose timings failed to load plays on a retry', async () => {
+  await launchFeed('112/2');
+  const query = jest.spyOn(await openContentDatabase(), 'getFirstAsync');
+  query.mockRejectedValue(new Error('SQLITE_IOERR'));
+  await openLink('reels/97/2');
+  await pressElement('play-pause');
+  query.mockRestore();
+  expect(getAudiblePlayers()).toHaveLength(0);
+
+  await pressElement('play-pause');
+
   expect(getAudiblePlayers()).toHaveLength(1);
 });
 
@@ -108,7 +168,7 @@ describe('while audio plays', () => {
     await pressElement('play-pause');
 
     expect(getAudiblePlayers()).toHaveLength(1);
-    expect(getHighlightedWord()).toMatch(/^lit-word-2:255:/);
+    expect(getHighlightedWord()).toMatch(/^2:255:/);
   });
 
   test("leaving the readers lets the user's music play again", async () => {
@@ -124,70 +184,4 @@ describe('while audio plays', () => {
     expect(screen.getByTestId('play-pause')).toBeBusy();
     expect(isScreenKeptAwake()).toBe(true);
   });
-});
-
-test('a reciter change at word 31 of 2:282 resumes at that word', async () => {
-  await launchOnboardedApp();
-  await openLink('reels/2/282');
-  await pressElement(screen.getByTestId('word-2:282:31', { includeHiddenElements: true }));
-  await pressElement('play-pause');
-
-  await pressElement('reciter-button');
-  await pressElement('reciter-test-fast');
-
-  expect(getHighlightedWord()).toBe('lit-word-2:282:31');
-});
-
-test('the repeat button steps through its three modes', async () => {
-  await startPlayback('112/1');
-  for (const name of ['Repeating each ayah three times', 'Repeating this surah', 'Repeat is off']) {
-    await pressElement('repeat-button');
-    expect(screen.getByTestId('repeat-button')).toHaveAccessibleName(name);
-  }
-});
-
-describe('with the sound off', () => {
-  beforeEach(() => startPlayback('2/282', { isSoundEnabled: false }));
-
-  test('Play leads through the words with no sound and no request', async () => {
-    await advanceTime(5000);
-
-    expect(getHighlightedWord()).toBe('lit-word-2:282:7');
-    expect(audioSystem.players).toEqual([]);
-    expect(audioNetwork.requestCount).toBe(0);
-  });
-
-  test('three untouched minutes count as one', async () => {
-    await advanceTime(3 * MINUTE_MS);
-    expect(getBlockScreen()).toBe('Dhuhr: 4 minutes left to read');
-  });
-
-  test('the highlight stops when the seconds do', async () => {
-    await advanceTime(MINUTE_MS - 2000);
-    expect(screen.getByTestId('play-pause')).toHaveAccessibleName('Pause');
-
-    await advanceTime(4000);
-    expect(screen.getByTestId('play-pause')).toHaveAccessibleName('Play');
-  });
-});
-
-test('the sound switch is remembered', async () => {
-  await startPlayback('112/1');
-  await pressElement('sound-switch');
-  await unmountApp();
-  await mountApp();
-  await pressElement('tab-Reels');
-
-  expect(screen.getByTestId('sound-switch')).not.toBeChecked();
-});
-
-test('"Audio not downloaded" offers to play without sound', async () => {
-  audioNetwork.mode = 'offline';
-  await startPlayback('112/2');
-  expect(screen.getByTestId('play-pause')).toHaveTextContent('Audio not downloaded');
-
-  await pressElement('play-without-sound');
-  await advanceTime(500);
-
-  expect(getHighlightedWord()).toBe('lit-word-112:2:2');
 });

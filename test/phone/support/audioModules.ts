@@ -12,25 +12,39 @@ jest.mock('expo-file-system', () => jest.requireActual('../../support/nodeFileSy
 
 process.env.EXPO_PUBLIC_AUDIO_HOST = 'https://audio.invalid';
 
-/** `requestCount` includes failed requests. `byteCount` is what the host has sent. */
-export const audioNetwork = {
+const LATENCY_MS = 100;
+const INITIAL_NETWORK = {
   mode: 'working' as 'working' | 'offline' | 'stalled',
+  /** A finite speed also adds `LATENCY_MS`. */
+  kilobitsPerSecond: Infinity,
+  /** Includes failed requests. */
   requestCount: 0,
+  /** What the host has sent. */
   byteCount: 0,
 };
+
+export const audioNetwork = { ...INITIAL_NETWORK };
+
+/** An infinite `delayMs` waits only for the abort. */
+function waitUnlessAborted(delayMs: number, signal: AbortSignal): Promise<unknown> {
+  return new Promise((resolve, reject) => {
+    if (delayMs < Infinity) setTimeout(resolve, delayMs);
+    signal.addEventListener('abort', reject);
+  });
+}
 
 async function fetchAudio(url: string, { headers, signal }: RequestInit) {
   audioNetwork.requestCount += 1;
   if (audioNetwork.mode === 'offline') throw new Error('The network is offline.');
-  if (audioNetwork.mode === 'stalled') {
-    await new Promise((_resolve, reject) => signal.addEventListener('abort', reject));
-  }
+  if (audioNetwork.mode === 'stalled') await waitUnlessAborted(Infinity, signal);
 
   const [, reciterId, surah] = /([^/]+)\/(\d+)\.mp3$/.exec(url);
   const [firstByte, lastByte] = headers.Range.match(/\d+/g).map(Number);
   const { ayahs } = await getSurahTimeline(await openContentDatabase(), reciterId, Number(surah));
   const audio = createTickAudio(ayahs);
   const bytes = audio.subarray(firstByte, lastByte + 1);
+  const transferMs = (8 * bytes.length) / audioNetwork.kilobitsPerSecond;
+  if (transferMs > 0) await waitUnlessAborted(LATENCY_MS + transferMs, signal);
   audioNetwork.byteCount += bytes.length;
   return {
     status: 206,
@@ -44,7 +58,7 @@ globalThis.fetch = fetchAudio;
 beforeEach(() => {
   resetAudioSystem();
   resetFileSystem();
-  Object.assign(audioNetwork, { mode: 'working', requestCount: 0, byteCount: 0 });
+  Object.assign(audioNetwork, INITIAL_NETWORK);
 });
 
 afterAll(deleteFileSystem);
