@@ -107,12 +107,13 @@ export class FeedDriver {
   }
 
   /** Each event carries its own timestamp, so the fling's velocity is the same under any load. */
-  async swipeList(direction: 'next' | 'previous', area = this.list) {
-    const box = await getBox(area);
+  async swipeList(direction: 'next' | 'previous', startArea = this.list) {
+    const box = await getBox(startArea);
+    const { height: listHeight } = await getBox(this.list);
     const fractions = direction === 'next' ? SWIPE_PATH : [...SWIPE_PATH].reverse();
     const points = fractions.map((fraction) => ({
       x: box.x + EDGE_INSET,
-      y: box.y + box.height * fraction,
+      y: box.y + box.height * fractions[0] + listHeight * (fraction - fractions[0]),
     }));
     let timestamp = Date.now() / 1000;
 
