@@ -41,7 +41,7 @@ function scheduleDay(
   const dueRules = rules.filter((rule) => isDueOn(rule, weekday));
   if (dueRules.length === 0) return [];
 
-  const { fajr, maghrib } = day.windows;
+  const { fajr, maghrib, isha } = day.windows;
   const convertDeviceTime = createWallTimeConverter(day.date, context.getUtcOffsetMinutes);
   const remainingDays = data.days.slice(data.days.indexOf(day));
 
@@ -51,11 +51,12 @@ function scheduleDay(
       // Finishing onboarding on a Friday must not lock anything.
       return containsInstant(range, data.summary.activatedAtMs ?? context.nowMs) ? null : range;
     }
-    if (rule.startMinute === null) return { startMs: fajr.startMs, endMs: day.endMs };
+    if (rule.startMinute === null) return { startMs: fajr.startMs, endMs: isha.endMs };
 
     const startMs = convertDeviceTime(rule.startMinute);
     // The following date's Fajr, or a later one if the device is far west of the place.
-    const fajrMs = remainingDays.find(({ endMs }) => endMs > startMs)?.endMs;
+    const lastDay = remainingDays.find(({ windows }) => windows.isha.endMs > startMs);
+    const fajrMs = lastDay?.windows.isha.endMs;
     const nextStartMs = isDueOn(rule, (weekday + 1) % daysInWeek)
       ? convertDeviceTime(rule.startMinute + minutesInDay)
       : Infinity;

@@ -1,6 +1,7 @@
 // Changes of place and method that move the present day's prayers.
 import {
   AUCKLAND,
+  createRule,
   getPrayerMs,
   HONOLULU,
   JAKARTA,
@@ -11,10 +12,11 @@ import {
   TUESDAY,
 } from '../../../test/support/lockFixtures';
 import { checkPlannedLocks } from '../../../test/support/lockOracle';
-import { TestPhone } from '../../../test/support/TestPhone';
+import { PREMIUM, TestPhone } from '../../../test/support/TestPhone';
 import type { AsrSchool } from '../../prayer/types';
 import { updatePreferences } from '../preferences/preferencesSlice';
 import { selectStreak } from '../progress/progress';
+import { selectBlocks } from './blockSelectors';
 import { selectToday, selectTodayPrayers } from './prayerSelectors';
 
 let phone: TestPhone;
@@ -135,4 +137,17 @@ test('travel west across the date line leaves no old time on the last planned da
   phone = await TestPhone.createOnboarded({ nowMs, preferences: { location: AUCKLAND } });
   await phone.dispatchAction(updatePreferences({ location: HONOLULU }));
   checkPlannedLocks(phone);
+});
+
+test("travel east past Fajr does not prolong yesterday's rule by a day", async () => {
+  const rules = [createRule({ schedule: 'daily' })];
+  phone = await TestPhone.createOnboarded({
+    nowMs: getPrayerMs(MONDAY, 'isha'),
+    entitlement: PREMIUM,
+    rules,
+  });
+  await phone.dispatchAction(updatePreferences({ location: AUCKLAND }));
+  await phone.advanceTo(getPrayerMs(TUESDAY, 'fajr'));
+  const ruleBlocks = phone.selectState(selectBlocks).filter(({ kind }) => kind === 'rule');
+  expect(ruleBlocks.map(({ id }) => id)).toEqual([`rule-0:${TUESDAY}`]);
 });
