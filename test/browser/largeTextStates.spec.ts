@@ -21,6 +21,7 @@ for (const language of ['en', 'ru', 'ur'] as const) {
       // In a viewport this tall, the list renders all of its cards.
       await page.setViewportSize({ width: 360, height: 4000 });
       await phone.openScenario('locked', { language, path: '/azkar' });
+      await phone.waitForContent();
       await expect(page.getByTestId('tap-counter')).toHaveCount(getAzkarItems('morning').length);
 
       await expectWholeWords(page.getByTestId('screen-Azkar'));
