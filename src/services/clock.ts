@@ -17,7 +17,7 @@ export interface Clock {
   startTimer(callback: () => void, delayMs: number): () => void;
 }
 
-export function getDeviceTimeZone(): string {
+function getDeviceTimeZone(): string {
   return getCalendars()[0].timeZone ?? 'UTC';
 }
 
