@@ -1,48 +1,21 @@
 // The cities that match a search text, or a message about why there are none.
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
-import { shallowEqual } from 'react-redux';
 
-import { LANGUAGES } from '../../i18n/languages';
 import { useTranslator } from '../../i18n/TranslatorContext';
 import { MAX_QUERY_LENGTH, searchCities } from '../../places/cities';
 import type { City } from '../../places/cityQueries';
 import { useServices } from '../../services/ServicesContext';
 import { SPACING } from '../../theme/metrics';
 import { EmptyState } from '../ui/EmptyState';
-import { ListRow } from '../ui/ListRow';
 import { LoadingState } from '../ui/LoadingState';
+import { CityList } from './CityList';
 
 interface Props {
   query: string;
   onSelect: (city: City) => void;
 }
-
-interface CityRowProps extends Pick<Props, 'onSelect'> {
-  city: City;
-  description: string;
-}
-
-/** Each query returns new objects, also for the cities that it shares with the previous one. */
-function areRowPropsEqual(previous: CityRowProps, next: CityRowProps): boolean {
-  return (
-    previous.onSelect === next.onSelect &&
-    previous.description === next.description &&
-    shallowEqual(previous.city, next.city)
-  );
-}
-
-const CityRow = memo(function CityRow({ city, description, onSelect }: CityRowProps): ReactNode {
-  return (
-    <ListRow
-      title={city.city}
-      description={description}
-      onPress={() => onSelect(city)}
-      testID="city-result"
-    />
-  );
-}, areRowPropsEqual);
 
 export function CityResults({ query, onSelect }: Props): ReactNode {
   const { t, language } = useTranslator();
@@ -61,16 +34,7 @@ export function CityResults({ query, onSelect }: Props): ReactNode {
     placeholderData: keepPreviousData,
   });
 
-  /** Region names are English, so other scripts show one only to tell namesakes apart. */
-  function describeCity({ id, city, region, countryName }: City): string {
-    const hasNamesake = cities.some(
-      (other) => other.id !== id && other.city === city && other.countryName === countryName,
-    );
-    const showsRegion = hasNamesake || LANGUAGES[language].script === 'latin';
-    return region && showsRegion ? `${region} · ${countryName}` : countryName;
-  }
-
-  function renderContent(): ReactNode {
+  function renderMessage(): ReactNode {
     if (query.length > MAX_QUERY_LENGTH) {
       const message = t('setup.place.tooLong', { limit: MAX_QUERY_LENGTH });
       return <EmptyState icon="alert-circle-outline" message={message} />;
@@ -87,27 +51,18 @@ export function CityResults({ query, onSelect }: Props): ReactNode {
         />
       );
     }
-    if (cities.length > 0) {
-      // Keyed by index, so that a keystroke updates the rows instead of remounting them.
-      return cities.map((city, index) => (
-        <CityRow key={index} city={city} description={describeCity(city)} onSelect={onSelect} />
-      ));
-    }
     if (isFetching) return <LoadingState />;
     return <EmptyState icon="map-outline" message={t('setup.place.noMatch')} />;
   }
 
+  if (cities.length > 0) return <CityList cities={cities} onSelect={onSelect} />;
   return (
-    <ScrollView
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
-      contentContainerStyle={styles.results}
-    >
-      {renderContent()}
+    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.message}>
+      {renderMessage()}
     </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
-  results: { flexGrow: 1, paddingHorizontal: SPACING.lg },
+  message: { flexGrow: 1, paddingHorizontal: SPACING.lg },
 });
