@@ -75,6 +75,8 @@ export function Screen({
           {isScrollable ? (
             <ScrollView
               ref={scrollRef}
+              // A keyboard must be able to scroll a screen that has no enabled control.
+              tabIndex={0}
               keyboardShouldPersistTaps="handled"
               contentContainerStyle={styles.content}
             >
