@@ -131,7 +131,11 @@ test('a swipe scrolls a pane, and turns the card only at its end', async ({ phon
     await pane.evaluate((element) => (element.scrollTop = element.scrollHeight));
     await expect(feed.getWord('2:282:128')).toBeInViewport({ timeout: 500 });
   }).toPass();
-  await feed.swipeList('next', pane);
+  // Chromium gives a swipe to the pane while the previous swipe's fling is still running.
+  await expect(async () => {
+    await feed.swipeList('next', pane);
+    await expect(feed.getCard('2:283')).toBeInViewport({ ratio: 0.5, timeout: 5000 });
+  }).toPass();
   await feed.expectCurrentCard('2:283');
 });
 
