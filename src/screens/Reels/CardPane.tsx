@@ -75,11 +75,11 @@ export function CardPane({ lineHeight, style, testID, children }: Props): ReactN
   const deferredRevealWord = useDeferredValue(isOverflowing ? revealWord : null);
 
   useEffect(() => {
-    if (isOnScreen) return;
+    if (isOnScreen || !isOverflowing) return;
     isDraggingRef.current = false;
     follower.resetOffset();
     scrollViewRef.current?.scrollTo({ y: 0, animated: false });
-  }, [follower, isOnScreen]);
+  }, [follower, isOnScreen, isOverflowing]);
 
   function setDragging(isDragging: boolean): void {
     isDraggingRef.current = isDragging;
