@@ -26,5 +26,5 @@ export function PlaybackTime({ positionMs }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   // The system font in every language, because Amiri's line is too tall to fit under the track.
-  time: { fontFamily: undefined, fontSize: 13, lineHeight: 16, fontVariant: ['tabular-nums'] },
+  time: { fontFamily: 'System', fontSize: 13, lineHeight: 16, fontVariant: ['tabular-nums'] },
 });
