@@ -1,4 +1,5 @@
 // Settings and its sub-screens.
+import { DOUBLE_TAP_INTERVAL_MS } from '../../src/components/ui/doubleTap';
 import { createTranslator } from '../../src/i18n/translator';
 import { expect, test } from './support/fixtures';
 
@@ -113,7 +114,7 @@ test.describe('intention', () => {
     await page.getByTestId('open-Intention').click();
     await page.getByTestId('intention-input').fill('A draft');
     await page.goBack();
-    await page.getByTestId('open-Intention').click();
+    await page.getByTestId('open-Intention').click({ delay: DOUBLE_TAP_INTERVAL_MS });
 
     await expect(page.getByTestId('intention-input')).toHaveValue('A draft');
   });
