@@ -1,6 +1,7 @@
 // The rows that open each lock setting, with its current value.
 import type { ReactNode } from 'react';
 
+import { PauseRow } from '../../components/pause/PauseRow';
 import { ReminderSwitch } from '../../components/reminders/ReminderSwitch';
 import { Card } from '../../components/ui/Card';
 import { ListRow } from '../../components/ui/ListRow';
@@ -11,7 +12,6 @@ import { useServices } from '../../services/ServicesContext';
 import { openBackgroundGuide } from '../../store/blockedApps/blockedAppThunks';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectBlockedApps } from '../../store/lock/lockSlice';
-import { PauseRow } from '../../components/pause/PauseRow';
 
 export function LockSettings(): ReactNode {
   const dispatch = useAppDispatch();
