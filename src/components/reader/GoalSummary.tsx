@@ -7,7 +7,7 @@ import { useStore } from 'react-redux';
 import { useTranslator } from '../../i18n/TranslatorContext';
 import type { RootState } from '../../store/createAppStore';
 import { useAppSelector } from '../../store/hooks';
-import { selectCurrentGoal } from '../../store/lock/prayerSelectors';
+import { selectCurrentGoal, selectIsPrayerUnmet } from '../../store/lock/prayerSelectors';
 import { selectTranslator } from '../../store/preferences/preferencesSlice';
 import { selectStreak, selectTodayProgress } from '../../store/progress/progress';
 import { selectRuleViews } from '../../store/rules/ruleSelectors';
@@ -50,7 +50,7 @@ function SummaryStrip({ goalTitle, onDismiss }: StripProps): ReactNode {
   const colors = useColors();
   const { t } = useTranslator();
   const lockText = useAppSelector((state) => selectLockLine(state)?.text);
-  const isPrayerUnmet = useAppSelector((state) => selectCurrentGoal(state)?.isMet === false);
+  const isPrayerUnmet = useAppSelector(selectIsPrayerUnmet);
   const { doneCount, goalCount } = useAppSelector(selectTodayProgress);
   const streakDayCount = useAppSelector((state) => selectStreak(state).current);
   const nextLockText = useNextLockText();

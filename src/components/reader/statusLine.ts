@@ -1,12 +1,12 @@
 // Chooses what the readers say about the count and the lock.
 import { localizeDigits } from '../../i18n/digits';
 import type { RootState } from '../../store/createAppStore';
+import { selectIsShieldClear, selectReadingStatus } from '../../store/lock/lockSlice';
 import {
-  selectBlockedApps,
-  selectIsShieldClear,
-  selectReadingStatus,
-} from '../../store/lock/lockSlice';
-import { selectCurrentGoal, selectIsShieldIneffective } from '../../store/lock/prayerSelectors';
+  selectCanBlockApps,
+  selectCurrentGoal,
+  selectIsPrayerUnmet,
+} from '../../store/lock/prayerSelectors';
 import { selectTranslator } from '../../store/preferences/preferencesSlice';
 import { selectGoalProgress, selectShownRuleBlock } from '../../store/reading/readingSelectors';
 import { formatPlaybackTime } from '../player/formatPlaybackTime';
@@ -35,9 +35,9 @@ export function selectLockLine(state: RootState): StatusLine | null {
   const { t } = selectTranslator(state);
   const timeLeftText = selectTimeLeftText(state);
   const ruleTitle = selectShownRuleBlock(state)?.title;
-  const canBlock = selectBlockedApps(state).length > 0 && !selectIsShieldIneffective(state);
+  const canBlock = selectCanBlockApps(state);
 
-  if (timeLeftText && selectCurrentGoal(state)?.isMet === false) {
+  if (timeLeftText && selectIsPrayerUnmet(state)) {
     return { icon: 'hourglass-outline', color: 'textMuted', text: timeLeftText };
   }
   if (ruleTitle) {

@@ -1,7 +1,7 @@
 // The readers' shortcuts to a rule's first unread ayah and to the position before a jump.
 import { useTranslator } from '../../i18n/TranslatorContext';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { selectCurrentGoal } from '../../store/lock/prayerSelectors';
+import { selectIsPrayerUnmet } from '../../store/lock/prayerSelectors';
 import { isSameAyah, selectReturnAyah } from '../../store/reading/readingPositionSlice';
 import { jumpToAyah } from '../../store/reading/readingPositionThunks';
 import { selectShownRuleBlock } from '../../store/reading/readingSelectors';
@@ -12,7 +12,7 @@ export function usePositionShortcuts(): PillButtonProps[] {
   const dispatch = useAppDispatch();
   const { t } = useTranslator();
   const ruleBlock = useAppSelector(selectShownRuleBlock);
-  const isPrayerUnmet = useAppSelector((state) => selectCurrentGoal(state)?.isMet === false);
+  const isPrayerUnmet = useAppSelector(selectIsPrayerUnmet);
   const returnAyah = useAppSelector(selectReturnAyah);
   const surahName = useAppSelector(
     (state) => returnAyah && selectSurahName(state, returnAyah.surah),

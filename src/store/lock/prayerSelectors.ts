@@ -139,6 +139,10 @@ export const selectCurrentGoal = createStableSelector(
   },
 );
 
+export function selectIsPrayerUnmet(state: RootState): boolean {
+  return selectCurrentGoal(state)?.isMet === false;
+}
+
 /** The prayer whose five minutes Home's main button starts. */
 export const selectStartablePrayer = createStableSelector(
   [selectLockData, selectLockSettings, selectNowMs],
